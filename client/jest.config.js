@@ -1,0 +1,45 @@
+const path = require("node:path");
+
+const lucideDirectory = path.dirname(require.resolve("lucide-react-native"));
+
+const aliases = {
+  "^@/(.*)$": "<rootDir>/src/$1",
+  "^@dev/(.*)$": "<rootDir>/dev/$1",
+  "^@test/(.*)$": "<rootDir>/test/$1",
+};
+
+// These packages publish JSX, Flow or ES modules.
+const untranspiledPackages = [
+  "@?react-native",
+  "@?expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@gorhom",
+  "@sentry/react-native",
+  "@shopify/flash-list",
+];
+
+function createNativeProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/**/*.test.tsx"],
+    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/mockNativeModules.ts"],
+    transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join("|")})`],
+    moduleNameMapper: {
+      ...aliases,
+      // jest-expo stubs fetch, so only axios's Node build reaches the mock server.
+      "^axios$": require.resolve("axios"),
+      "^lucide-react-native/icons/(.*)$": `${lucideDirectory}/icons/$1.js`,
+    },
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { displayName: "unit", testMatch: ["<rootDir>/**/*.test.ts"], moduleNameMapper: aliases },
+    createNativeProject("ios"),
+    createNativeProject("android"),
+  ],
+};
