@@ -1,0 +1,70 @@
+import type { LucideIcon } from "lucide-react-native";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, radii, sizes, spacing } from "../tokens";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+export type BackHeaderProps = {
+  title: string;
+  subtitle?: string;
+  backLabel: string;
+  onBack: () => void;
+  backIcon?: LucideIcon;
+  actions?: ReactNode;
+  /** Controls under the title. With them, the header becomes a rounded white panel. */
+  children?: ReactNode;
+};
+
+export function BackHeader({
+  title,
+  subtitle,
+  backLabel,
+  onBack,
+  backIcon = ChevronLeft,
+  actions,
+  children,
+}: BackHeaderProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      style={[
+        styles.header,
+        Boolean(children) && styles.panel,
+        { paddingTop: insets.top + spacing.sm },
+      ]}
+    >
+      <View style={styles.row}>
+        <IconButton icon={backIcon} aria-label={backLabel} onPress={onBack} />
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions && <View style={styles.actions}>{actions}</View>}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  panel: {
+    paddingBottom: spacing.lg,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  row: { minHeight: sizes.field, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  titles: { flex: 1 },
+  actions: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+});
