@@ -1,0 +1,3 @@
+import type { arrival as en } from "../en/arrival";
+
+export const arrival: typeof en = {};

@@ -1,0 +1,3 @@
+import type { directions as en } from "../en/directions";
+
+export const directions: typeof en = {};

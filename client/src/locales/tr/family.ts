@@ -1,0 +1,3 @@
+import type { family as en } from "../en/family";
+
+export const family: typeof en = {};

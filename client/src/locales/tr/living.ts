@@ -1,0 +1,3 @@
+import type { living as en } from "../en/living";
+
+export const living: typeof en = {};

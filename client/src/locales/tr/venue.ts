@@ -1,0 +1,3 @@
+import type { venue as en } from "../en/venue";
+
+export const venue: typeof en = {};
