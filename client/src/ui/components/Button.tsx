@@ -1,7 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement } from "react";
+import { type ReactElement, useContext } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { type ColorPair, colors, radii, sizes, spacing } from "../tokens";
+import { ButtonRowContext } from "./ButtonRow";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -48,6 +49,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { foreground, background } = getButtonColors(variant, disabled && !loading);
+  const isInRow = useContext(ButtonRowContext);
   const isSmall = compact || variant === "link";
 
   return (
@@ -60,6 +62,7 @@ export function Button({
         styles.button,
         isSmall && styles.small,
         variant === "link" && styles.link,
+        isInRow && { flexShrink: 1, flexGrow: variant === "primary" ? 3 : 1 },
         { backgroundColor: colors[background] },
         style,
       ]}

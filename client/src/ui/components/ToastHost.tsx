@@ -39,7 +39,7 @@ export function ToastHost(): ReactElement {
       config={toastConfig}
       position="bottom"
       bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
-      keyboardOffset={0}
+      keyboardOffset={BOTTOM_BAR_CLEARANCE}
     />
   );
 }

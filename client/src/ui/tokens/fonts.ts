@@ -1,9 +1,10 @@
 import { Poppins_600SemiBold } from "@expo-google-fonts/poppins/600SemiBold";
-import type { FontSource } from "expo-font";
+import pretendardRegular from "pretendard-std/dist/public/static/PretendardStd-Regular.otf";
+import pretendardSemiBold from "pretendard-std/dist/public/static/PretendardStd-SemiBold.otf";
 import { fontFamilies } from "./typography";
 
-export const fontAssets: Record<string, FontSource> = {
+export const fontAssets = {
   [fontFamilies.title]: Poppins_600SemiBold,
-  [fontFamilies.semiBold]: require("pretendard-std/dist/public/static/PretendardStd-SemiBold.otf"),
-  [fontFamilies.regular]: require("pretendard-std/dist/public/static/PretendardStd-Regular.otf"),
+  [fontFamilies.semiBold]: pretendardSemiBold,
+  [fontFamilies.regular]: pretendardRegular,
 };

@@ -1,10 +1,8 @@
-type IllustrationName = "signIn" | "home" | "emptyBookings" | "emptyPlan" | "emptySearch";
+import signIn from "../../../assets/illustrations/boutique-storefront.webp";
+import emptyPlan from "../../../assets/illustrations/family-picnic.webp";
+import emptyBookings from "../../../assets/illustrations/gulet-cove.webp";
+import emptySearch from "../../../assets/illustrations/hilltop-windmills.webp";
+import home from "../../../assets/illustrations/marina-golden-hour.webp";
 
 /** Bundled asset ids, for the `source` of `Picture` and the `picture` of `EmptyState`. */
-export const illustrations: Record<IllustrationName, number> = {
-  signIn: require("../../../assets/illustrations/boutique-storefront.webp"),
-  home: require("../../../assets/illustrations/marina-golden-hour.webp"),
-  emptyBookings: require("../../../assets/illustrations/french-bistro-terrace.webp"),
-  emptyPlan: require("../../../assets/illustrations/family-picnic.webp"),
-  emptySearch: require("../../../assets/illustrations/hilltop-windmills.webp"),
-};
+export const illustrations = { signIn, home, emptyBookings, emptyPlan, emptySearch };

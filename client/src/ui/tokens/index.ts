@@ -1,6 +1,7 @@
 export * from "./colors";
 export * from "./fonts";
 export * from "./illustrations";
+export * from "./layout";
 export * from "./radii";
 export * from "./shadows";
 export * from "./sizes";

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, spacing } from "../tokens";
+import { ButtonRow } from "./ButtonRow";
+import { Text } from "./Text";
+import { TextPair } from "./TextPair";
+
+type FooterProps = {
+  /** Buttons. */
+  children: ReactNode;
+  /** The current selection or price, beside the button. */
+  summary?: { title: string; subtitle?: string };
+  /** A caption above the buttons, such as the reason why they are disabled. */
+  hint?: string;
+  /** A `Notice` above the buttons, such as the error of a failed submission. */
+  notice?: ReactNode;
+};
+
+/** Render it after the scroll view. It stays above the home bar and the keyboard. */
+export function Footer({ children, summary, hint, notice }: FooterProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom + spacing.xs, spacing.md);
+
+  return (
+    <KeyboardStickyView offset={{ opened: paddingBottom - spacing.md }}>
+      <View style={[styles.footer, { paddingBottom }]}>
+        {notice}
+        {hint ? (
+          <Text variant="caption" color="textSecondary" align="center">
+            {hint}
+          </Text>
+        ) : null}
+        <ButtonRow>
+          {summary && <TextPair {...summary} />}
+          {children}
+        </ButtonRow>
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+});
