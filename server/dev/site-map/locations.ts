@@ -6,27 +6,27 @@ export interface DemoLocation {
   locationName: { tr: string; en: string };
 }
 
-const WEST_QUAY = { tr: 'Batı Rıhtımı', en: 'West Quay' };
-const EAST_QUAY = { tr: 'Doğu Rıhtımı', en: 'East Quay' };
-const OLD_PIER = { tr: 'Eski İskele', en: 'Old Pier' };
-const PROMENADE = { tr: 'Kordon', en: 'Promenade' };
-const OLD_BAZAAR = { tr: 'Eski Çarşı', en: 'Old Bazaar' };
-const UPPER_TERRACE = { tr: 'Üst Teras', en: 'Upper Terrace' };
-const SHIPYARD = { tr: 'Tersane', en: 'Shipyard' };
-const GARDENS = { tr: 'Bahçeler', en: 'Gardens' };
-const BEACH = { tr: 'Plaj', en: 'Beach' };
-const BREAKWATER = { tr: 'Mendirek', en: 'Breakwater' };
-const FERRY_PIER = { tr: 'Feribot İskelesi', en: 'Ferry Pier' };
-const CAPE = { tr: 'Burun', en: 'The Cape' };
-const MELTEM_SQUARE = { tr: 'Meltem Meydanı', en: 'Meltem Square' };
-const MARINA_AVENUE = { tr: 'Marina Caddesi', en: 'Marina Avenue' };
-const PALAS_DRIVE = { tr: 'Palas Girişi', en: 'Palas Drive' };
+const WEST_QUAY = { tr: "Batı Rıhtımı", en: "West Quay" };
+const EAST_QUAY = { tr: "Doğu Rıhtımı", en: "East Quay" };
+const OLD_PIER = { tr: "Eski İskele", en: "Old Pier" };
+const PROMENADE = { tr: "Kordon", en: "Promenade" };
+const OLD_BAZAAR = { tr: "Eski Çarşı", en: "Old Bazaar" };
+const UPPER_TERRACE = { tr: "Üst Teras", en: "Upper Terrace" };
+const SHIPYARD = { tr: "Tersane", en: "Shipyard" };
+const GARDENS = { tr: "Bahçeler", en: "Gardens" };
+const BEACH = { tr: "Plaj", en: "Beach" };
+const BREAKWATER = { tr: "Mendirek", en: "Breakwater" };
+const FERRY_PIER = { tr: "Feribot İskelesi", en: "Ferry Pier" };
+const CAPE = { tr: "Burun", en: "The Cape" };
+const MELTEM_SQUARE = { tr: "Meltem Meydanı", en: "Meltem Square" };
+const MARINA_AVENUE = { tr: "Marina Caddesi", en: "Marina Avenue" };
+const PALAS_DRIVE = { tr: "Palas Girişi", en: "Palas Drive" };
 
 function createLocation(
   lat: number,
   lon: number,
   level: number,
-  locationName: DemoLocation['locationName'],
+  locationName: DemoLocation["locationName"],
 ): DemoLocation {
   return { lat, lon, level, locationName };
 }

@@ -1,0 +1,239 @@
+CREATE TYPE "public"."amenity_kind" AS ENUM('wifi', 'parking', 'valet', 'info', 'lostfound', 'atm', 'ev', 'prayer', 'babychange', 'stepfree', 'pier', 'toilets', 'firstaid');--> statement-breakpoint
+CREATE TYPE "public"."event_category" AS ENUM('concert', 'cinema', 'art', 'theatre', 'kids', 'sport', 'wellness');--> statement-breakpoint
+CREATE TYPE "public"."event_kind" AS ENUM('event', 'package', 'boat');--> statement-breakpoint
+CREATE TYPE "public"."room_kind" AS ENUM('room', 'suite', 'loft');--> statement-breakpoint
+CREATE TYPE "public"."staff_role" AS ENUM('door', 'manager', 'administrator');--> statement-breakpoint
+CREATE TYPE "public"."meal" AS ENUM('breakfast', 'brunch', 'lunch', 'dinner');--> statement-breakpoint
+CREATE TYPE "public"."locale" AS ENUM('en', 'tr');--> statement-breakpoint
+CREATE TYPE "public"."venue_type" AS ENUM('hotel', 'restaurant', 'bar', 'cafe', 'shop', 'family', 'residence', 'boat', 'attraction');--> statement-breakpoint
+CREATE TABLE "amenities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" "amenity_kind" NOT NULL,
+	"title" jsonb NOT NULL,
+	"hours" jsonb NOT NULL,
+	"note" jsonb NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"level" smallint DEFAULT 0 NOT NULL,
+	"location_name" jsonb NOT NULL,
+	"map_node_id" text,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"staff_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"entity_type" text NOT NULL,
+	"entity_id" text,
+	"entity_label" text NOT NULL,
+	"venue_id" uuid,
+	"changed_fields" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "event_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"capacity" integer NOT NULL,
+	"booked_count" integer DEFAULT 0 NOT NULL,
+	"cancelled_at" timestamp with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "event_sessions_period_check" CHECK ("event_sessions"."starts_at" < "event_sessions"."ends_at"),
+	CONSTRAINT "event_sessions_capacity_check" CHECK ("event_sessions"."booked_count" between 0 and "event_sessions"."capacity")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"programme_id" uuid,
+	"kind" "event_kind" NOT NULL,
+	"category" "event_category",
+	"title" jsonb NOT NULL,
+	"description" jsonb NOT NULL,
+	"price_note" jsonb NOT NULL,
+	"items" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"age_min" smallint,
+	"age_max" smallint,
+	"boat" jsonb,
+	"photos" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"archived_at" timestamp with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "programmes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" jsonb NOT NULL,
+	"description" jsonb NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"photos" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thumbhash" text NOT NULL,
+	"list_image" "bytea" NOT NULL,
+	"full_image" "bytea" NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "room_nights" (
+	"room_type_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"capacity" integer NOT NULL,
+	"booked_count" integer DEFAULT 0 NOT NULL,
+	"rate" numeric(12, 2),
+	CONSTRAINT "room_nights_room_type_id_date_pk" PRIMARY KEY("room_type_id","date"),
+	CONSTRAINT "room_nights_capacity_check" CHECK ("room_nights"."booked_count" between 0 and "room_nights"."capacity")
+);
+--> statement-breakpoint
+CREATE TABLE "room_types" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"kind" "room_kind" NOT NULL,
+	"name" jsonb NOT NULL,
+	"description" jsonb NOT NULL,
+	"view" jsonb NOT NULL,
+	"max_guests" smallint NOT NULL,
+	"size_m_2" smallint NOT NULL,
+	"nightly_rate" numeric(12, 2) NOT NULL,
+	"amenities" text[] DEFAULT '{}' NOT NULL,
+	"photos" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"archived_at" timestamp with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staff_members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"role" "staff_role" NOT NULL,
+	"locale" "locale" NOT NULL,
+	"removed_at" timestamp with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "staff_members_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "staff_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "staff_sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "staff_venues" (
+	"staff_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	CONSTRAINT "staff_venues_staff_id_venue_id_pk" PRIMARY KEY("staff_id","venue_id")
+);
+--> statement-breakpoint
+CREATE TABLE "table_schedules" (
+	"venue_id" uuid NOT NULL,
+	"meal" "meal" NOT NULL,
+	"weekday" smallint NOT NULL,
+	"first_time" text NOT NULL,
+	"last_time" text NOT NULL,
+	"interval_minutes" smallint NOT NULL,
+	"duration_minutes" smallint NOT NULL,
+	"capacity" integer NOT NULL,
+	CONSTRAINT "table_schedules_venue_id_meal_weekday_pk" PRIMARY KEY("venue_id","meal","weekday")
+);
+--> statement-breakpoint
+CREATE TABLE "table_slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"time" text NOT NULL,
+	"meal" "meal" NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"capacity" integer NOT NULL,
+	"booked_count" integer DEFAULT 0 NOT NULL,
+	"closed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "table_slots_time_unique" UNIQUE("venue_id","date","meal","time"),
+	CONSTRAINT "table_slots_capacity_check" CHECK ("table_slots"."booked_count" between 0 and "table_slots"."capacity")
+);
+--> statement-breakpoint
+CREATE TABLE "user_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "user_sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_subject" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"phone" text,
+	"locale" "locale" NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "venues" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"type" "venue_type" NOT NULL,
+	"name" jsonb NOT NULL,
+	"description" jsonb NOT NULL,
+	"news" jsonb,
+	"category" text[] DEFAULT '{}' NOT NULL,
+	"cuisine" text[] DEFAULT '{}' NOT NULL,
+	"features" text[] DEFAULT '{}' NOT NULL,
+	"price_level" smallint,
+	"photos" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"level" smallint DEFAULT 0 NOT NULL,
+	"location_name" jsonb NOT NULL,
+	"map_node_id" text,
+	"phone" text NOT NULL,
+	"email" text NOT NULL,
+	"opening_hours" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"opening_exceptions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"bookable" boolean DEFAULT false NOT NULL,
+	"featured" boolean DEFAULT false NOT NULL,
+	"check_in_time" text DEFAULT '15:00' NOT NULL,
+	"check_out_time" text DEFAULT '12:00' NOT NULL,
+	"age_min" smallint,
+	"age_max" smallint,
+	"residence" jsonb,
+	"archived_at" timestamp with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_sessions" ADD CONSTRAINT "event_sessions_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_programme_id_programmes_id_fk" FOREIGN KEY ("programme_id") REFERENCES "public"."programmes"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_nights" ADD CONSTRAINT "room_nights_room_type_id_room_types_id_fk" FOREIGN KEY ("room_type_id") REFERENCES "public"."room_types"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_types" ADD CONSTRAINT "room_types_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_venues" ADD CONSTRAINT "staff_venues_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_venues" ADD CONSTRAINT "staff_venues_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "table_schedules" ADD CONSTRAINT "table_schedules_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "table_slots" ADD CONSTRAINT "table_slots_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_sessions" ADD CONSTRAINT "user_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_entries_venue_id_id_index" ON "audit_entries" USING btree ("venue_id","id");--> statement-breakpoint
+CREATE INDEX "event_sessions_event_id_starts_at_index" ON "event_sessions" USING btree ("event_id","starts_at");--> statement-breakpoint
+CREATE INDEX "event_sessions_starts_at_index" ON "event_sessions" USING btree ("starts_at");--> statement-breakpoint
+CREATE INDEX "events_venue_id_index" ON "events" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "room_types_venue_id_index" ON "room_types" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "staff_sessions_staff_id_index" ON "staff_sessions" USING btree ("staff_id");--> statement-breakpoint
+CREATE INDEX "table_slots_date_index" ON "table_slots" USING btree ("date");--> statement-breakpoint
+CREATE INDEX "user_sessions_user_id_index" ON "user_sessions" USING btree ("user_id");

@@ -1,0 +1,47 @@
+import { Inject, Injectable } from "@nestjs/common";
+import { and, eq, gt, isNull } from "drizzle-orm";
+import type { Database } from "../database/database.js";
+import { DATABASE } from "../database/database.module.js";
+import { staffMembers, staffSessions, staffVenues } from "../database/schema/staff.js";
+import { userSessions } from "../database/schema/users.js";
+import type { Staff, Visitor } from "./principals.js";
+
+@Injectable()
+export class AccessRepository {
+  constructor(@Inject(DATABASE) private readonly database: Database) {}
+
+  async findVisitor(tokenHash: string, now: Date): Promise<Visitor | undefined> {
+    const [visitor] = await this.database
+      .select({ id: userSessions.userId, sessionId: userSessions.id })
+      .from(userSessions)
+      .where(and(eq(userSessions.tokenHash, tokenHash), gt(userSessions.expiresAt, now)));
+    return visitor;
+  }
+
+  async findStaff(tokenHash: string, now: Date): Promise<Staff | undefined> {
+    const rows = await this.database
+      .select({
+        id: staffMembers.id,
+        sessionId: staffSessions.id,
+        role: staffMembers.role,
+        venueId: staffVenues.venueId,
+      })
+      .from(staffSessions)
+      .innerJoin(staffMembers, eq(staffMembers.id, staffSessions.staffId))
+      .leftJoin(staffVenues, eq(staffVenues.staffId, staffMembers.id))
+      .where(
+        and(
+          eq(staffSessions.tokenHash, tokenHash),
+          gt(staffSessions.expiresAt, now),
+          isNull(staffMembers.removedAt),
+        ),
+      );
+
+    const [member] = rows;
+    if (!member) {
+      return undefined;
+    }
+    const venueIds = rows.map(row => row.venueId).filter(venueId => venueId !== null);
+    return { id: member.id, sessionId: member.sessionId, role: member.role, venueIds };
+  }
+}

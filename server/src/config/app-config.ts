@@ -1,0 +1,77 @@
+import { z } from "zod";
+
+const APP_REDIRECT_URI = "meltem://auth";
+const CATALOGUE_CACHE_TTL_MS = 1000;
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
+  HOST: z.string().default("0.0.0.0"),
+  JOB_CONCURRENCY: z.coerce.number().int().min(0).default(4),
+  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+  MAIL_FROM: z.string().min(1),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  PUSH_WEBHOOK_URL: z.url({ protocol: /^https?$/ }).optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  TRUSTED_PROXIES: z.string().optional(),
+});
+
+export interface AppConfig {
+  databaseUrl: string;
+  databasePoolSize: number;
+  host: string;
+  port: number;
+  /** Origin without a trailing slash. */
+  publicUrl: string;
+  jobConcurrency: number;
+  logLevel: string;
+  mailFrom: string;
+  smtpUrl: string;
+  pushWebhookUrl: string | null;
+  trustedProxies: string | null;
+  /** Addresses to which sign-in may redirect: exact strings, or patterns from the dev entry. */
+  allowedRedirectUris: (string | RegExp)[];
+  corsOrigins: (string | RegExp)[];
+  catalogueCacheTtlMs: number;
+}
+
+/** An error in the operator's setup, printed as a message without a stack trace. */
+export class ConfigurationError extends Error {}
+
+export function parseConfig(environment: NodeJS.ProcessEnv): AppConfig {
+  const variables = parseVariables(environmentSchema, environment);
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    databasePoolSize: variables.DATABASE_POOL_SIZE,
+    host: variables.HOST,
+    port: variables.PORT,
+    publicUrl: new URL(variables.PUBLIC_URL).origin,
+    jobConcurrency: variables.JOB_CONCURRENCY,
+    logLevel: variables.LOG_LEVEL,
+    mailFrom: variables.MAIL_FROM,
+    smtpUrl: variables.SMTP_URL,
+    pushWebhookUrl: variables.PUSH_WEBHOOK_URL ?? null,
+    trustedProxies: variables.TRUSTED_PROXIES ?? null,
+    allowedRedirectUris: [APP_REDIRECT_URI],
+    corsOrigins: [],
+    catalogueCacheTtlMs: CATALOGUE_CACHE_TTL_MS,
+  };
+}
+
+/** For commands that use the database and nothing else. */
+export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return parseVariables(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+}
+
+function parseVariables<Variables>(
+  schema: z.ZodType<Variables>,
+  environment: NodeJS.ProcessEnv,
+): Variables {
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== "");
+  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
+  if (!result.success) {
+    throw new ConfigurationError(`Invalid environment:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}

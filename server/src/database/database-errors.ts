@@ -1,0 +1,49 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import { DatabaseError } from "pg";
+
+// SQLSTATE classes: connection exception, transaction rollback (deadlock), insufficient resources,
+// operator intervention; and the code for a lock timeout.
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|55P03)/;
+const NETWORK_ERROR_CODES = [
+  "EAI_AGAIN",
+  "ECONNREFUSED",
+  "ECONNRESET",
+  "ENOTFOUND",
+  "EPIPE",
+  "ETIMEDOUT",
+];
+// pg gives these connection failures no code.
+const CONNECTION_MESSAGE_PATTERN = /Connection terminated|timeout exceeded when|not queryable/;
+
+/** The name of the constraint that `error` violated, if it is a constraint violation. */
+export function getViolatedConstraint(error: unknown): string | undefined {
+  const cause = unwrapQueryError(error);
+  return cause instanceof DatabaseError ? cause.constraint : undefined;
+}
+
+/** Whether the same request may succeed when retried. */
+export function isTransientDatabaseError(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  if (cause instanceof DatabaseError) {
+    return TRANSIENT_SQLSTATE_PATTERN.test(cause.code ?? "");
+  }
+  if (!(cause instanceof Error)) {
+    return false;
+  }
+  const isNetworkError = "code" in cause && NETWORK_ERROR_CODES.includes(String(cause.code));
+  return isNetworkError || CONNECTION_MESSAGE_PATTERN.test(cause.message);
+}
+
+/** Describes `error` without the bound parameters and row values in a query error's message. */
+export function toLoggableError(error: unknown): Record<string, unknown> {
+  const query = error instanceof DrizzleQueryError ? error.query : undefined;
+  const cause = unwrapQueryError(error);
+  if (cause instanceof DatabaseError) {
+    return { sqlState: cause.code, constraint: cause.constraint, routine: cause.routine, query };
+  }
+  return { stack: cause instanceof Error ? cause.stack : String(cause), query };
+}
+
+function unwrapQueryError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}

@@ -1,0 +1,41 @@
+import { describe, expect, it } from "vitest";
+import { parseConfig } from "../../src/config/app-config.js";
+import { assertProductionConfig } from "../../src/config/production-config.js";
+import { TEST_ENVIRONMENT } from "../support/test-server.js";
+
+describe("parseConfig", () => {
+  it("names a missing variable", () => {
+    const environment = { ...TEST_ENVIRONMENT, DATABASE_URL: undefined };
+
+    expect(() => parseConfig(environment)).toThrow(/DATABASE_URL/);
+  });
+
+  it("treats an empty variable as unset", () => {
+    const config = parseConfig({ ...TEST_ENVIRONMENT, PORT: "", PUSH_WEBHOOK_URL: "" });
+
+    expect(config).toMatchObject({ port: 3000, pushWebhookUrl: null });
+  });
+
+  it("removes the trailing slash of PUBLIC_URL", () => {
+    const config = parseConfig({ ...TEST_ENVIRONMENT, PUBLIC_URL: "https://meltem.example/" });
+
+    expect(config.publicUrl).toBe("https://meltem.example");
+  });
+});
+
+describe("assertProductionConfig", () => {
+  it.each([
+    ["PUBLIC_URL", "http://meltem.example"],
+    ["PUSH_WEBHOOK_URL", "http://push.example/messages"],
+  ])("refuses an unencrypted %s", (variableName, url) => {
+    const config = parseConfig({ ...TEST_ENVIRONMENT, [variableName]: url });
+
+    expect(() => assertProductionConfig(config)).toThrow(variableName);
+  });
+
+  it("accepts an unencrypted push webhook on loopback", () => {
+    const config = parseConfig({ ...TEST_ENVIRONMENT, PUSH_WEBHOOK_URL: "http://127.0.0.1:8080" });
+
+    expect(() => assertProductionConfig(config)).not.toThrow();
+  });
+});
