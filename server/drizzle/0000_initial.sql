@@ -1,4 +1,7 @@
 CREATE TYPE "public"."amenity_kind" AS ENUM('wifi', 'parking', 'valet', 'info', 'lostfound', 'atm', 'ev', 'prayer', 'babychange', 'stepfree', 'pier', 'toilets', 'firstaid');--> statement-breakpoint
+CREATE TYPE "public"."booking_actor" AS ENUM('visitor', 'staff', 'system');--> statement-breakpoint
+CREATE TYPE "public"."booking_kind" AS ENUM('room', 'table', 'event', 'package', 'boat');--> statement-breakpoint
+CREATE TYPE "public"."booking_status" AS ENUM('pending', 'confirmed', 'declined', 'cancelled', 'completed', 'no_show');--> statement-breakpoint
 CREATE TYPE "public"."event_category" AS ENUM('concert', 'cinema', 'art', 'theatre', 'kids', 'sport', 'wellness');--> statement-breakpoint
 CREATE TYPE "public"."event_kind" AS ENUM('event', 'package', 'boat');--> statement-breakpoint
 CREATE TYPE "public"."room_kind" AS ENUM('room', 'suite', 'loft');--> statement-breakpoint
@@ -31,6 +34,66 @@ CREATE TABLE "audit_entries" (
 	"venue_id" uuid,
 	"changed_fields" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "booking_change_requests" (
+	"booking_id" uuid PRIMARY KEY NOT NULL,
+	"room_type_id" uuid NOT NULL,
+	"check_in" date NOT NULL,
+	"check_out" date NOT NULL,
+	"nights" jsonb NOT NULL,
+	"total_price" numeric(14, 2) NOT NULL,
+	"guests" smallint NOT NULL,
+	"children" smallint NOT NULL,
+	"child_ages" smallint[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "booking_history" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "booking_history_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"booking_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"status" "booking_status" NOT NULL,
+	"actor" "booking_actor" NOT NULL,
+	"staff_id" uuid,
+	"reason" text,
+	"released_ref_id" uuid,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code" text NOT NULL,
+	"kind" "booking_kind" NOT NULL,
+	"status" "booking_status" NOT NULL,
+	"status_reason" text,
+	"user_id" uuid,
+	"guest_name" text,
+	"guest_phone" text,
+	"venue_id" uuid NOT NULL,
+	"room_type_id" uuid,
+	"table_slot_id" uuid,
+	"event_session_id" uuid,
+	"service_date" date NOT NULL,
+	"start_at" timestamp with time zone NOT NULL,
+	"end_at" timestamp with time zone NOT NULL,
+	"guests" smallint NOT NULL,
+	"children" smallint DEFAULT 0 NOT NULL,
+	"child_ages" smallint[] DEFAULT '{}' NOT NULL,
+	"note" text,
+	"check_in" date,
+	"check_out" date,
+	"nights" jsonb,
+	"total_price" numeric(14, 2),
+	"checked_in_at" timestamp with time zone,
+	"idempotency_key_hash" text,
+	"request_hash" text,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "bookings_code_unique" UNIQUE("code"),
+	CONSTRAINT "bookings_reference_check" CHECK (num_nonnulls("bookings"."room_type_id", "bookings"."table_slot_id", "bookings"."event_session_id") = 1),
+	CONSTRAINT "bookings_party_check" CHECK ("bookings"."children" between 0 and "bookings"."guests")
 );
 --> statement-breakpoint
 CREATE TABLE "event_sessions" (
@@ -218,6 +281,15 @@ CREATE TABLE "venues" (
 );
 --> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_change_requests" ADD CONSTRAINT "booking_change_requests_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_change_requests" ADD CONSTRAINT "booking_change_requests_room_type_id_room_types_id_fk" FOREIGN KEY ("room_type_id") REFERENCES "public"."room_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_history" ADD CONSTRAINT "booking_history_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_history" ADD CONSTRAINT "booking_history_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_room_type_id_room_types_id_fk" FOREIGN KEY ("room_type_id") REFERENCES "public"."room_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_table_slot_id_table_slots_id_fk" FOREIGN KEY ("table_slot_id") REFERENCES "public"."table_slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_event_session_id_event_sessions_id_fk" FOREIGN KEY ("event_session_id") REFERENCES "public"."event_sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_sessions" ADD CONSTRAINT "event_sessions_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_programme_id_programmes_id_fk" FOREIGN KEY ("programme_id") REFERENCES "public"."programmes"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -230,6 +302,16 @@ ALTER TABLE "table_schedules" ADD CONSTRAINT "table_schedules_venue_id_venues_id
 ALTER TABLE "table_slots" ADD CONSTRAINT "table_slots_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_sessions" ADD CONSTRAINT "user_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_venue_id_id_index" ON "audit_entries" USING btree ("venue_id","id");--> statement-breakpoint
+CREATE INDEX "booking_history_booking_id_index" ON "booking_history" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "bookings_user_id_start_at_id_index" ON "bookings" USING btree ("user_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_service_date_start_at_id_index" ON "bookings" USING btree ("service_date","start_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_venue_id_service_date_start_at_id_index" ON "bookings" USING btree ("venue_id","service_date","start_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_status_end_at_index" ON "bookings" USING btree ("status","end_at");--> statement-breakpoint
+CREATE INDEX "bookings_idempotency_key_hash_index" ON "bookings" USING btree ("idempotency_key_hash");--> statement-breakpoint
+CREATE INDEX "bookings_room_type_id_index" ON "bookings" USING btree ("room_type_id") WHERE "bookings"."room_type_id" is not null;--> statement-breakpoint
+CREATE INDEX "bookings_table_slot_id_index" ON "bookings" USING btree ("table_slot_id") WHERE "bookings"."table_slot_id" is not null;--> statement-breakpoint
+CREATE INDEX "bookings_event_session_id_index" ON "bookings" USING btree ("event_session_id") WHERE "bookings"."event_session_id" is not null;--> statement-breakpoint
+CREATE INDEX "bookings_guest_name_search_index" ON "bookings" USING gin (to_tsvector('simple', regexp_replace(normalize(translate(replace("guest_name", 'ß', 'ss'), 'IıØøŁłĐđ''’', 'iioolldd'), NFD), '[\u0300-\u036f]', '', 'g'))) WHERE "bookings"."guest_name" is not null;--> statement-breakpoint
 CREATE INDEX "event_sessions_event_id_starts_at_index" ON "event_sessions" USING btree ("event_id","starts_at");--> statement-breakpoint
 CREATE INDEX "event_sessions_starts_at_index" ON "event_sessions" USING btree ("starts_at");--> statement-breakpoint
 CREATE INDEX "events_venue_id_index" ON "events" USING btree ("venue_id");--> statement-breakpoint
