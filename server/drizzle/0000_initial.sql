@@ -24,6 +24,18 @@ CREATE TABLE "amenities" (
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" jsonb NOT NULL,
+	"summary" jsonb NOT NULL,
+	"body" jsonb NOT NULL,
+	"photos" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"staff_id" uuid NOT NULL,
@@ -94,6 +106,20 @@ CREATE TABLE "bookings" (
 	CONSTRAINT "bookings_code_unique" UNIQUE("code"),
 	CONSTRAINT "bookings_reference_check" CHECK (num_nonnulls("bookings"."room_type_id", "bookings"."table_slot_id", "bookings"."event_session_id") = 1),
 	CONSTRAINT "bookings_party_check" CHECK ("bookings"."children" between 0 and "bookings"."guests")
+);
+--> statement-breakpoint
+CREATE TABLE "destination" (
+	"id" smallint PRIMARY KEY DEFAULT 1 NOT NULL,
+	"name" jsonb NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"address" text NOT NULL,
+	"phone" text NOT NULL,
+	"email" text NOT NULL,
+	"arrival_options" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"origins" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "destination_single_row_check" CHECK ("destination"."id" = 1)
 );
 --> statement-breakpoint
 CREATE TABLE "event_sessions" (

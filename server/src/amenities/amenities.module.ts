@@ -1,4 +1,10 @@
 import { Module } from "@nestjs/common";
+import { AmenitiesController } from "./amenities.controller.js";
+import { AmenitiesRepository } from "./amenities.repository.js";
+import { AmenitiesService } from "./amenities.service.js";
 
-@Module({})
+@Module({
+  controllers: [AmenitiesController],
+  providers: [AmenitiesRepository, AmenitiesService],
+})
 export class AmenitiesModule {}

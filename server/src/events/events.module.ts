@@ -1,4 +1,10 @@
 import { Module } from "@nestjs/common";
+import { EventsController } from "./events.controller.js";
+import { EventsRepository } from "./events.repository.js";
+import { EventsService } from "./events.service.js";
 
-@Module({})
+@Module({
+  controllers: [EventsController],
+  providers: [EventsRepository, EventsService],
+})
 export class EventsModule {}

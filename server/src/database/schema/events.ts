@@ -100,5 +100,6 @@ export const eventSessions = pgTable(
   ],
 );
 
+export type ProgrammeRow = typeof programmes.$inferSelect;
 export type EventRow = typeof events.$inferSelect;
 export type EventSessionRow = typeof eventSessions.$inferSelect;

@@ -1,0 +1,53 @@
+import { Inject, Injectable } from "@nestjs/common";
+import type { Staff } from "../access/principals.js";
+import { recordAuditEntry } from "../audit/record-audit-entry.js";
+import { ProblemException } from "../common/problem.js";
+import type { Database, Executor } from "../database/database.js";
+import { DATABASE } from "../database/database.module.js";
+import type { PhotoReference } from "../database/schema/columns.js";
+import { encodePhoto } from "./encode-photo.js";
+import { toStaffPhoto } from "./photo.mapper.js";
+import { PhotosRepository } from "./photos.repository.js";
+import type { PhotoSize, StaffPhoto } from "./photos.schemas.js";
+
+@Injectable()
+export class PhotosService {
+  constructor(
+    @Inject(DATABASE) private readonly database: Database,
+    private readonly repository: PhotosRepository,
+  ) {}
+
+  async uploadPhoto(staff: Staff, file: Buffer): Promise<StaffPhoto> {
+    const encodedPhoto = await encodePhoto(file);
+    return this.database.transaction(async transaction => {
+      const reference = await this.repository.insertPhoto(transaction, encodedPhoto);
+      await recordAuditEntry(transaction, staff, {
+        action: "create",
+        entityType: "photo",
+        entityId: reference.id,
+        entityLabel: reference.id,
+      });
+      return toStaffPhoto(reference);
+    });
+  }
+
+  /** The value for a `photos` column, in the order of `photoIds`. */
+  async resolveReferences(executor: Executor, photoIds: string[]): Promise<PhotoReference[]> {
+    const references = await this.repository.listReferences(executor, photoIds);
+    return photoIds.map(photoId => {
+      const reference = references.find(({ id }) => id === photoId);
+      if (!reference) {
+        throw new ProblemException("invalid_request", `photoIds: photo ${photoId} does not exist`);
+      }
+      return reference;
+    });
+  }
+
+  async getImage(id: string, size: PhotoSize): Promise<Buffer> {
+    const image = await this.repository.findImage(id, size);
+    if (!image) {
+      throw new ProblemException("not_found", `Photo ${id} does not exist`);
+    }
+    return image;
+  }
+}
