@@ -6,6 +6,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useAnnouncement } from "../hooks/useAnnouncement";
+import { joinLabels } from "../joinLabels";
 import { colors, radii, sizes, spacing, type Tone, tones } from "../tokens";
 import { type Action, Button } from "./Button";
 import { Icon } from "./Icon";
@@ -38,7 +39,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { foreground, background } = tones[tone];
   const isAlert = tone === "warning" || tone === "danger";
-  useAnnouncement(isAlert ? [title, message].filter(Boolean).join(". ") : undefined);
+  useAnnouncement(isAlert ? joinLabels(title, message) : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>

@@ -17,6 +17,7 @@ export const typography = {
   bodyLarge: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 24 },
   body: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 22 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 20 },
+  captionSmall: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -1,0 +1,81 @@
+import type { LucideIcon } from "lucide-react-native";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import type { ReactElement } from "react";
+import { Keyboard, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { joinLabels } from "../joinLabels";
+import { colors, layout, radii, sizes, spacing } from "../tokens";
+import { Field } from "./Field";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type SelectFieldProps = {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  hideLabel?: boolean;
+  value: string | undefined;
+  placeholder?: string;
+  onPress: () => void;
+  /** A leading icon, which replaces the chevron. */
+  icon?: LucideIcon;
+  error?: string;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Shows a chosen value and opens the sheet that changes it. */
+export function SelectField({
+  label,
+  hideLabel = false,
+  value,
+  placeholder,
+  onPress,
+  icon,
+  error,
+  disabled,
+  style,
+}: SelectFieldProps): ReactElement {
+  function openPicker(): void {
+    Keyboard.dismiss();
+    onPress();
+  }
+
+  return (
+    <Field label={hideLabel ? undefined : label} error={error} style={style}>
+      <Touchable
+        aria-label={joinLabels(label, value)}
+        accessibilityHint={error}
+        disabled={disabled}
+        onPress={openPicker}
+        style={[styles.box, Boolean(error) && styles.invalid, disabled && styles.disabled]}
+      >
+        {icon && <Icon icon={icon} color="accent" />}
+        <Text
+          variant={value ? "label" : "body"}
+          color={value ? "text" : "textSecondary"}
+          style={styles.value}
+        >
+          {value ?? placeholder}
+        </Text>
+        {!icon && <Icon icon={ChevronDown} color="textSecondary" />}
+      </Touchable>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    ...layout.row,
+    gap: spacing.sm,
+    minHeight: sizes.field,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderWidth: 2,
+    borderColor: colors.field,
+    borderRadius: radii.control,
+    backgroundColor: colors.field,
+  },
+  invalid: { borderColor: colors.danger, backgroundColor: colors.surface },
+  disabled: { opacity: 0.5 },
+  value: { flexGrow: 1, flexShrink: 1 },
+});

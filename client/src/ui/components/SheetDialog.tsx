@@ -1,0 +1,122 @@
+import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
+import X from "lucide-react-native/icons/x";
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { ScrollView } from "react-native-gesture-handler";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import Animated, { FadeIn, FadeOut, SlideOutDown } from "react-native-reanimated";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAndroidBackButton } from "../hooks/useAndroidBackButton";
+import { useAnnouncement } from "../hooks/useAnnouncement";
+import { applyOpacity, colors, layout, spacing } from "../tokens";
+import { ButtonRow } from "./ButtonRow";
+import { IconButton } from "./IconButton";
+import { SheetBackground } from "./SheetBackground";
+import { SheetHandle } from "./SheetHandle";
+import { useHideAppFromScreenReaders } from "./SheetProvider";
+import { Text } from "./Text";
+
+export type SheetDialogProps = {
+  title: string;
+  closeLabel: string;
+  onClose: () => void;
+  /** Set to false whenever `onClose` may leave the sheet open: a swipe can't be refused. */
+  swipeToClose?: boolean;
+  /** Buttons pinned under the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+const TRANSITION_DURATION_MS = 280;
+/** Points of movement before a drag moves the sheet, so that scroll views inside activate first. */
+const DRAG_THRESHOLD: [number, number] = [-16, 16];
+
+/** The mounted part of `Sheet`. */
+export function SheetDialog({
+  title,
+  closeLabel,
+  onClose,
+  swipeToClose = true,
+  footer,
+  children,
+}: SheetDialogProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const maxHeight = useSafeAreaFrame().height - insets.top - spacing.sm;
+  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  const paddingBottom = Math.max(insets.bottom + spacing.xs, keyboardHeight + spacing.md);
+
+  useAndroidBackButton(onClose);
+  useHideAppFromScreenReaders();
+  useAnnouncement(title);
+
+  return (
+    <>
+      <Animated.View
+        aria-hidden
+        entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+        exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable tabIndex={-1} onPress={() => onClose()} style={styles.backdrop} />
+      </Animated.View>
+      <Animated.View
+        exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
+        pointerEvents="box-none"
+        style={StyleSheet.absoluteFill}
+      >
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={SheetBackground}
+          handleComponent={null}
+          activeOffsetY={DRAG_THRESHOLD}
+          failOffsetX={DRAG_THRESHOLD}
+          enablePanDownToClose={swipeToClose}
+          onClose={onClose}
+        >
+          <BottomSheetView>
+            <View
+              role="dialog"
+              aria-label={title}
+              onAccessibilityEscape={onClose}
+              style={{ maxHeight, paddingBottom }}
+            >
+              <SheetHandle />
+              <View style={styles.header}>
+                <Text role="heading" variant="heading" style={layout.fill}>
+                  {title}
+                </Text>
+                <IconButton icon={X} aria-label={closeLabel} onPress={onClose} />
+              </View>
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+              {footer && (
+                <View style={styles.footer}>
+                  <ButtonRow>{footer}</ButtonRow>
+                </View>
+              )}
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </Animated.View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: applyOpacity(colors.scrim, 0.5) },
+  header: { ...layout.row, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+});
