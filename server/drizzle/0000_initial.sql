@@ -200,6 +200,25 @@ CREATE TABLE "room_types" (
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "map_closures" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"edge_ids" text[] NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone,
+	"reason" jsonb,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "map_closures_period" CHECK ("map_closures"."ends_at" > "map_closures"."starts_at")
+);
+--> statement-breakpoint
+CREATE TABLE "site_maps" (
+	"id" smallint PRIMARY KEY DEFAULT 1 NOT NULL,
+	"nodes" jsonb NOT NULL,
+	"edges" jsonb NOT NULL,
+	"areas" jsonb NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "site_maps_single_row" CHECK ("site_maps"."id" = 1)
+);
+--> statement-breakpoint
 CREATE TABLE "staff_members" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,

@@ -1,3 +1,5 @@
+import type { LocalizedText } from "../database/schema/columns.js";
+
 export const EDGE_KINDS = ["path", "road", "stairs", "ramp", "lift"] as const;
 export type EdgeKind = (typeof EDGE_KINDS)[number];
 
@@ -15,11 +17,6 @@ export const AREA_KINDS = [
   "building",
 ] as const;
 export type AreaKind = (typeof AREA_KINDS)[number];
-
-export interface LocalizedText {
-  tr: string;
-  en: string;
-}
 
 export type Position = [lon: number, lat: number];
 
@@ -62,4 +59,15 @@ export interface SiteGraph {
 export interface SiteMap extends SiteGraph {
   /** In drawing order, bottom first. */
   areas: SiteArea[];
+}
+
+export const POI_TYPES = ["venue", "amenity"] as const;
+
+/** A point of interest: a venue or an amenity. */
+export interface Poi extends MapLocation {
+  id: string;
+  type: (typeof POI_TYPES)[number];
+  name: LocalizedText;
+  mapNodeId: string | null;
+  isArchived: boolean;
 }

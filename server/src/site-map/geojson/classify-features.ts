@@ -12,7 +12,7 @@ export interface GraphFeature {
   reference: FeatureReference;
   tags: Tags;
   positions: Position[];
-  /** Ascending. Empty for a lift without a `level` tag, which serves every level. */
+  /** Ascending. Empty for a lift or a barrier without a `level` tag. */
   levels: number[];
 }
 
@@ -75,7 +75,7 @@ export function classifyFeatures(features: Feature[]): ClassifiedFeatures {
     } else if (highway !== undefined && lines.length > 0) {
       appendParts(result.paths, feature, lines, DEFAULT_LEVELS);
     } else if (getKeyword(feature.tags, "wheelchair") === "no" && points.length > 0) {
-      appendParts(result.barriers, feature, points, DEFAULT_LEVELS);
+      appendParts(result.barriers, feature, points, []);
     } else if (areaKind !== undefined && polygons.length > 0) {
       const name = getLocalizedTag(feature.tags, "name");
       for (const rings of polygons) result.areas.push({ kind: areaKind, name, rings });

@@ -18,6 +18,12 @@ function getEndPositions({ positions }: GraphFeature): Position[] {
   return [...positions.slice(0, 1), ...positions.slice(-1)];
 }
 
+/** A spiral ends above its start, so both directions are equivalent and upward is selected. */
+function getSlopeSign({ positions, tags }: GraphFeature): number {
+  const isSpiral = positions.at(0)?.join() === positions.at(-1)?.join();
+  return isSpiral ? 1 : getInclineSign(tags);
+}
+
 /** Maps each position where connectors meet end to end to the levels that they have in common. */
 function findLandingLevels(connectors: GraphFeature[]): Map<string, number[]> {
   const commonLevels = new Map<string, number[]>();
@@ -66,19 +72,21 @@ export function resolveConnectorLevels(
   }
 
   return connectors.flatMap(connector => {
-    const { positions, levels, tags } = connector;
+    const { positions, levels } = connector;
     const [startLevels = [], endLevels = []] = getEndPositions(connector).map(position =>
       getCandidateLevels(position, levels),
     );
 
-    return selectEndLevels(startLevels, endLevels, getInclineSign(tags)).map(({ start, end }) => {
-      const vertices = positions.map((position, index) => {
-        if (index === 0) return { position, level: start };
-        if (index === positions.length - 1) return { position, level: end };
-        const [pathNode] = builder.findNodes(position, levels);
-        return { position, level: pathNode?.level ?? Math.min(start, end) };
-      });
-      return { connector, vertices };
-    });
+    return selectEndLevels(startLevels, endLevels, getSlopeSign(connector)).map(
+      ({ start, end }) => {
+        const vertices = positions.map((position, index) => {
+          if (index === 0) return { position, level: start };
+          if (index === positions.length - 1) return { position, level: end };
+          const [pathNode] = builder.findNodes(position, levels);
+          return { position, level: pathNode?.level ?? Math.min(start, end) };
+        });
+        return { connector, vertices };
+      },
+    );
   });
 }

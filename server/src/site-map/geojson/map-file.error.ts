@@ -6,6 +6,8 @@ export type MapFileErrorReason =
   | "unsupported_crs"
   | "invalid_feature"
   | "invalid_level"
+  | "text_too_long"
+  | "too_many_positions"
   | "no_paths";
 
 export interface FeatureReference {

@@ -51,6 +51,8 @@ const featureHeaderSchema = z.object({
   type: z.literal("Feature"),
   properties: z.record(z.string(), z.unknown()).nullish(),
 });
+/** RFC 7946 lets a reader treat empty coordinates, which QGIS writes, as a null geometry. */
+const emptyFeatureSchema = z.object({ geometry: z.object({ coordinates: z.tuple([]) }) });
 const featureGeometrySchema = z.object({ geometry: geometrySchema.nullish() });
 
 const collectionSchema = z.object({
@@ -102,10 +104,9 @@ function parseFeature(input: unknown, featureNumber: number): Feature {
   const reference = { featureNumber, featureName };
 
   const body = featureGeometrySchema.safeParse(input);
-  if (!body.success) {
-    throw new MapFileError("invalid_feature", formatFirstIssue(body.error), reference);
-  }
-  return { reference, tags, geometry: body.data.geometry ?? null };
+  if (body.success) return { reference, tags, geometry: body.data.geometry ?? null };
+  if (emptyFeatureSchema.safeParse(input).success) return { reference, tags, geometry: null };
+  throw new MapFileError("invalid_feature", formatFirstIssue(body.error), reference);
 }
 
 export function parseFeatures(content: Uint8Array): Feature[] {

@@ -1,4 +1,4 @@
-import type { LocalizedText } from "../site-map.types.js";
+import type { LocalizedText } from "../../database/schema/columns.js";
 
 /** OpenStreetMap tags with lower-case keys and trimmed, non-empty values. */
 export type Tags = ReadonlyMap<string, string>;
