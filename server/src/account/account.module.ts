@@ -1,4 +1,7 @@
 import { Module } from "@nestjs/common";
+import { AccountController } from "./account.controller.js";
+import { AccountRepository } from "./account.repository.js";
+import { AccountService } from "./account.service.js";
 
-@Module({})
+@Module({ controllers: [AccountController], providers: [AccountRepository, AccountService] })
 export class AccountModule {}

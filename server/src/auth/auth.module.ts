@@ -1,4 +1,5 @@
 import { Module } from "@nestjs/common";
+import { RateLimitModule } from "../rate-limit/rate-limit.module.js";
 
-@Module({})
+@Module({ imports: [RateLimitModule] })
 export class AuthModule {}
