@@ -52,6 +52,8 @@ export const roomTypes = pgTable(
     photos: photosColumn,
     archivedAt: timestamp({ withTimezone: true }),
     version: versionColumn,
+    /** The version of the allotments and rates in `roomNights`. Bookings leave it unchanged. */
+    inventoryVersion: integer().notNull().default(1),
     createdAt: createdAtColumn,
   },
   table => [index().on(table.venueId)],
@@ -77,3 +79,4 @@ export const roomNights = pgTable(
 );
 
 export type RoomTypeRow = typeof roomTypes.$inferSelect;
+export type RoomNightRow = typeof roomNights.$inferSelect;

@@ -5,6 +5,7 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -14,6 +15,7 @@ import {
   unique,
   uuid,
 } from "drizzle-orm/pg-core";
+import { versionColumn } from "./columns.js";
 import { venues } from "./venues.js";
 
 export const mealEnum = pgEnum("meal", ["breakfast", "brunch", "lunch", "dinner"]);
@@ -29,7 +31,7 @@ export const tableSchedules = pgTable(
     /** 0 is Sunday. */
     weekday: smallint().notNull(),
     firstTime: text().notNull(),
-    /** The last arrival. A time before `firstTime` is after midnight. */
+    /** The last arrival. Only a dinner's may be after midnight. */
     lastTime: text().notNull(),
     intervalMinutes: smallint().notNull(),
     durationMinutes: smallint().notNull(),
@@ -38,6 +40,31 @@ export const tableSchedules = pgTable(
   },
   table => [primaryKey({ columns: [table.venueId, table.meal, table.weekday] })],
 );
+
+export type MealHours = Omit<typeof tableSchedules.$inferSelect, "venueId" | "meal" | "weekday">;
+
+/** Replaces the weekly schedule of one meal on one date. */
+export const tableScheduleExceptions = pgTable(
+  "table_schedule_exceptions",
+  {
+    venueId: uuid()
+      .notNull()
+      .references(() => venues.id, { onDelete: "cascade" }),
+    date: date().notNull(),
+    meal: mealEnum().notNull(),
+    /** Null closes the meal. */
+    hours: jsonb().$type<MealHours>(),
+  },
+  table => [primaryKey({ columns: [table.venueId, table.date, table.meal] })],
+);
+
+/** One version for a venue's weekly schedule and exceptions. It is 0 while there is no row. */
+export const tableScheduleVersions = pgTable("table_schedule_versions", {
+  venueId: uuid()
+    .primaryKey()
+    .references(() => venues.id, { onDelete: "cascade" }),
+  version: versionColumn,
+});
 
 export const tableSlots = pgTable(
   "table_slots",
