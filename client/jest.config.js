@@ -8,7 +8,7 @@ const aliases = {
   "^@test/(.*)$": "<rootDir>/test/$1",
 };
 
-// These packages publish JSX, Flow or ES modules.
+// These packages publish JSX, Flow, ES modules or assets.
 const untranspiledPackages = [
   "@?react-native",
   "@?expo",
@@ -17,6 +17,7 @@ const untranspiledPackages = [
   "@gorhom",
   "@sentry/react-native",
   "@shopify/flash-list",
+  "pretendard-std",
 ];
 
 function createNativeProject(platform) {
@@ -30,6 +31,8 @@ function createNativeProject(platform) {
       ...aliases,
       // jest-expo stubs fetch, so only axios's Node build reaches the mock server.
       "^axios$": require.resolve("axios"),
+      // The entry that Metro uses. Worklets in the CommonJS build capture all of react-native.
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
       "^lucide-react-native/icons/(.*)$": `${lucideDirectory}/icons/$1.js`,
     },
   };
