@@ -1,19 +1,24 @@
 import { index, pgEnum, pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
 import { createdAtColumn, LOCALES } from "./columns.js";
+import { createNameSearchVector } from "./name-search.js";
 
 export const localeEnum = pgEnum("locale", LOCALES);
 
-export const users = pgTable("users", {
-  id: uuid().primaryKey().defaultRandom(),
-  /** The server's own sign-in subject; no vendor identity is stored. */
-  authSubject: uuid().notNull().defaultRandom(),
-  email: text().notNull().unique(),
-  /** Empty until the visitor gives a name. */
-  name: text().notNull().default(""),
-  phone: text(),
-  locale: localeEnum().notNull(),
-  createdAt: createdAtColumn,
-});
+export const users = pgTable(
+  "users",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** The server's own sign-in subject; no vendor identity is stored. */
+    authSubject: uuid().notNull().defaultRandom(),
+    email: text().notNull().unique(),
+    /** Empty until the visitor gives a name. */
+    name: text().notNull().default(""),
+    phone: text(),
+    locale: localeEnum().notNull(),
+    createdAt: createdAtColumn,
+  },
+  table => [index("users_name_search_index").using("gin", createNameSearchVector(table.name))],
+);
 
 export const userSessions = pgTable(
   "user_sessions",
