@@ -38,6 +38,6 @@ export class SiteMapService {
    */
   async findNearestNodeId(transaction: Executor, location: MapLocation): Promise<string | null> {
     const { nodes } = await this.siteMapRepository.getGraphForShare(transaction);
-    return findNearestNode(nodes, location)?.nodeId ?? null;
+    return findNearestNode(nodes, location)?.id ?? null;
   }
 }

@@ -1,7 +1,7 @@
 import type { SiteGraph, SiteNode } from "../site-map.types.js";
+import { getPlanarOffset } from "./planar-offset.js";
 
 const MATCH_TOLERANCE_METERS = 1;
-const METERS_PER_LATITUDE_DEGREE = 111_000;
 
 interface Segment {
   edgeId: string;
@@ -20,19 +20,15 @@ function listSegments({ nodes, edges }: SiteGraph): Segment[] {
   });
 }
 
-/** Uses a planar approximation, and accepts the zero-length segment of a lift. */
 function isOnSegment(node: SiteNode, { from, to }: Segment): boolean {
-  const longitudeScale = Math.cos((from.lat * Math.PI) / 180);
-  const segmentX = (to.lon - from.lon) * longitudeScale;
-  const segmentY = to.lat - from.lat;
-  const nodeX = (node.lon - from.lon) * longitudeScale;
-  const nodeY = node.lat - from.lat;
-  const squaredLength = segmentX ** 2 + segmentY ** 2;
-  const projection =
-    squaredLength === 0 ? 0 : (nodeX * segmentX + nodeY * segmentY) / squaredLength;
+  const end = getPlanarOffset(from, to);
+  const point = getPlanarOffset(from, node);
+  // Zero for a vertical lift.
+  const squaredLength = end.x ** 2 + end.y ** 2;
+  const projection = squaredLength === 0 ? 0 : (point.x * end.x + point.y * end.y) / squaredLength;
   const fraction = Math.min(Math.max(projection, 0), 1);
-  const degrees = Math.hypot(nodeX - fraction * segmentX, nodeY - fraction * segmentY);
-  return degrees * METERS_PER_LATITUDE_DEGREE <= MATCH_TOLERANCE_METERS;
+  const distanceMeters = Math.hypot(point.x - fraction * end.x, point.y - fraction * end.y);
+  return distanceMeters <= MATCH_TOLERANCE_METERS;
 }
 
 function containsSegment(outer: Segment, inner: Segment): boolean {

@@ -1,21 +1,17 @@
-import { getDistance } from "geolib";
 import type { MapLocation, SiteNode } from "../site-map.types.js";
-
-interface NearestNode {
-  nodeId: string;
-  distanceMeters: number;
-}
-
-const ACCURACY_METERS = 0.01;
+import { getPlanarOffset } from "./planar-offset.js";
 
 /** Returns null if no node is on the level of `location`. */
-export function findNearestNode(nodes: SiteNode[], location: MapLocation): NearestNode | null {
-  let nearest: NearestNode | null = null;
+export function findNearestNode(nodes: SiteNode[], location: MapLocation): SiteNode | null {
+  let nearestNode: SiteNode | null = null;
+  let minSquaredDistance = Infinity;
   for (const node of nodes.filter(({ level }) => level === location.level)) {
-    const distanceMeters = getDistance(location, node, ACCURACY_METERS);
-    if (nearest === null || distanceMeters < nearest.distanceMeters) {
-      nearest = { nodeId: node.id, distanceMeters };
+    const { x, y } = getPlanarOffset(location, node);
+    const squaredDistance = x ** 2 + y ** 2;
+    if (squaredDistance < minSquaredDistance) {
+      nearestNode = node;
+      minSquaredDistance = squaredDistance;
     }
   }
-  return nearest;
+  return nearestNode;
 }

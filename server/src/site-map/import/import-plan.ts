@@ -1,3 +1,4 @@
+import { getDistance } from "geolib";
 import type { MapClosureRow } from "../../database/schema/site-map.js";
 import type { ParsedSiteMap } from "../geojson/parse-site-map.js";
 import { EdgeMatcher } from "../graph/edge-matcher.js";
@@ -30,9 +31,9 @@ export interface ImportPlan {
 }
 
 function attachPoi(poi: Poi, { nodes }: SiteGraph): AttachedPoi {
-  const nearest = findNearestNode(nodes, poi);
-  if (nearest === null) return { ...poi, mapNodeId: null, distanceMeters: null };
-  return { ...poi, mapNodeId: nearest.nodeId, distanceMeters: Math.round(nearest.distanceMeters) };
+  const node = findNearestNode(nodes, poi);
+  if (node === null) return { ...poi, mapNodeId: null, distanceMeters: null };
+  return { ...poi, mapNodeId: node.id, distanceMeters: getDistance(poi, node) };
 }
 
 function matchClosure(closure: MapClosureRow, edgeMatcher: EdgeMatcher): ClosureMatch {
