@@ -12,6 +12,7 @@ test.each([
   ["formatShortDate", ["2027-06-13"], "Sun 13", "13 Haz Paz"],
   ["formatDateWithYear", ["2027-08-28"], "28 August 2027", "28 Ağustos 2027"],
   ["formatMonth", ["2027-06-01"], "June 2027", "Haziran 2027"],
+  ["formatMonthName", ["2027-02-01"], "February", "Şubat"],
   ["formatWeekday", ["2027-06-09"], "Wednesday", "Çarşamba"],
   ["formatShortWeekday", ["2027-06-09"], "Wed", "Çar"],
   ["formatDateRange", ["2027-06-18", "2027-06-18"], "18 June", "18 Haziran"],

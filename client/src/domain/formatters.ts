@@ -23,6 +23,14 @@ const DATE_PATTERNS = {
   tr: { short: "d MMM EEE", medium: "d MMMM EEE", long: "d MMMM EEEE" },
 };
 
+// Constructing an Intl.NumberFormat is slow on Hermes, so each is built once.
+const NUMBER_FORMATS = { en: new Intl.NumberFormat("en"), tr: new Intl.NumberFormat("tr") };
+const TWO_DECIMALS = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
+const TWO_DECIMAL_FORMATS = {
+  en: new Intl.NumberFormat("en", TWO_DECIMALS),
+  tr: new Intl.NumberFormat("tr", TWO_DECIMALS),
+};
+
 export interface Formatters {
   /** "Sat 12 June" */
   formatDate(date: IsoDate): string;
@@ -36,6 +44,8 @@ export interface Formatters {
   formatDateWithYear(date: IsoDate): string;
   /** "June 2027" */
   formatMonth(date: IsoDate): string;
+  /** "June" */
+  formatMonthName(date: IsoDate): string;
   /** "Saturday" */
   formatWeekday(date: IsoDate): string;
   /** "Sat" */
@@ -60,11 +70,6 @@ export interface Formatters {
 
 export function createFormatters(locale: Locale, t: TFunction): Formatters {
   const patterns = DATE_PATTERNS[locale];
-  const numberFormat = new Intl.NumberFormat(locale);
-  const twoDecimalFormat = new Intl.NumberFormat(locale, {
-    minimumFractionDigits: 2,
-    maximumFractionDigits: 2,
-  });
 
   function formatWithPattern(date: IsoDate, pattern: string): string {
     return format(parseISO(date), pattern, { locale: DATE_LOCALES[locale] });
@@ -115,7 +120,8 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
   // Hermes formats currencies inconsistently, so the sign is added to a plain number.
   function formatPrice(amount: string | number): string {
     const value = Number(amount);
-    return `₺${(Number.isInteger(value) ? numberFormat : twoDecimalFormat).format(value)}`;
+    const formats = Number.isInteger(value) ? NUMBER_FORMATS : TWO_DECIMAL_FORMATS;
+    return `₺${formats[locale].format(value)}`;
   }
 
   return {
@@ -125,6 +131,7 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
     formatDayAndMonth,
     formatDateWithYear: date => formatWithPattern(date, "d MMMM yyyy"),
     formatMonth,
+    formatMonthName: date => formatWithPattern(date, "LLLL"),
     formatWeekday: date => formatWithPattern(date, "EEEE"),
     formatShortWeekday: date => formatWithPattern(date, "EEE"),
     formatDateRange,
@@ -134,7 +141,7 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
     formatRelativeDateTime,
     formatTimeRange: (start, end) => `${getIstanbulTime(start)}–${getIstanbulTime(end)}`,
     formatDuration,
-    formatNumber: value => numberFormat.format(value),
+    formatNumber: value => NUMBER_FORMATS[locale].format(value),
     formatPrice,
   };
 }

@@ -11,9 +11,13 @@ export const common = {
   retry: "Try again",
   seeAll: "See all",
   loading: "Loading",
+  loadFailed: "This didn’t load",
+  notFound: "We couldn’t find that",
   today: "Today",
   tonight: "Tonight",
   tomorrow: "Tomorrow",
+  previousMonth: "Previous month",
+  nextMonth: "Next month",
   duration: {
     minutes: "{{minutes}} min",
     hours: "{{hours}} h",

@@ -19,9 +19,13 @@ export const common: typeof en = {
   retry: "Tekrar dene",
   seeAll: "Tümünü gör",
   loading: "Yükleniyor",
+  loadFailed: "İçerik yüklenemedi",
+  notFound: "Aradığınızı bulamadık",
   today: "Bugün",
   tonight: "Bu akşam",
   tomorrow: "Yarın",
+  previousMonth: "Önceki ay",
+  nextMonth: "Sonraki ay",
   duration: {
     minutes: "{{minutes}} dk",
     hours: "{{hours}} sa",

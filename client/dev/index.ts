@@ -1,0 +1,5 @@
+import { registerApp } from "@/registerApp";
+import { nativeServices } from "@/services/native";
+import { getDevApiUrl } from "./getDevApiUrl";
+
+registerApp({ ...nativeServices, apiUrl: getDevApiUrl() });

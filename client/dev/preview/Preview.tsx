@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { App } from "@/App";
+import type { Services } from "@/services/Services";
+import { getDevApiUrl } from "../getDevApiUrl";
+import { browserTokenStorage } from "./browserTokenStorage";
+
+const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+
+const services: Services = {
+  apiUrl: getDevApiUrl(),
+  tokenStorage: browserTokenStorage,
+};
+
+export function Preview(): ReactElement {
+  const { width, height } = useWindowDimensions();
+
+  return (
+    <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
+      <SafeAreaInsetsContext value={PHONE_INSETS}>
+        <App services={services} />
+      </SafeAreaInsetsContext>
+    </SafeAreaFrameContext>
+  );
+}

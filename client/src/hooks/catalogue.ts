@@ -1,0 +1,87 @@
+import {
+  type Amenity,
+  type Article,
+  type Destination,
+  type Event,
+  getDestination,
+  listAmenities,
+  listArticles,
+  listEvents,
+  listProgrammes,
+  listVenues,
+  type Programme,
+  type Venue,
+} from "@meltem/api-client";
+import { queryOptions, type UseQueryResult, useQuery } from "@tanstack/react-query";
+
+const venuesQuery = queryOptions({
+  queryKey: ["catalogue", "venues"],
+  queryFn: async () => (await listVenues()).data,
+});
+
+const eventsQuery = queryOptions({
+  queryKey: ["catalogue", "events"],
+  queryFn: async () => (await listEvents()).data,
+});
+
+export function useDestinationQuery(): UseQueryResult<Destination> {
+  return useQuery({
+    queryKey: ["catalogue", "destination"],
+    queryFn: async () => (await getDestination()).data,
+  });
+}
+
+export function useVenuesQuery(): UseQueryResult<Venue[]> {
+  return useQuery(venuesQuery);
+}
+
+/** The data is null if the catalogue has no venue with `venueId`. */
+export function useVenueQuery(venueId: string): UseQueryResult<Venue | null> {
+  return useQuery({
+    ...venuesQuery,
+    select: venues => venues.find(venue => venue.id === venueId) ?? null,
+  });
+}
+
+export function useEventsQuery(): UseQueryResult<Event[]> {
+  return useQuery(eventsQuery);
+}
+
+/** The data is null if the catalogue has no event with `eventId`. */
+export function useEventQuery(eventId: string): UseQueryResult<Event | null> {
+  return useQuery({
+    ...eventsQuery,
+    select: events => events.find(event => event.id === eventId) ?? null,
+  });
+}
+
+export function useProgrammesQuery(): UseQueryResult<Programme[]> {
+  return useQuery({
+    queryKey: ["catalogue", "programmes"],
+    queryFn: async () => (await listProgrammes()).data,
+  });
+}
+
+export function useAmenitiesQuery(): UseQueryResult<Amenity[]> {
+  return useQuery({
+    queryKey: ["catalogue", "amenities"],
+    queryFn: async () => (await listAmenities()).data,
+  });
+}
+
+export function useArticlesQuery(): UseQueryResult<Article[]> {
+  return useQuery({
+    queryKey: ["catalogue", "articles"],
+    queryFn: async () => (await listArticles()).data,
+  });
+}
+
+/** Keeps the whole catalogue cached and current, so that unvisited screens work offline too. */
+export function useCatalogueSync(): void {
+  useDestinationQuery();
+  useVenuesQuery();
+  useEventsQuery();
+  useProgrammesQuery();
+  useAmenitiesQuery();
+  useArticlesQuery();
+}

@@ -1,0 +1,16 @@
+import type { Photo, PhotoSize } from "@meltem/api-client";
+import type { PictureSource } from "@/ui/components/Picture";
+import { useServices } from "./useServices";
+
+type ResolvePhoto = (photo: Photo | undefined, size?: PhotoSize) => PictureSource;
+
+/** Returns a function that turns a photo, whose URLs are relative to the API, into `Picture` props. */
+export function useResolvePhoto(): ResolvePhoto {
+  const { apiUrl } = useServices();
+
+  return (photo, size = "list") => {
+    if (!photo) return { source: undefined };
+    const path = size === "list" ? photo.listUrl : photo.url;
+    return { source: apiUrl + path, thumbhash: photo.thumbhash };
+  };
+}

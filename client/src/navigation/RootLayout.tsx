@@ -1,0 +1,19 @@
+import type { ReactElement, ReactNode } from "react";
+import { useCatalogueSync } from "@/hooks/catalogue";
+import { SheetProvider } from "@/ui/components/SheetProvider";
+
+/** Wraps every screen. It is inside the navigation container, so sheets can navigate. */
+export function RootLayout({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <SheetProvider>
+      {children}
+      <BackgroundTasks />
+    </SheetProvider>
+  );
+}
+
+/** Runs the hooks that must be active whichever screen is open. */
+function BackgroundTasks(): null {
+  useCatalogueSync();
+  return null;
+}

@@ -1,0 +1,86 @@
+import type { QueryClient } from "@tanstack/react-query";
+import type { i18n as I18n } from "i18next";
+import { createStore } from "jotai";
+import { subscribeToDeviceStatus } from "./core/deviceStatus";
+import { createI18n } from "./core/i18n";
+import { createQueryClient } from "./core/queryClient";
+import { persistQueries, removeUserQueries, restoreQueries } from "./core/queryPersistence";
+import { logStorageError } from "./core/storage";
+import { configureApiClient } from "./services/configureApiClient";
+import type { Services } from "./services/Services";
+import type { TokenStorage } from "./services/TokenStorage";
+import { localeAtom } from "./state/locale";
+import { restorePersistedAtoms, type Store } from "./state/persistedAtom";
+import { createSession, sessionAtom } from "./state/session";
+import { showToast } from "./ui/showToast";
+
+/** The state of one app launch. */
+export interface Runtime {
+  store: Store;
+  queryClient: QueryClient;
+  i18n: I18n;
+  stop(): void;
+}
+
+async function restoreSession(store: Store, tokenStorage: TokenStorage): Promise<void> {
+  const token = await tokenStorage.getToken();
+  if (token) store.set(sessionAtom, await createSession(token));
+}
+
+/** Restores what the phone has stored and connects the parts. It makes no network request. */
+export async function startRuntime({ apiUrl, tokenStorage }: Services): Promise<Runtime> {
+  const store = createStore();
+  const queryClient = createQueryClient();
+  const unsubscribeFromDeviceStatus = subscribeToDeviceStatus();
+
+  await Promise.all([
+    restoreSession(store, tokenStorage).catch(logStorageError),
+    restorePersistedAtoms(store).catch(logStorageError),
+    restoreQueries(queryClient).catch(logStorageError),
+  ]);
+  // The app may have been closed in the middle of a sign-out.
+  if (!store.get(sessionAtom)) removeUserQueries(queryClient).catch(logStorageError);
+
+  const i18n = createI18n(store.get(localeAtom));
+
+  configureApiClient({
+    apiUrl,
+    getLocale: () => store.get(localeAtom),
+    getToken: () => store.get(sessionAtom)?.token,
+    onUnauthorized: () => {
+      store.set(sessionAtom, null);
+      showToast({ type: "error", message: i18n.t("errors.unauthenticated") });
+    },
+  });
+
+  function handleSessionChange(): void {
+    const session = store.get(sessionAtom);
+    if (session) {
+      tokenStorage.setToken(session.token).catch(logStorageError);
+    } else {
+      tokenStorage.deleteToken().catch(logStorageError);
+      removeUserQueries(queryClient).catch(logStorageError);
+    }
+  }
+
+  // Query keys omit the locale, so offline the content stays, in the previous language.
+  async function handleLocaleChange(): Promise<void> {
+    await i18n.changeLanguage(store.get(localeAtom));
+    await queryClient.cancelQueries();
+    await queryClient.invalidateQueries();
+  }
+
+  const unsubscribeFunctions = [
+    unsubscribeFromDeviceStatus,
+    persistQueries(queryClient),
+    store.sub(sessionAtom, handleSessionChange),
+    store.sub(localeAtom, handleLocaleChange),
+  ];
+
+  function stop(): void {
+    for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+    queryClient.clear();
+  }
+
+  return { store, queryClient, i18n, stop };
+}

@@ -1,0 +1,8 @@
+import type { TokenStorage } from "./TokenStorage";
+
+/** What differs between the entry points. Everything else is imported directly. */
+export interface Services {
+  /** Without a trailing slash. */
+  apiUrl: string;
+  tokenStorage: TokenStorage;
+}

@@ -1,0 +1,43 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { atom, type createStore, type WritableAtom } from "jotai";
+import type { ZodType } from "zod";
+import { logStorageError, readStorageRows } from "@/core/storage";
+
+export type Store = ReturnType<typeof createStore>;
+
+const KEY_PREFIX = "preference-";
+
+const storedJsonAtom = atom<Record<string, string>>({});
+
+/** Runs before the first render, so that persisted atoms are synchronous and never suspend. */
+export async function restorePersistedAtoms(store: Store): Promise<void> {
+  store.set(storedJsonAtom, Object.fromEntries(await readStorageRows(KEY_PREFIX)));
+}
+
+/** An atom kept on the phone. A stored value that fails `schema` reads as `defaultValue`. */
+export function createPersistedAtom<Value>(
+  name: string,
+  schema: ZodType<Value>,
+  defaultValue: NoInfer<Value>,
+): WritableAtom<Value, [Value], void> {
+  const key = KEY_PREFIX + name;
+  // The intermediate atom keeps the parsed value's identity when another key is written.
+  const jsonAtom = atom(get => get(storedJsonAtom)[key]);
+
+  function parseValue(json: string | undefined): Value {
+    try {
+      return json === undefined ? defaultValue : schema.parse(JSON.parse(json));
+    } catch {
+      return defaultValue;
+    }
+  }
+
+  return atom(
+    get => parseValue(get(jsonAtom)),
+    (get, set, value) => {
+      const json = JSON.stringify(value);
+      set(storedJsonAtom, { ...get(storedJsonAtom), [key]: json });
+      AsyncStorage.setItem(key, json).catch(logStorageError);
+    },
+  );
+}
