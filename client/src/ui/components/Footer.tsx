@@ -33,7 +33,11 @@ export function Footer({ children, summary, hint, notice }: FooterProps): ReactE
           </Text>
         ) : null}
         <ButtonRow>
-          {summary && <TextPair {...summary} />}
+          {summary && (
+            <View style={styles.summary}>
+              <TextPair {...summary} />
+            </View>
+          )}
           {children}
         </ButtonRow>
       </View>
@@ -50,4 +54,5 @@ const styles = StyleSheet.create({
     borderTopColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  summary: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
 });

@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     borderColor: colors.textDisabled,
   },
   radio: { borderRadius: radii.pill },
-  checkbox: { borderRadius: radii.small },
+  checkbox: { borderRadius: 6 },
   checked: { borderColor: colors.accent, backgroundColor: colors.accent },
 });

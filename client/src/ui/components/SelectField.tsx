@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactElement } from "react";
-import { Keyboard, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { joinLabels } from "../joinLabels";
 import { colors, layout, radii, sizes, spacing } from "../tokens";
 import { Field } from "./Field";
@@ -35,18 +35,13 @@ export function SelectField({
   disabled,
   style,
 }: SelectFieldProps): ReactElement {
-  function openPicker(): void {
-    Keyboard.dismiss();
-    onPress();
-  }
-
   return (
     <Field label={hideLabel ? undefined : label} error={error} style={style}>
       <Touchable
         aria-label={joinLabels(label, value)}
         accessibilityHint={error}
         disabled={disabled}
-        onPress={openPicker}
+        onPress={() => onPress()}
         style={[styles.box, Boolean(error) && styles.invalid, disabled && styles.disabled]}
       >
         {icon && <Icon icon={icon} color="accent" />}
@@ -77,5 +72,5 @@ const styles = StyleSheet.create({
   },
   invalid: { borderColor: colors.danger, backgroundColor: colors.surface },
   disabled: { opacity: 0.5 },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { marginRight: "auto", flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { Portal } from "@gorhom/portal";
 import { NavigationContext, useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useContext, useId } from "react";
+import { type ReactElement, useContext, useEffect, useId } from "react";
+import { Keyboard } from "react-native";
 import { SheetDialog, type SheetDialogProps } from "./SheetDialog";
 
 export type SheetProps = SheetDialogProps & { visible: boolean };
@@ -15,8 +16,14 @@ export function Sheet({ visible, ...props }: SheetProps): ReactElement | null {
   // The host renders open sheets as one array, so each needs a key.
   const key = useId();
   const navigation = useContext(NavigationContext);
-  const isFocused = useIsFocused();
-  if (!visible || !isFocused) return null;
+  const isOpen = useIsFocused() && visible;
+
+  useEffect(() => {
+    // Runs before the portal mounts its content, so an input with autoFocus keeps its keyboard.
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  if (!isOpen) return null;
 
   return (
     <Portal>

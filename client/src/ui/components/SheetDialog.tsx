@@ -92,6 +92,7 @@ export function SheetDialog({
               <ScrollView
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
+                style={styles.scrollView}
                 contentContainerStyle={styles.content}
               >
                 {children}
@@ -112,6 +113,7 @@ export function SheetDialog({
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: applyOpacity(colors.scrim, 0.5) },
   header: { ...layout.row, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  scrollView: { flexGrow: 0 },
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.gutter,

@@ -6,7 +6,7 @@ import { colors, radii } from "../tokens";
 type SkeletonProps = { width?: DimensionValue; height?: DimensionValue; radius?: number };
 
 const PULSE_ANIMATION: CSSAnimationProperties = {
-  animationName: { from: { opacity: 0.8 }, to: { opacity: 0.4 } },
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.6 } },
   animationDuration: "900ms",
   animationDirection: "alternate",
   animationIterationCount: "infinite",

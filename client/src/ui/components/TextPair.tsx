@@ -5,7 +5,7 @@ import { Text } from "./Text";
 
 type TextPairProps = { title: string; subtitle?: string; variant?: TextVariant; color?: ColorName };
 
-/** A title over a grey caption. It takes the free width of a row. */
+/** A title over a grey caption. In a row, it pushes later siblings to the end. */
 export function TextPair({
   title,
   subtitle,
@@ -27,5 +27,6 @@ export function TextPair({
 }
 
 const styles = StyleSheet.create({
-  pair: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
+  // Not flexGrow: Yoga would stretch a content-sized parent row to the full available width.
+  pair: { marginRight: "auto", flexShrink: 1, justifyContent: "center" },
 });
