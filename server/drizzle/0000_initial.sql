@@ -53,11 +53,12 @@ CREATE TABLE "booking_change_requests" (
 	"room_type_id" uuid NOT NULL,
 	"check_in" date NOT NULL,
 	"check_out" date NOT NULL,
+	"start_at" timestamp with time zone NOT NULL,
+	"end_at" timestamp with time zone NOT NULL,
 	"nights" jsonb NOT NULL,
 	"total_price" numeric(14, 2) NOT NULL,
 	"guests" smallint NOT NULL,
 	"children" smallint NOT NULL,
-	"child_ages" smallint[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -69,7 +70,6 @@ CREATE TABLE "booking_history" (
 	"actor" "booking_actor" NOT NULL,
 	"staff_id" uuid,
 	"reason" text,
-	"released_ref_id" uuid,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -86,6 +86,7 @@ CREATE TABLE "bookings" (
 	"room_type_id" uuid,
 	"table_slot_id" uuid,
 	"event_session_id" uuid,
+	"ref_id" uuid GENERATED ALWAYS AS (coalesce(room_type_id, table_slot_id, event_session_id)) STORED NOT NULL,
 	"service_date" date NOT NULL,
 	"start_at" timestamp with time zone NOT NULL,
 	"end_at" timestamp with time zone NOT NULL,

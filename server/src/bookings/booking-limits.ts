@@ -3,6 +3,7 @@
 export const MAX_STAY_NIGHTS = 30;
 /** How far from today a check-in may be. */
 export const MAX_CHECK_IN_DAYS_AHEAD = 365;
+export const MIN_ROOM_ADULTS = 1;
 
 export const MAX_TABLE_PARTY_SIZE = 20;
 /** How far from today table slots exist. */

@@ -88,6 +88,9 @@ export const bookings = pgTable(
     // contended row.
     tableSlotId: uuid().references(() => tableSlots.id),
     eventSessionId: uuid().references(() => eventSessions.id),
+    refId: uuid()
+      .notNull()
+      .generatedAlwaysAs(sql`coalesce(room_type_id, table_slot_id, event_session_id)`),
     /** The venue's working day: a 00:30 dinner has the previous day's date. */
     serviceDate: date().notNull(),
     startAt: timestamp({ withTimezone: true }).notNull(),
@@ -150,8 +153,6 @@ export const bookingHistory = pgTable(
     staffId: uuid().references(() => staffMembers.id),
     /** Written by staff for the visitor. */
     reason: text(),
-    /** The room type, slot or session in which `action` freed capacity, if it freed any. */
-    releasedRefId: uuid(),
     createdAt: createdAtColumn,
   },
   table => [index().on(table.bookingId)],
@@ -167,11 +168,12 @@ export const bookingChangeRequests = pgTable("booking_change_requests", {
     .references(() => roomTypes.id),
   checkIn: date().notNull(),
   checkOut: date().notNull(),
+  startAt: timestamp({ withTimezone: true }).notNull(),
+  endAt: timestamp({ withTimezone: true }).notNull(),
   nights: jsonb().$type<PricedNight[]>().notNull(),
   totalPrice: numeric({ precision: 14, scale: 2 }).notNull(),
   guests: smallint().notNull(),
   children: smallint().notNull(),
-  childAges: smallint().array().notNull().default([]),
   createdAt: createdAtColumn,
 });
 
