@@ -26,7 +26,14 @@ export async function createApp(config: AppConfig): Promise<NestFastifyApplicati
   const isHttps = config.publicUrl.startsWith("https:");
   await app.register(fastifyHelmet, {
     strictTransportSecurity: isHttps,
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: isHttps ? [] : null } },
+    contentSecurityPolicy: {
+      directives: {
+        upgradeInsecureRequests: isHttps ? [] : null,
+        // The console previews uploads, and decodes QR codes in a worker, through blob: URLs.
+        imgSrc: ["'self'", "data:", "blob:"],
+        workerSrc: ["'self'", "blob:"],
+      },
+    },
   });
   await app.register(fastifyCompress, { encodings: ["gzip"], globalDecompression: false });
   await app.register(fastifyCookie);

@@ -7,7 +7,7 @@ import { auditEntries } from "../database/schema/audit.js";
 import type { LocalizedText } from "../database/schema/columns.js";
 import { staffMembers } from "../database/schema/staff.js";
 import { venues } from "../database/schema/venues.js";
-import type { AuditQuery } from "./audit.schemas.js";
+import type { AuditAuthor, AuditQuery } from "./audit.schemas.js";
 
 type AuditEntryRow = typeof auditEntries.$inferSelect & {
   staffName: string;
@@ -31,6 +31,13 @@ export class AuditRepository {
       .where(createFilterCondition(query))
       .orderBy(desc(auditEntries.id))
       .limit(limit);
+  }
+
+  /** Includes removed members, whose entries remain. */
+  listAuthors(): Promise<AuditAuthor[]> {
+    return this.database
+      .select({ id: staffMembers.id, name: staffMembers.name })
+      .from(staffMembers);
   }
 }
 

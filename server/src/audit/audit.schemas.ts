@@ -37,5 +37,10 @@ export const auditPageSchema = z
   })
   .meta({ id: "AuditPage" });
 
+export const auditAuthorSchema = z
+  .object({ id: idSchema, name: z.string() })
+  .meta({ id: "AuditAuthor" });
+
+export type AuditAuthor = z.infer<typeof auditAuthorSchema>;
 export type AuditQuery = z.infer<typeof auditQuerySchema>;
 export type AuditPage = z.infer<typeof auditPageSchema>;

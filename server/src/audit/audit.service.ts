@@ -1,7 +1,12 @@
 import { Injectable } from "@nestjs/common";
 import type { Locale } from "../database/schema/columns.js";
 import { AuditRepository } from "./audit.repository.js";
-import { AUDIT_PAGE_SIZE, type AuditPage, type AuditQuery } from "./audit.schemas.js";
+import {
+  AUDIT_PAGE_SIZE,
+  type AuditAuthor,
+  type AuditPage,
+  type AuditQuery,
+} from "./audit.schemas.js";
 
 @Injectable()
 export class AuditService {
@@ -17,5 +22,10 @@ export class AuditService {
     }));
     const lastItem = items.at(-1);
     return { items, nextCursor: lastItem && rows.length > items.length ? lastItem.id : null };
+  }
+
+  async listAuthors(locale: Locale): Promise<AuditAuthor[]> {
+    const authors = await this.auditRepository.listAuthors();
+    return authors.toSorted((left, right) => left.name.localeCompare(right.name, locale));
   }
 }

@@ -15,15 +15,13 @@ async function createEntry(
   entityLabel: string,
   overrides: Partial<typeof auditEntries.$inferInsert> = {},
 ) {
-  await server.database
-    .insert(auditEntries)
-    .values({
-      staffId: administrator.id,
-      action: "update",
-      entityType: "venue",
-      entityLabel,
-      ...overrides,
-    });
+  await server.database.insert(auditEntries).values({
+    staffId: administrator.id,
+    action: "update",
+    entityType: "venue",
+    entityLabel,
+    ...overrides,
+  });
 }
 
 async function getPage(query = {}) {
@@ -96,5 +94,16 @@ describe("GET /staff/audit-entries", () => {
     const { client } = await createStaff(server, "manager");
 
     await client.get("/staff/audit-entries").expect(403);
+  });
+});
+
+describe("GET /staff/audit-authors", () => {
+  it("includes removed members", async () => {
+    const { id, name } = await createStaff(server, "manager");
+    await administrator.client.delete(`/staff/members/${id}`).expect(204);
+
+    const response = await administrator.client.get("/staff/audit-authors");
+
+    expect(response.body).toContainEqual({ id, name });
   });
 });
