@@ -183,7 +183,9 @@ describe("rejected files", () => {
     expect(body).toMatchObject({
       status: 422,
       code: "invalid_site_map",
-      detail: expect.stringContaining('Feature 2 ("Cellar"): level must be integers'),
+      reason: "invalid_level",
+      featureNumber: 2,
+      featureName: "Cellar",
     });
   });
 

@@ -10,7 +10,10 @@ export async function readUploadedSiteMap(request: FastifyRequest): Promise<Pars
     return parseSiteMap(content);
   } catch (error) {
     if (error instanceof MapFileError) {
-      throw new ProblemException("invalid_site_map", error.message);
+      throw new ProblemException("invalid_site_map", error.message, {
+        reason: error.reason,
+        ...error.feature,
+      });
     }
     throw error;
   }
