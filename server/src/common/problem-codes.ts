@@ -38,6 +38,7 @@ export const PROBLEM_STATUSES = {
   // Staff
   capacity_below_booked: 422,
   has_bookings: 422,
+  export_too_large: 422,
   in_use: 422,
   already_exists: 422,
   last_administrator: 422,
