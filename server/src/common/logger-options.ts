@@ -7,6 +7,7 @@ export function createLoggerOptions(config: AppConfig): Params {
   return {
     pinoHttp: {
       level: config.logLevel,
+      stream: config.logStream,
       wrapSerializers: false,
       serializers: {
         req: (request: IncomingMessage & { originalUrl?: string }) => ({

@@ -1,3 +1,4 @@
+import type { DestinationStream } from "pino";
 import { z } from "zod";
 
 const APP_REDIRECT_URI = "meltem://auth";
@@ -26,6 +27,8 @@ export interface AppConfig {
   publicUrl: string;
   jobConcurrency: number;
   logLevel: string;
+  /** Receives the JSON log lines in place of stdout. */
+  logStream?: DestinationStream;
   mailFrom: string;
   smtpUrl: string;
   pushWebhookUrl: string | null;
@@ -64,7 +67,7 @@ export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {
   return parseVariables(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }
 
-function parseVariables<Variables>(
+export function parseVariables<Variables>(
   schema: z.ZodType<Variables>,
   environment: NodeJS.ProcessEnv,
 ): Variables {

@@ -23,15 +23,19 @@ export interface EncodedPhoto {
 export async function encodePhoto(file: Buffer): Promise<EncodedPhoto> {
   try {
     const image = await openImage(file);
-    const [fullImage, listImage, thumbhash] = await Promise.all([
-      resizeImage(image, FULL_SIZE_PIXELS).webp(WEBP_OPTIONS).toBuffer(),
-      resizeImage(image, LIST_SIZE_PIXELS).webp(WEBP_OPTIONS).toBuffer(),
-      computeThumbhash(image),
-    ]);
-    return { fullImage, listImage, thumbhash };
+    const fullImage = await resizeImage(image, FULL_SIZE_PIXELS).webp(WEBP_OPTIONS).toBuffer();
+    return { fullImage, ...(await encodePreviews(image)) };
   } catch (error) {
     throw new ProblemException("invalid_image", `file is not a readable photo (${String(error)})`);
   }
+}
+
+export async function encodePreviews(image: Sharp): Promise<Omit<EncodedPhoto, "fullImage">> {
+  const [listImage, thumbhash] = await Promise.all([
+    resizeImage(image, LIST_SIZE_PIXELS).webp(WEBP_OPTIONS).toBuffer(),
+    computeThumbhash(image),
+  ]);
+  return { listImage, thumbhash };
 }
 
 async function openImage(file: Buffer): Promise<Sharp> {

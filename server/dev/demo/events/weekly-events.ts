@@ -1,0 +1,172 @@
+import type { DemoEvent } from "../demo-types.js";
+import {
+  FRIDAY,
+  MONDAY,
+  SATURDAY,
+  SUNDAY,
+  THURSDAY,
+  TUESDAY,
+  WEDNESDAY,
+  WEEKEND,
+} from "../schedules.js";
+
+export const WEEKLY_EVENTS: DemoEvent[] = [
+  {
+    venueKey: "amphitheatre",
+    kind: "event",
+    category: "concert",
+    title: { en: "Songs of Two Shores", tr: "İki Yakanın Şarkıları" },
+    description: {
+      en: "A nine-piece band plays the zeybeks and rebetiko songs that both sides of the Aegean call their own. By the encore, the back rows are usually dancing.",
+      tr: "Dokuz kişilik orkestradan, Ege’nin iki yakasının da “bizim” dediği zeybekler ve rebetikolar. Bis başladığında arka sıralar çoktan ayaktadır.",
+    },
+    priceNote: {
+      en: "₺950 per person, paid at the venue",
+      tr: "Kişi başı ₺950, ödeme mekânda yapılır",
+    },
+    photoNames: ["open-air-concert", "jazz-on-the-pier", "ancient-ruins"],
+    timetable: [{ weekdays: [SATURDAY], times: ["21:00"] }],
+    durationMinutes: 120,
+    capacity: 420,
+  },
+  {
+    venueKey: "fener",
+    kind: "event",
+    category: "concert",
+    title: { en: "Jazz on the Water", tr: "Deniz Üstünde Caz" },
+    description: {
+      en: "Saxophone, double bass and brushes on a lantern-lit deck. The trio plays two sets, from standards to Anatolian folk tunes that swing.",
+      tr: "Fenerlerle aydınlanan iskelede saksofon, kontrbas ve davul. Üçlü, iki set boyunca caz standartlarından türkü yorumlarına uzanıyor.",
+    },
+    priceNote: {
+      en: "₺600 per person, paid at the venue",
+      tr: "Kişi başı ₺600, ödeme mekânda yapılır",
+    },
+    photoNames: ["jazz-on-the-pier", "cocktail-bar-sunset", "marina-golden-hour"],
+    timetable: [{ weekdays: [TUESDAY, FRIDAY], times: ["21:00"] }],
+    durationMinutes: 120,
+    capacity: 60,
+    remainingCapacities: [4],
+  },
+  {
+    venueKey: "gallery",
+    kind: "event",
+    category: "concert",
+    title: { en: "Piano by Candlelight", tr: "Mum Işığında Piyano" },
+    description: {
+      en: "Chopin, Satie and Debussy under the stone arches, lit by five hundred candles and nothing else. The doors close when the first note sounds.",
+      tr: "Taş kemerlerin altında, yalnızca beş yüz mumun ışığında Chopin, Satie ve Debussy. İlk notayla birlikte kapılar kapanır.",
+    },
+    priceNote: {
+      en: "₺850 per person, paid at the venue",
+      tr: "Kişi başı ₺850, ödeme mekânda yapılır",
+    },
+    photoNames: ["candlelight-piano", "art-gallery", "loft-hotel-shipyard"],
+    timetable: [{ weekdays: [THURSDAY, SUNDAY], times: ["20:30"] }],
+    durationMinutes: 75,
+    capacity: 48,
+    remainingCapacities: [0, 6],
+  },
+  {
+    venueKey: "gardenCinema",
+    kind: "event",
+    category: "cinema",
+    title: { en: "Classics Under the Stars", tr: "Yıldızların Altında Klasikler" },
+    description: {
+      en: "Black-and-white romances, from Rome by scooter to the golden years of Turkish cinema. Films are subtitled in Turkish or English, and every deckchair has a blanket.",
+      tr: "Roma sokaklarından Yeşilçam’a siyah beyaz aşk filmleri. Gösterimler Türkçe ya da İngilizce altyazılı; her şezlongda bir battaniye sizi bekliyor.",
+    },
+    priceNote: {
+      en: "₺300 per person, paid at the venue",
+      tr: "Kişi başı ₺300, ödeme mekânda yapılır",
+    },
+    photoNames: ["open-air-cinema", "tea-garden", "gelato-kiosk"],
+    timetable: [{ weekdays: [MONDAY, WEDNESDAY, SATURDAY], times: ["20:45"] }],
+    durationMinutes: 120,
+    capacity: 80,
+  },
+  {
+    venueKey: "gallery",
+    kind: "event",
+    category: "art",
+    title: { en: "Deep Blue: Exhibition Tour", tr: "Derin Mavi: Rehberli Sergi Turu" },
+    description: {
+      en: "Fourteen painters look at the same sea and agree on nothing. The curator walks you through the exhibition in Turkish and English.",
+      tr: "Aynı denize bakıp bambaşka şeyler gören on dört ressam. Sergiyi küratörüyle birlikte, Türkçe ve İngilizce anlatımla geziyorsunuz.",
+    },
+    priceNote: {
+      en: "₺200 per person, paid at the venue",
+      tr: "Kişi başı ₺200, ödeme mekânda yapılır",
+    },
+    photoNames: ["art-gallery", "art-fair-sculptures", "loft-hotel-shipyard"],
+    timetable: [
+      { weekdays: [TUESDAY, THURSDAY], times: ["16:00"] },
+      { weekdays: WEEKEND, times: ["11:30", "16:00"] },
+    ],
+    durationMinutes: 50,
+    capacity: 20,
+  },
+  {
+    venueKey: "meltemPalas",
+    kind: "event",
+    category: "theatre",
+    title: { en: "The Last Tango: Dinner Theatre", tr: "Son Tango: Yemekli Tiyatro" },
+    description: {
+      en: "It is 1932, the last night of a voyage to İstanbul, and two dancers have a secret. A comedy in three acts and three courses in the Palas ballroom, with English surtitles.",
+      tr: "Yıl 1932, İstanbul’a giden vapurda son gece ve iki dansçının bir sırrı var. Palas’ın balo salonunda, her perdesine bir tabağın eşlik ettiği üç perdelik komedi. İngilizce üstyazılı.",
+    },
+    priceNote: {
+      en: "₺2,800 per person, paid at the venue",
+      tr: "Kişi başı ₺2.800, ödeme mekânda yapılır",
+    },
+    items: [
+      { en: "Three-course dinner", tr: "Üç tabaklık akşam yemeği" },
+      { en: "A welcome drink", tr: "Karşılama içeceği" },
+    ],
+    photoNames: ["dinner-theatre", "fine-dining-plate", "grand-hotel-facade"],
+    timetable: [{ weekdays: [FRIDAY], times: ["19:30"] }],
+    durationMinutes: 165,
+    capacity: 64,
+    remainingCapacities: [8],
+  },
+  {
+    venueKey: "sportsCourts",
+    kind: "event",
+    category: "sport",
+    title: { en: "Beach Volleyball Social", tr: "Plaj Voleybolu Buluşması" },
+    description: {
+      en: "Come alone or with friends: teams of four are drawn on the spot and change every set. Enthusiasm counts for more than height.",
+      tr: "İster tek gelin ister arkadaşlarınızla; dörder kişilik takımlar sahada kurulur, her sette değişir. Boy değil, heves önemli.",
+    },
+    priceNote: {
+      en: "₺150 per person, paid at the venue",
+      tr: "Kişi başı ₺150, ödeme mekânda yapılır",
+    },
+    photoNames: ["beach-volleyball", "beach-bar", "taco-platter"],
+    timetable: [{ weekdays: [WEDNESDAY, SUNDAY], times: ["17:00"] }],
+    durationMinutes: 90,
+    capacity: 24,
+  },
+  {
+    venueKey: "lighthouse",
+    kind: "event",
+    category: "wellness",
+    title: { en: "Morning Yoga at the Lighthouse", tr: "Fenerde Sabah Yogası" },
+    description: {
+      en: "An unhurried hour at the end of the breakwater, before the wind gets up. Suitable for complete beginners.",
+      tr: "Rüzgâr çıkmadan, mendireğin ucunda telaşsız bir saat. İlk kez deneyecekler için de uygun.",
+    },
+    priceNote: {
+      en: "₺350 per person, paid at the venue",
+      tr: "Kişi başı ₺350, ödeme mekânda yapılır",
+    },
+    items: [
+      { en: "Mat and blanket", tr: "Mat ve battaniye" },
+      { en: "Sage tea afterwards", tr: "Ders sonunda ada çayı" },
+    ],
+    photoNames: ["sunrise-yoga", "marina-golden-hour", "tea-garden"],
+    timetable: [{ weekdays: [MONDAY, THURSDAY, SATURDAY], times: ["08:00"] }],
+    durationMinutes: 60,
+    capacity: 16,
+  },
+];
