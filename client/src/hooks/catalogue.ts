@@ -13,6 +13,7 @@ import {
   type Venue,
 } from "@meltem/api-client";
 import { queryOptions, type UseQueryResult, useQuery } from "@tanstack/react-query";
+import { useMapGraphQuery } from "./map";
 
 const venuesQuery = queryOptions({
   queryKey: ["catalogue", "venues"],
@@ -84,4 +85,5 @@ export function useCatalogueSync(): void {
   useProgrammesQuery();
   useAmenitiesQuery();
   useArticlesQuery();
+  useMapGraphQuery();
 }

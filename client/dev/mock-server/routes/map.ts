@@ -1,12 +1,17 @@
+import type { MapGraph } from "@meltem/api-client";
 import { Router } from "express";
-import type { MockState } from "../state";
+import { createMapGraph } from "../factories/map";
 
-export type MapState = object;
-
-export function createMapState(): MapState {
-  return {};
+export interface MapState {
+  mapGraph: MapGraph;
 }
 
-export function createMapRouter(_state: MockState): Router {
-  return Router();
+export function createMapState(): MapState {
+  return { mapGraph: createMapGraph() };
+}
+
+export function createMapRouter(state: MapState): Router {
+  const router = Router();
+  router.get("/map/graph", (_request, response) => response.json(state.mapGraph));
+  return router;
 }

@@ -1,9 +1,12 @@
+import type { MapGraph } from "@meltem/api-client";
 import { createMockState, type MockState } from "../state";
 import { seedCatalogue } from "./catalogue";
+import { seedMap } from "./map";
 
 /** The data that `npm run dev:mock` starts with. Its dates are relative to `now`. */
-export function createSeededState(now: Date): MockState {
+export function createSeededState(now: Date, mapGraph: MapGraph): MockState {
   const state = createMockState();
   seedCatalogue(state, now);
+  seedMap(state, mapGraph);
   return state;
 }

@@ -1,0 +1,25 @@
+import { createMapEdge, createMapNode, createPosition } from "@dev/mock-server/factories/map";
+import { buildRoutingGraph, findNearestNode } from "./graph";
+
+describe("findNearestNode", () => {
+  const graph = buildRoutingGraph({
+    nodes: [createMapNode("landing"), createMapNode("quay", 20), createMapNode("pier", 60)],
+    edges: [
+      createMapEdge("landing", "quay", 20, { kind: "stairs" }),
+      createMapEdge("quay", "pier", 40),
+    ],
+  });
+  const closedEdgeIds = new Set<string>();
+
+  it("returns the node nearest to the position", () => {
+    expect(
+      findNearestNode(graph, createPosition(5, 5), { stepFree: false, closedEdgeIds })?.id,
+    ).toBe("landing");
+  });
+
+  it("skips a node on stairs for a step-free route", () => {
+    expect(
+      findNearestNode(graph, createPosition(5, 5), { stepFree: true, closedEdgeIds })?.id,
+    ).toBe("quay");
+  });
+});
