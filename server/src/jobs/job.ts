@@ -7,6 +7,8 @@ export interface Job<Payload> {
   name: string;
   /** Payloads hold ids, never personal data. */
   payloadSchema: z.ZodType<Payload>;
+  /** For a job that waits on a remote host, so that the host's timeouts delay no other job. */
+  hasDedicatedWorkers?: boolean;
 }
 
 /** With a transaction as `executor`, the job exists only if the transaction commits. */

@@ -1,3 +1,4 @@
+import { setTimeout } from "node:timers/promises";
 import type { NestFastifyApplication } from "@nestjs/platform-fastify";
 import { sql } from "drizzle-orm";
 import { Logger, runOnce } from "graphile-worker";
@@ -9,6 +10,8 @@ import type { Database } from "../../src/database/database.js";
 import { DATABASE } from "../../src/database/database.module.js";
 import { JobWorker } from "../../src/jobs/job-worker.js";
 import { createTestDatabase } from "./test-database.js";
+
+const JOB_POLL_INTERVAL_MS = 5;
 
 /** The time at which every test starts: Tuesday noon in Istanbul. */
 export const TEST_START_TIME = new Date("2027-06-01T12:00:00+03:00");
@@ -43,6 +46,10 @@ export class TestServer {
       noHandleSignals: true,
       logger: new Logger(() => () => undefined),
     });
+    // `runOnce` resolves before it has stored the last job's result, which unlocks the job.
+    while (await this.database.$count(sql`graphile_worker.jobs`, sql`locked_at is not null`)) {
+      await setTimeout(JOB_POLL_INTERVAL_MS);
+    }
   }
 
   async runScheduledJob(name: string) {

@@ -1,0 +1,78 @@
+import { Inject, Injectable } from "@nestjs/common";
+import { and, desc, eq, gt, inArray, isNull } from "drizzle-orm";
+import type { Database, Executor } from "../database/database.js";
+import { DATABASE } from "../database/database.module.js";
+import {
+  type NewNotification,
+  type NotificationRow,
+  notifications,
+} from "../database/schema/notifications.js";
+
+@Injectable()
+export class NotificationsRepository {
+  constructor(@Inject(DATABASE) private readonly database: Database) {}
+
+  /** Returns the id, or undefined if the history entry already has its notification. */
+  async insertNotification(
+    executor: Executor,
+    notification: NewNotification,
+  ): Promise<string | undefined> {
+    const [row] = await executor
+      .insert(notifications)
+      .values(notification)
+      .onConflictDoNothing()
+      .returning({ id: notifications.id });
+    return row?.id;
+  }
+
+  async findNotification(id: string): Promise<NotificationRow | undefined> {
+    const [row] = await this.database.select().from(notifications).where(eq(notifications.id, id));
+    return row;
+  }
+
+  listInboxNotifications(userId: string, limit: number): Promise<NotificationRow[]> {
+    return this.database
+      .select()
+      .from(notifications)
+      .where(and(eq(notifications.userId, userId), eq(notifications.inInbox, true)))
+      .orderBy(desc(notifications.createdAt), desc(notifications.historyEntryId))
+      .limit(limit);
+  }
+
+  async markRead(userId: string, ids: string[], now: Date): Promise<void> {
+    await this.database
+      .update(notifications)
+      .set({ readAt: now })
+      .where(
+        and(
+          eq(notifications.userId, userId),
+          inArray(notifications.id, ids),
+          isNull(notifications.readAt),
+        ),
+      );
+  }
+
+  /** Whether the mail about a later change of the same booking has already left the outbox. */
+  async isMailSuperseded({ userId, target, historyEntryId }: NotificationRow): Promise<boolean> {
+    if (historyEntryId === null) {
+      return false;
+    }
+    const laterMailCount = await this.database.$count(
+      notifications,
+      and(
+        eq(notifications.userId, userId),
+        eq(notifications.target, target),
+        gt(notifications.historyEntryId, historyEntryId),
+        isNull(notifications.pendingMail),
+      ),
+    );
+    return laterMailCount > 0;
+  }
+
+  async clearPendingMail(id: string): Promise<void> {
+    await this.database
+      .update(notifications)
+      .set({ pendingMail: null })
+      .where(eq(notifications.id, id));
+  }
+}

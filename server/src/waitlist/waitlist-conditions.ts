@@ -1,0 +1,92 @@
+import { addMinutes } from "date-fns/addMinutes";
+import { and, eq, exists, gt, gte, isNull, not, type SQL, sql } from "drizzle-orm";
+import { QueryBuilder } from "drizzle-orm/pg-core";
+import { MIN_TABLE_LEAD_MINUTES } from "../bookings/booking-limits.js";
+import { eventSessions, events } from "../database/schema/events.js";
+import { tableSlots } from "../database/schema/tables.js";
+import { venues } from "../database/schema/venues.js";
+import { waitlistEntries } from "../database/schema/waitlist.js";
+
+// `WHERE` conditions on a row of `waitlistEntries`.
+
+/** Its session, or a slot of its meal, takes bookings, whether or not it is full. */
+export function createBookableCondition(now: Date): SQL {
+  return sql`(${createSessionCondition(now)} or ${createSlotCondition(now)})`;
+}
+
+/** Its session, or a slot of its meal, takes bookings and has capacity for the whole party. */
+export function createAvailableCondition(now: Date): SQL {
+  const sessionCondition = createSessionCondition(now, createCapacityCondition(eventSessions));
+  const slotCondition = createSlotCondition(now, createCapacityCondition(tableSlots));
+  return sql`(${sessionCondition} or ${slotCondition})`;
+}
+
+/** Its session has started or is cancelled, or its meal has no slot left to book. */
+export function createExpiredCondition(now: Date): SQL {
+  const sessions = new QueryBuilder()
+    .select({ id: eventSessions.id })
+    .from(eventSessions)
+    .where(createFutureSessionCondition(now));
+  const slots = new QueryBuilder()
+    .select({ id: tableSlots.id })
+    .from(tableSlots)
+    .where(createFutureSlotCondition(now));
+  return sql`not (${exists(sessions)} or ${exists(slots)})`;
+}
+
+function createSessionCondition(now: Date, extraCondition?: SQL): SQL {
+  return exists(
+    new QueryBuilder()
+      .select({ id: eventSessions.id })
+      .from(eventSessions)
+      .innerJoin(events, eq(events.id, eventSessions.eventId))
+      .innerJoin(venues, eq(venues.id, events.venueId))
+      .where(
+        and(
+          createFutureSessionCondition(now),
+          isNull(events.archivedAt),
+          isNull(venues.archivedAt),
+          extraCondition,
+        ),
+      ),
+  );
+}
+
+function createSlotCondition(now: Date, extraCondition?: SQL): SQL {
+  return exists(
+    new QueryBuilder()
+      .select({ id: tableSlots.id })
+      .from(tableSlots)
+      .innerJoin(venues, eq(venues.id, tableSlots.venueId))
+      .where(
+        and(
+          createFutureSlotCondition(now),
+          not(tableSlots.closed),
+          eq(venues.bookable, true),
+          isNull(venues.archivedAt),
+          extraCondition,
+        ),
+      ),
+  );
+}
+
+function createFutureSessionCondition(now: Date): SQL | undefined {
+  return and(
+    eq(eventSessions.id, waitlistEntries.eventSessionId),
+    gt(eventSessions.startsAt, now),
+    isNull(eventSessions.cancelledAt),
+  );
+}
+
+function createFutureSlotCondition(now: Date): SQL | undefined {
+  return and(
+    eq(tableSlots.venueId, waitlistEntries.venueId),
+    eq(tableSlots.date, waitlistEntries.date),
+    eq(tableSlots.meal, waitlistEntries.meal),
+    gte(tableSlots.startsAt, addMinutes(now, MIN_TABLE_LEAD_MINUTES)),
+  );
+}
+
+function createCapacityCondition(table: typeof eventSessions | typeof tableSlots): SQL {
+  return sql`${table.bookedCount} + ${waitlistEntries.guests} <= ${table.capacity}`;
+}
