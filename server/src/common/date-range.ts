@@ -8,6 +8,15 @@ import {
   toInstant,
 } from "./istanbul-time.js";
 
+export const weekdaySchema = z.int().min(0).max(6).describe("0 is Sunday");
+
+export const weekdayFilterSchema = z
+  .array(weekdaySchema)
+  .min(1)
+  .max(7)
+  .optional()
+  .describe("Limits the date range to these weekdays");
+
 /** Both dates are inclusive. */
 export interface DateRange {
   startDate: string;

@@ -41,6 +41,8 @@ export const PROBLEM_STATUSES = {
   export_too_large: 422,
   in_use: 422,
   already_exists: 422,
+  no_future_dates: 422,
+  too_many_sessions: 422,
   last_administrator: 422,
   invalid_image: 422,
   invalid_site_map: 422,

@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { createDateRangeSchema } from "../common/date-range.js";
 import { idSchema } from "../common/field.schemas.js";
-import type { EventSessionRow } from "../database/schema/events.js";
 import { eventKindSchema } from "../events/events.schemas.js";
 
 const MAX_SESSION_RANGE_DAYS = 366;
@@ -26,14 +25,3 @@ export const eventSessionSchema = z
 
 export type EventSessionsQuery = z.infer<typeof eventSessionsQuerySchema>;
 export type EventSession = z.infer<typeof eventSessionSchema>;
-
-export function toEventSession(row: EventSessionRow): EventSession {
-  return {
-    id: row.id,
-    eventId: row.eventId,
-    startsAt: row.startsAt.toISOString(),
-    endsAt: row.endsAt.toISOString(),
-    capacity: row.capacity,
-    remainingCapacity: row.capacity - row.bookedCount,
-  };
-}

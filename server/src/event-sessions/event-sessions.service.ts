@@ -1,10 +1,7 @@
 import { Injectable } from "@nestjs/common";
+import { toEventSession } from "./event-session.mapper.js";
 import { EventSessionsRepository } from "./event-sessions.repository.js";
-import {
-  type EventSession,
-  type EventSessionsQuery,
-  toEventSession,
-} from "./event-sessions.schemas.js";
+import type { EventSession, EventSessionsQuery } from "./event-sessions.schemas.js";
 
 @Injectable()
 export class EventSessionsService {

@@ -1,7 +1,11 @@
 import { Injectable } from "@nestjs/common";
 import { and, eq, gte } from "drizzle-orm";
 import type { Executor } from "../database/database.js";
-import { tableScheduleExceptions, tableSchedules } from "../database/schema/tables.js";
+import {
+  tableScheduleExceptions,
+  tableSchedules,
+  tableScheduleVersions,
+} from "../database/schema/tables.js";
 import { venues } from "../database/schema/venues.js";
 import type { TableSchedule } from "./slot-schedule.js";
 
@@ -54,5 +58,41 @@ export class TableSchedulesRepository {
       )
       .orderBy(tableScheduleExceptions.date, tableScheduleExceptions.meal);
     return { weekly, exceptions };
+  }
+
+  async getVersion(executor: Executor, venueId: string): Promise<number> {
+    const [row] = await executor
+      .select()
+      .from(tableScheduleVersions)
+      .where(eq(tableScheduleVersions.venueId, venueId));
+    return row?.version ?? 0;
+  }
+
+  async replaceSchedule(
+    transaction: Executor,
+    venueId: string,
+    { weekly, exceptions }: TableSchedule,
+    version: number,
+  ): Promise<void> {
+    await transaction.delete(tableSchedules).where(eq(tableSchedules.venueId, venueId));
+    if (weekly.length > 0) {
+      await transaction
+        .insert(tableSchedules)
+        .values(weekly.map(({ weekday, meal, hours }) => ({ venueId, weekday, meal, ...hours })));
+    }
+
+    await transaction
+      .delete(tableScheduleExceptions)
+      .where(eq(tableScheduleExceptions.venueId, venueId));
+    if (exceptions.length > 0) {
+      await transaction
+        .insert(tableScheduleExceptions)
+        .values(exceptions.map(exception => ({ ...exception, venueId })));
+    }
+
+    await transaction
+      .insert(tableScheduleVersions)
+      .values({ venueId, version })
+      .onConflictDoUpdate({ target: tableScheduleVersions.venueId, set: { version } });
   }
 }

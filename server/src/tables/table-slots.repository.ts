@@ -1,11 +1,14 @@
 import { Inject, Injectable } from "@nestjs/common";
-import { and, eq, gt, gte, inArray, isNull, sql } from "drizzle-orm";
-import type { Database, Executor } from "../database/database.js";
+import { and, count, eq, gt, gte, inArray, isNull, or, type SQL, sql } from "drizzle-orm";
+import { ACTIVE_STATUSES } from "../bookings/booking-status.js";
+import { type Database, type Executor, getOnlyRow } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
 import { createOptionalFilter } from "../database/optional-filter.js";
+import { bookings } from "../database/schema/bookings.js";
 import { type Meal, type TableSlotRow, tableSlots } from "../database/schema/tables.js";
 import { venues } from "../database/schema/venues.js";
 import type { SlotChange } from "./slot-changes.js";
+import { getFirstScheduleDate } from "./slot-schedule.js";
 
 /** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
 const UPSERT_BATCH_SIZE = 1000;
@@ -81,10 +84,41 @@ export class TableSlotsRepository {
   }
 
   listUpcomingSlots(executor: Executor, venueId: string, now: Date): Promise<TableSlotRow[]> {
+    return executor.select().from(tableSlots).where(createUpcomingSlotCondition(venueId, now));
+  }
+
+  /** A closed slot is listed only while it has guests. */
+  listSlotsOnDate(executor: Executor, venueId: string, date: string): Promise<TableSlotRow[]> {
     return executor
       .select()
       .from(tableSlots)
-      .where(and(eq(tableSlots.venueId, venueId), gte(tableSlots.startsAt, now)));
+      .where(
+        and(
+          eq(tableSlots.venueId, venueId),
+          eq(tableSlots.date, date),
+          or(eq(tableSlots.closed, false), gt(tableSlots.bookedCount, 0)),
+        ),
+      )
+      .orderBy(tableSlots.meal, tableSlots.startsAt);
+  }
+
+  async countBookingsInClosedSlots(
+    executor: Executor,
+    venueId: string,
+    now: Date,
+  ): Promise<number> {
+    const rows = await executor
+      .select({ bookingCount: count() })
+      .from(tableSlots)
+      .innerJoin(bookings, eq(bookings.tableSlotId, tableSlots.id))
+      .where(
+        and(
+          createUpcomingSlotCondition(venueId, now),
+          eq(tableSlots.closed, true),
+          inArray(bookings.status, ACTIVE_STATUSES),
+        ),
+      );
+    return getOnlyRow(rows).bookingCount;
   }
 
   /** Locks in id order, as booking transactions do, so that the two cannot deadlock. */
@@ -114,4 +148,13 @@ export class TableSlotsRepository {
         });
     }
   }
+}
+
+function createUpcomingSlotCondition(venueId: string, now: Date): SQL | undefined {
+  return and(
+    eq(tableSlots.venueId, venueId),
+    // Implied by the next condition, but `date` is indexed and `startsAt` is not.
+    gte(tableSlots.date, getFirstScheduleDate(now)),
+    gte(tableSlots.startsAt, now),
+  );
 }

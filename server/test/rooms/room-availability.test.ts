@@ -2,6 +2,7 @@ import { and, eq } from "drizzle-orm";
 import { describe, expect, it, vi } from "vitest";
 import { roomNights } from "../../src/database/schema/rooms.js";
 import { RoomAvailabilityService } from "../../src/rooms/room-availability.service.js";
+import { createOpenRoomType } from "../support/booking-requests.js";
 import { createRoomNights, createRoomType, createVenue } from "../support/factories.js";
 import { setUpTestServer } from "../support/test-server.js";
 
@@ -13,12 +14,6 @@ function requestAvailability(query: object = {}) {
     .createClient()
     .get("/rooms/availability")
     .query({ ...STAY, ...query });
-}
-
-async function createOpenRoomType(overrides: Parameters<typeof createRoomType>[1] = {}) {
-  const roomType = await createRoomType(server, overrides);
-  await createRoomNights(server, roomType.id);
-  return roomType;
 }
 
 function updateNight(
@@ -34,7 +29,7 @@ function updateNight(
 
 describe("GET /rooms/availability", () => {
   it("sums dated and default rates exactly", async () => {
-    const roomType = await createOpenRoomType({ nightlyRate: "6000.10" });
+    const roomType = await createOpenRoomType(server, { nightlyRate: "6000.10" });
     await updateNight(roomType.id, "2027-06-11", { rate: "8500.20" });
 
     const { body } = await requestAvailability().expect(200);
@@ -62,8 +57,8 @@ describe("GET /rooms/availability", () => {
   });
 
   it("lists every hotel, cheapest first, without venueId", async () => {
-    const suite = await createOpenRoomType({ nightlyRate: "12000.00" });
-    const room = await createOpenRoomType({ nightlyRate: "4000.00" });
+    const suite = await createOpenRoomType(server, { nightlyRate: "12000.00" });
+    const room = await createOpenRoomType(server, { nightlyRate: "4000.00" });
 
     const { body } = await requestAvailability();
 
@@ -71,8 +66,8 @@ describe("GET /rooms/availability", () => {
   });
 
   it("lists only the hotel of venueId", async () => {
-    const roomType = await createOpenRoomType();
-    await createOpenRoomType();
+    const roomType = await createOpenRoomType(server);
+    await createOpenRoomType(server);
 
     const { body } = await requestAvailability({ venueId: roomType.venueId });
 
@@ -80,7 +75,7 @@ describe("GET /rooms/availability", () => {
   });
 
   it("translates the room type", async () => {
-    await createOpenRoomType();
+    await createOpenRoomType(server);
 
     const { body } = await requestAvailability().set("Accept-Language", "tr");
 
@@ -88,13 +83,13 @@ describe("GET /rooms/availability", () => {
   });
 
   it("counts children against maxGuests", async () => {
-    await createOpenRoomType({ maxGuests: 2 });
+    await createOpenRoomType(server, { maxGuests: 2 });
 
     await requestAvailability({ adults: 2, children: 1 }).expect(200, []);
   });
 
   it("omits a room type with one full night", async () => {
-    const roomType = await createOpenRoomType();
+    const roomType = await createOpenRoomType(server);
     await updateNight(roomType.id, "2027-06-11", { bookedCount: 1 });
 
     await requestAvailability().expect(200, []);
@@ -117,7 +112,7 @@ describe("GET /rooms/availability", () => {
   });
 
   it("omits an archived room type", async () => {
-    await createOpenRoomType({ archivedAt: new Date() });
+    await createOpenRoomType(server, { archivedAt: new Date() });
 
     await requestAvailability().expect(200, []);
   });
@@ -127,7 +122,7 @@ describe("GET /rooms/availability", () => {
     ["not bookable", { bookable: false }],
   ])("omits a hotel that is %s", async (_, overrides) => {
     const hotel = await createVenue(server, { type: "hotel", ...overrides });
-    await createOpenRoomType({ venueId: hotel.id });
+    await createOpenRoomType(server, { venueId: hotel.id });
 
     await requestAvailability().expect(200, []);
   });
@@ -173,15 +168,15 @@ describe("availability for a booking that is being changed", () => {
   }
 
   it("counts a held night as free", async () => {
-    const roomType = await createOpenRoomType();
+    const roomType = await createOpenRoomType(server);
     await updateNight(roomType.id, "2027-06-10", { bookedCount: 1 });
 
     expect(await listWithHeldNight(roomType.id)).toMatchObject([{ availableCount: 1 }]);
   });
 
   it("keeps a held night's rate for its own room type only", async () => {
-    const heldRoomType = await createOpenRoomType();
-    await createOpenRoomType({ venueId: heldRoomType.venueId });
+    const heldRoomType = await createOpenRoomType(server);
+    await createOpenRoomType(server, { venueId: heldRoomType.venueId });
 
     expect(await listWithHeldNight(heldRoomType.id)).toMatchObject([
       { roomType: { id: heldRoomType.id }, totalPrice: "11000.00" },

@@ -1,0 +1,55 @@
+import { z } from "zod";
+import {
+  createLocalizedTextSchema,
+  idSchema,
+  moneySchema,
+  versionSchema,
+} from "../common/field.schemas.js";
+import { ROOM_AMENITIES } from "../database/schema/rooms.js";
+import { staffPhotoSchema } from "../photos/photos.schemas.js";
+import { MAX_ROOM_GUESTS } from "./room-availability.schemas.js";
+import { roomAmenitySchema, roomKindSchema } from "./room-type.schemas.js";
+
+const MAX_NAME_LENGTH = 120;
+const MAX_DESCRIPTION_LENGTH = 2000;
+const MAX_SIZE_M2 = 2000;
+const MAX_PHOTO_COUNT = 20;
+
+const photoIdsSchema = z.array(idSchema).max(MAX_PHOTO_COUNT);
+
+const editableFields = {
+  kind: roomKindSchema,
+  name: createLocalizedTextSchema(MAX_NAME_LENGTH),
+  description: createLocalizedTextSchema(MAX_DESCRIPTION_LENGTH),
+  view: createLocalizedTextSchema(MAX_NAME_LENGTH),
+  maxGuests: z.int().min(1).max(MAX_ROOM_GUESTS),
+  sizeM2: z.int().min(1).max(MAX_SIZE_M2),
+  nightlyRate: moneySchema,
+  amenities: z.array(roomAmenitySchema).max(ROOM_AMENITIES.length),
+};
+
+export const staffRoomTypesQuerySchema = z.object({ venueId: idSchema });
+
+export const createRoomTypeRequestSchema = z
+  .object({ ...editableFields, photoIds: photoIdsSchema, venueId: idSchema })
+  .meta({ id: "CreateRoomTypeRequest" });
+
+export const updateRoomTypeRequestSchema = z
+  .object({ ...editableFields, photoIds: photoIdsSchema, version: versionSchema })
+  .meta({ id: "UpdateRoomTypeRequest" });
+
+export const staffRoomTypeSchema = z
+  .object({
+    id: z.string(),
+    venueId: z.string(),
+    ...editableFields,
+    photos: z.array(staffPhotoSchema),
+    archivedAt: z.string().nullable(),
+    version: z.int(),
+  })
+  .meta({ id: "StaffRoomType" });
+
+export type StaffRoomTypesQuery = z.infer<typeof staffRoomTypesQuerySchema>;
+export type CreateRoomTypeRequest = z.infer<typeof createRoomTypeRequestSchema>;
+export type UpdateRoomTypeRequest = z.infer<typeof updateRoomTypeRequestSchema>;
+export type StaffRoomType = z.infer<typeof staffRoomTypeSchema>;

@@ -1,0 +1,23 @@
+import { eq } from "drizzle-orm";
+import { ProblemException } from "../common/problem.js";
+import type { Executor } from "../database/database.js";
+import { type VenueRow, venues } from "../database/schema/venues.js";
+
+/** Only hotels have rooms, and only restaurants have table slots. */
+export async function getVenueOfType(
+  executor: Executor,
+  venueId: string,
+  expectedType: VenueRow["type"],
+): Promise<VenueRow> {
+  const [venue] = await executor.select().from(venues).where(eq(venues.id, venueId));
+  if (!venue) {
+    throw new ProblemException("not_found", `Venue ${venueId} does not exist`);
+  }
+  if (venue.type !== expectedType) {
+    throw new ProblemException(
+      "not_bookable",
+      `The type of venue ${venueId} must be ${expectedType}, found ${venue.type}`,
+    );
+  }
+  return venue;
+}
