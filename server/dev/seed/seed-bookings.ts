@@ -80,16 +80,14 @@ async function bookSession(
     },
   );
   const rows = await transaction.insert(bookings).values(values).returning();
-  await transaction
-    .insert(bookingHistory)
-    .values(
-      rows.map(({ id, status }): typeof bookingHistory.$inferInsert => ({
-        bookingId: id,
-        status,
-        action: "created",
-        actor: "system",
-      })),
-    );
+  await transaction.insert(bookingHistory).values(
+    rows.map(({ id, status }): typeof bookingHistory.$inferInsert => ({
+      bookingId: id,
+      status,
+      action: "created",
+      actor: "system",
+    })),
+  );
   await transaction
     .update(eventSessions)
     .set({ bookedCount })

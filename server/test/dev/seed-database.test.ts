@@ -10,6 +10,7 @@ import { staffMembers } from "../../src/database/schema/staff.js";
 import { tableSlots } from "../../src/database/schema/tables.js";
 import { venues } from "../../src/database/schema/venues.js";
 import { MapImportService } from "../../src/site-map/import/map-import.service.js";
+import { listCapacityMismatches } from "../support/capacity-invariant.js";
 import { fetchCatalogue } from "../support/catalogue.js";
 import { setUpTestServer } from "../support/test-server.js";
 
@@ -33,16 +34,11 @@ async function countDaysWithAdultEvents() {
   return new Set(sessions.map(session => toIstanbulDate(session.startsAt))).size;
 }
 
-async function countSessions() {
-  const { rows } = await server.database.execute(sql`
-    select
-      count(*) filter (where booked_count = capacity)::int as "soldOut",
-      count(*) filter (where booked_count <> (
-        select coalesce(sum(guests), 0) from bookings where event_session_id = event_sessions.id
-      ))::int as "differingFromBookings"
-    from event_sessions
-  `);
-  return rows[0];
+function countSoldOutSessions() {
+  return server.database.$count(
+    eventSessions,
+    eq(eventSessions.bookedCount, eventSessions.capacity),
+  );
 }
 
 describe("seedDatabase", () => {
@@ -78,7 +74,8 @@ describe("seedDatabase", () => {
     expect(await server.database.$count(roomNights)).toBe(8 * 395);
     expect(await server.database.$count(staffMembers)).toBe(4);
     expect(await countDaysWithAdultEvents()).toBe(90);
-    expect(await countSessions()).toEqual({ soldOut: 1, differingFromBookings: 0 });
+    expect(await countSoldOutSessions()).toBe(1);
+    expect(await listCapacityMismatches(server.database)).toEqual([]);
   });
 
   it("completes an interrupted seed without repeating the catalogue", async () => {
