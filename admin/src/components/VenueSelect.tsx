@@ -1,0 +1,27 @@
+import { Select, type SelectProps } from "@mantine/core";
+import type { AccessibleVenue } from "@meltem/api-client";
+import { Store } from "lucide-react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { filterOptions } from "./filterOptions";
+
+interface VenueSelectProps extends Omit<SelectProps, "data"> {
+  venues: AccessibleVenue[];
+}
+
+/** With `clearable`, it is a filter whose empty value means every venue. */
+export function VenueSelect({ venues, ...selectProps }: VenueSelectProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Select
+      aria-label={selectProps.label ? undefined : t("common.venue")}
+      placeholder={selectProps.clearable ? t("common.allVenues") : t("common.chooseVenue")}
+      leftSection={<Store size={18} />}
+      data={venues.map(({ id, name }) => ({ value: id, label: name }))}
+      searchable
+      filter={filterOptions}
+      onFocusCapture={event => event.currentTarget.select()}
+      {...selectProps}
+    />
+  );
+}

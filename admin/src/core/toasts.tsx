@@ -1,0 +1,19 @@
+import { notifications } from "@mantine/notifications";
+import { Check, CircleAlert } from "lucide-react";
+import { i18n } from "./i18n";
+import { describeError } from "./problems";
+
+const ERROR_DURATION_MS = 10_000;
+
+export function showSuccessToast(message: string): void {
+  notifications.show({ message, color: "green", icon: <Check size={18} />, role: "status" });
+}
+
+export function showErrorToast(error: unknown): void {
+  notifications.show({
+    message: describeError(error, i18n.t),
+    color: "red",
+    icon: <CircleAlert size={18} />,
+    autoClose: ERROR_DURATION_MS,
+  });
+}

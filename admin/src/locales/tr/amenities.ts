@@ -1,0 +1,3 @@
+import type { amenities as en } from "../en/amenities";
+
+export const amenities: typeof en = {};

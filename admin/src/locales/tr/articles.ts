@@ -1,0 +1,3 @@
+import type { articles as en } from "../en/articles";
+
+export const articles: typeof en = {};

@@ -1,0 +1,3 @@
+import type { bookings as en } from "../en/bookings";
+
+export const bookings: typeof en = {};

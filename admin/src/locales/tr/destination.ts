@@ -1,0 +1,3 @@
+import type { destination as en } from "../en/destination";
+
+export const destination: typeof en = {};

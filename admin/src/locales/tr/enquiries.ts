@@ -1,0 +1,3 @@
+import type { enquiries as en } from "../en/enquiries";
+
+export const enquiries: typeof en = {};

@@ -1,0 +1,45 @@
+import { amenities } from "./amenities";
+import { articles } from "./articles";
+import { audit } from "./audit";
+import { bookings } from "./bookings";
+import { checkIn } from "./checkIn";
+import { common } from "./common";
+import { destination } from "./destination";
+import { enquiries } from "./enquiries";
+import { errors } from "./errors";
+import { events } from "./events";
+import { forms } from "./forms";
+import { programmes } from "./programmes";
+import { rooms } from "./rooms";
+import { sessions } from "./sessions";
+import { shell } from "./shell";
+import { signIn } from "./signIn";
+import { siteMap } from "./siteMap";
+import { tables } from "./tables";
+import { team } from "./team";
+import { today } from "./today";
+import { venues } from "./venues";
+
+export const tr = {
+  amenities,
+  articles,
+  audit,
+  bookings,
+  checkIn,
+  common,
+  destination,
+  enquiries,
+  errors,
+  events,
+  forms,
+  programmes,
+  rooms,
+  sessions,
+  shell,
+  signIn,
+  siteMap,
+  tables,
+  team,
+  today,
+  venues,
+};

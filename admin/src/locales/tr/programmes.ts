@@ -1,0 +1,3 @@
+import type { programmes as en } from "../en/programmes";
+
+export const programmes: typeof en = {};

@@ -1,0 +1,50 @@
+import type { shell as en } from "../en/shell";
+
+export const shell: typeof en = {
+  menu: "Menü",
+  openMenu: "Menüyü aç",
+  skipToContent: "İçeriğe geç",
+  account: "Hesap: {{name}}",
+  signOut: "Çıkış yap",
+  goHome: "Başlangıç sayfasına git",
+  offline: "Çevrimdışısınız. Bağlantı gelene kadar değişiklikler kaydedilemez.",
+  groups: {
+    dailyWork: "Günlük işler",
+    availability: "Müsaitlik",
+    content: "İçerik",
+    administration: "Yönetim",
+  },
+  sections: {
+    today: "Bugün",
+    bookings: "Rezervasyonlar",
+    checkIn: "Misafir girişi",
+    enquiries: "Bilgi talepleri",
+    rooms: "Odalar",
+    tables: "Masalar",
+    sessions: "Seanslar",
+    venues: "Mekânlar",
+    events: "Etkinlikler",
+    programmes: "Programlar",
+    articles: "Rehber yazıları",
+    amenities: "Olanaklar",
+    destination: "Genel bilgiler",
+    siteMap: "Harita",
+    team: "Ekip",
+    audit: "İşlem kaydı",
+  },
+  notFound: {
+    pageTitle: "Sayfa bulunamadı",
+    title: "Bu adreste bir sayfa yok",
+    description: "Bağlantıyı kontrol edin veya menüden bir sayfa seçin.",
+  },
+  forbidden: {
+    pageTitle: "Erişim yok",
+    title: "Rolünüz bu sayfayı kapsamıyor",
+    description: "İşiniz için gerekiyorsa bir yöneticiye başvurun.",
+  },
+  crash: {
+    title: "Bu sayfa gösterilemedi",
+    description: "Bağlantı kesilmiş veya panel güncellenmiş olabilir.",
+    reload: "Sayfayı yenile",
+  },
+};

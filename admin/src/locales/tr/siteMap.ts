@@ -1,0 +1,3 @@
+import type { siteMap as en } from "../en/siteMap";
+
+export const siteMap: typeof en = {};

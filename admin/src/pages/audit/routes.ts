@@ -1,0 +1,5 @@
+import type { RouteObject } from "react-router";
+
+export const auditRoutes: RouteObject[] = [
+  { index: true, lazy: { Component: async () => (await import("./AuditLogPage")).AuditLogPage } },
+];

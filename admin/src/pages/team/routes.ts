@@ -1,0 +1,5 @@
+import type { RouteObject } from "react-router";
+
+export const teamRoutes: RouteObject[] = [
+  { index: true, lazy: { Component: async () => (await import("./TeamPage")).TeamPage } },
+];

@@ -1,0 +1,12 @@
+import type { StaffRole } from "@meltem/api-client";
+import type { ReactElement } from "react";
+import { Outlet } from "react-router";
+import { hasMinimumRole } from "@/domain/roles";
+import { useCurrentMember } from "@/hooks/useCurrentMember";
+import { UnavailablePage } from "./UnavailablePage";
+
+/** Explains a refusal in advance. The server is what enforces it. */
+export function RoleGate({ minimumRole }: { minimumRole: StaffRole }): ReactElement {
+  const { role } = useCurrentMember();
+  return hasMinimumRole(role, minimumRole) ? <Outlet /> : <UnavailablePage reason="forbidden" />;
+}

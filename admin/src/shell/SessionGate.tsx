@@ -1,0 +1,48 @@
+import { Container } from "@mantine/core";
+import type { CurrentMember } from "@meltem/api-client";
+import { useQuery } from "@tanstack/react-query";
+import { Activity, type ReactElement, useEffect, useState } from "react";
+import { QueryView } from "@/components/QueryView";
+import { currentMemberQuery, restartConsole } from "@/core/session";
+import { CurrentMemberContext } from "@/hooks/useCurrentMember";
+import { SignInPage } from "@/pages/signIn/SignInPage";
+import { LoadingPage } from "./LoadingPage";
+import { Shell } from "./Shell";
+
+/**
+ * Shows sign-in in place of any page. When a session expires the page is hidden, not unmounted,
+ * so that the same member finds what they had typed after signing in again.
+ */
+export function SessionGate(): ReactElement {
+  const query = useQuery(currentMemberQuery);
+  const member = query.data;
+  const [shellMember, setShellMember] = useState<CurrentMember>();
+  const isAnotherMember = Boolean(member && shellMember && member.id !== shellMember.id);
+  if (member && member !== shellMember && !isAnotherMember) setShellMember(member);
+
+  useEffect(() => {
+    if (isAnotherMember) restartConsole();
+  }, [isAnotherMember]);
+
+  if (member === undefined) {
+    return (
+      <Container component="main" size="xs" pt="20vh">
+        <QueryView query={query} skeleton={<LoadingPage />}>
+          {() => null}
+        </QueryView>
+      </Container>
+    );
+  }
+  return (
+    <>
+      {member === null && <SignInPage expiredEmail={shellMember?.email} />}
+      {shellMember && (
+        <Activity mode={member === shellMember ? "visible" : "hidden"}>
+          <CurrentMemberContext value={shellMember}>
+            <Shell />
+          </CurrentMemberContext>
+        </Activity>
+      )}
+    </>
+  );
+}
