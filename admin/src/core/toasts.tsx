@@ -1,6 +1,5 @@
 import { notifications } from "@mantine/notifications";
 import { Check, CircleAlert } from "lucide-react";
-import { i18n } from "./i18n";
 import { describeError } from "./problems";
 
 const ERROR_DURATION_MS = 10_000;
@@ -11,7 +10,7 @@ export function showSuccessToast(message: string): void {
 
 export function showErrorToast(error: unknown): void {
   notifications.show({
-    message: describeError(error, i18n.t),
+    message: describeError(error),
     color: "red",
     icon: <CircleAlert size={18} />,
     autoClose: ERROR_DURATION_MS,

@@ -43,6 +43,7 @@ export const errors = {
     capacity_below_booked: "Capacity can’t go below what is already booked.",
     no_future_dates: "None of these dates is in the future. Check the dates and weekdays.",
     too_many_sessions: "That’s too many sessions at once. Choose a shorter period or fewer times.",
+    export_too_large: "There are too many bookings to export at once. Choose a shorter period.",
     has_bookings: "This has bookings, so it can’t be deleted or changed this way.",
     in_use: "Other content still uses this. Remove it there first.",
     already_exists: "This has already been added.",

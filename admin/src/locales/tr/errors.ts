@@ -49,6 +49,8 @@ export const errors: typeof en = {
       "Seçilen tarihlerin hiçbiri gelecekte değil. Tarihleri ve günleri kontrol edin.",
     too_many_sessions:
       "Tek seferde bu kadar seans oluşturulamaz. Daha kısa bir dönem veya daha az saat seçin.",
+    export_too_large:
+      "Tek seferde bu kadar rezervasyon dışa aktarılamaz. Daha kısa bir dönem seçin.",
     has_bookings: "Rezervasyonları olduğu için bu kayıt silinemez veya bu şekilde değiştirilemez.",
     in_use: "Bu kayıt başka içeriklerde kullanılıyor. Önce oradan kaldırın.",
     already_exists: "Bu kayıt zaten eklenmiş.",
