@@ -123,9 +123,9 @@ describe("with cached content", () => {
 
   test("it survives another query's unreadable row", async () => {
     const { restartApp } = await renderLoadedVenue();
-    const keys = await AsyncStorage.getAllKeys();
-    jest.mocked(AsyncStorage.getAllKeys).mockResolvedValueOnce([]);
-    jest.mocked(AsyncStorage.getAllKeys).mockResolvedValueOnce(["query-oversized", ...keys]);
+    const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    await AsyncStorage.clear();
+    await AsyncStorage.multiSet([["query-oversized", "{}"], ...rows]);
     jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error("Row too big"));
 
     await restartApp({ network: "offline" });
