@@ -18,7 +18,10 @@ export class NotificationMailSender {
       return;
     }
     // Retries reorder jobs, and a confirmation must not arrive after its cancellation.
-    if (!(await this.notificationsRepository.isMailSuperseded(notification))) {
+    const laterNotifications =
+      await this.notificationsRepository.listLaterNotifications(notification);
+    const isSuperseded = laterNotifications.some(({ pendingMail }) => pendingMail === null);
+    if (!isSuperseded) {
       await this.sendUnlessRefused(notificationId, notification.pendingMail);
     }
     await this.notificationsRepository.clearPendingMail(notificationId);

@@ -52,21 +52,25 @@ export class NotificationsRepository {
       );
   }
 
-  /** Whether the mail about a later change of the same booking has already left the outbox. */
-  async isMailSuperseded({ userId, target, historyEntryId }: NotificationRow): Promise<boolean> {
+  /** The notifications of later changes to the same booking. */
+  async listLaterNotifications({
+    userId,
+    target,
+    historyEntryId,
+  }: NotificationRow): Promise<NotificationRow[]> {
     if (historyEntryId === null) {
-      return false;
+      return [];
     }
-    const laterMailCount = await this.database.$count(
-      notifications,
-      and(
-        eq(notifications.userId, userId),
-        eq(notifications.target, target),
-        gt(notifications.historyEntryId, historyEntryId),
-        isNull(notifications.pendingMail),
-      ),
-    );
-    return laterMailCount > 0;
+    return this.database
+      .select()
+      .from(notifications)
+      .where(
+        and(
+          eq(notifications.userId, userId),
+          eq(notifications.target, target),
+          gt(notifications.historyEntryId, historyEntryId),
+        ),
+      );
   }
 
   async clearPendingMail(id: string): Promise<void> {

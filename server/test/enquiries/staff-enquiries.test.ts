@@ -4,6 +4,7 @@ import { describe, expect, it } from "vitest";
 import { auditEntries } from "../../src/database/schema/audit.js";
 import { enquiries } from "../../src/database/schema/enquiries.js";
 import type { Enquiry } from "../../src/enquiries/enquiries.schemas.js";
+import { listSortedStatuses } from "../support/booking-requests.js";
 import { ENQUIRY_FIELDS, sendEnquiry } from "../support/enquiries.js";
 import { createVenue } from "../support/factories.js";
 import { createStaff, createVisitor } from "../support/principals.js";
@@ -143,7 +144,7 @@ describe("POST /staff/enquiries/:id/reply", () => {
     );
     await server.runQueuedJobs();
 
-    expect(responses.map(({ status }) => status).toSorted()).toEqual([200, 412]);
+    expect(listSortedStatuses(responses)).toEqual([200, 412]);
     expect(inbox.messages).toHaveLength(1);
   });
 

@@ -1,5 +1,6 @@
 import { inspect } from "node:util";
 import { ConfigService } from "@nestjs/config";
+import { createTransport } from "nodemailer";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { type Mail, Mailer } from "../../src/mail/mailer.js";
 import { createTransportOptions } from "../../src/mail/transport-options.js";
@@ -98,6 +99,14 @@ describe("Mailer", () => {
 });
 
 describe("createTransportOptions", () => {
+  it("for a remote host, refuses a server that offers no TLS", async () => {
+    const remoteOptions = createTransportOptions("smtp://mail.example.com");
+    const transporter = createTransport({ ...remoteOptions, url: inbox.url });
+    onTestFinished(() => transporter.close());
+
+    await expect(transporter.sendMail({ to: MAIL.to })).rejects.toMatchObject({ code: "ETLS" });
+  });
+
   it.each([
     ["smtp://mail.example.com:587", true],
     ["smtp://localhost:1025", false],

@@ -7,6 +7,8 @@ import {
   enqueueBookingChange,
   enqueueConfirmation,
 } from "../support/booking-changes.js";
+import { bookAsNewVisitor, buildTableRequest } from "../support/booking-requests.js";
+import { createTableSlot } from "../support/factories.js";
 import { createVisitor } from "../support/principals.js";
 import { setUpTestInbox } from "../support/test-inbox.js";
 import { setUpTestServer } from "../support/test-server.js";
@@ -22,12 +24,27 @@ async function notifyNewVisitor() {
 }
 
 describe("mail delivery", () => {
-  it("stores the inbox entry during an outage", async () => {
+  it("reports a booking and its cancellation in order", async () => {
+    const slot = await createTableSlot(server);
+    const { client, path } = await bookAsNewVisitor(server, buildTableRequest(slot));
+    await client.patch(path).send({ status: "cancelled" }).expect(200);
+
+    await server.runQueuedJobs();
+
+    expect(inbox.messages.map(({ subject }) => subject)).toEqual([
+      "Your booking is confirmed: Harbour House",
+      "Your booking is cancelled: Harbour House",
+    ]);
+  });
+
+  it("does not block a booking or its inbox entry during an outage", async () => {
+    const slot = await createTableSlot(server);
     await inbox.stop();
 
-    const { visitor } = await notifyNewVisitor();
+    const { client } = await bookAsNewVisitor(server, buildTableRequest(slot));
+    await server.runQueuedJobs();
 
-    expect((await visitor.client.get("/notifications")).body).toHaveLength(1);
+    expect((await client.get("/notifications")).body).toMatchObject([{ type: "bookingConfirmed" }]);
   });
 
   it("sends once when the outage ends", async () => {

@@ -120,6 +120,31 @@ describe("push delivery", () => {
     expect(listPushedTokens()).toEqual(["token-1"]);
   });
 
+  it("stops retrying a confirmation once the booking is cancelled", async () => {
+    const visitor = await createVisitorWithDevice();
+    webhook.statusByToken["token-1"] = 503;
+    const { bookingId } = await notifyVisitor(visitor.id);
+    await enqueueBookingChange(server, bookingId, { action: "cancelled", status: "cancelled" });
+    await server.runQueuedJobs();
+    webhook.requests = [];
+
+    await server.runQueuedJobs();
+
+    expect(webhook.requests).toMatchObject([{ body: { data: { type: "bookingCancelled" } } }]);
+  });
+
+  it("stops retrying once the notification is read", async () => {
+    const { id, client } = await createVisitorWithDevice();
+    webhook.statusByToken["token-1"] = 503;
+    await notifyVisitor(id);
+    const [notification] = (await client.get("/notifications")).body;
+
+    await client.post("/notifications/read").send({ ids: [notification.id] });
+    await server.runQueuedJobs();
+
+    expect(listPushedTokens()).toEqual(["token-1"]);
+  });
+
   it("removes a device for which the webhook answers 410", async () => {
     const visitor = await createVisitorWithDevice();
     webhook.statusByToken["token-1"] = 410;

@@ -4,6 +4,7 @@ import { eventSessions, events } from "../../src/database/schema/events.js";
 import { type TableSlotRow, tableSlots } from "../../src/database/schema/tables.js";
 import { waitlistEntries } from "../../src/database/schema/waitlist.js";
 import { WaitlistService } from "../../src/waitlist/waitlist.service.js";
+import { bookAsNewVisitor, buildSessionRequest } from "../support/booking-requests.js";
 import { createEventSession, createTableSlot } from "../support/factories.js";
 import { createVisitor } from "../support/principals.js";
 import { setUpTestInbox } from "../support/test-inbox.js";
@@ -33,7 +34,7 @@ function checkWaitlist() {
 
 describe("session alerts", () => {
   it.each([
-    ["a cancellation", { bookedCount: 8 }],
+    ["a lower booked count", { bookedCount: 8 }],
     ["a higher capacity", { capacity: 12 }],
   ])("name the session after %s", async (_cause, changes) => {
     const { visitor, session } = await joinSoldOutSession();
@@ -48,6 +49,18 @@ describe("session alerts", () => {
         url: `meltem://events/${session.eventId}?sessionId=${session.id}`,
       },
     ]);
+  });
+
+  it("follow another visitor's cancellation", async () => {
+    const session = await createEventSession(server, { capacity: 2 });
+    const { client, path } = await bookAsNewVisitor(server, buildSessionRequest(session));
+    const visitor = await createVisitor(server, { locale: "tr" });
+    await joinSessionWaitlist(visitor.client, session.id);
+
+    await client.patch(path).send({ status: "cancelled" }).expect(200);
+    await checkWaitlist();
+
+    expect(inbox.getLastMessage(visitor.email).subject).toBe("Yer açıldı: Akşam Konseri");
   });
 
   it("reach only the parties that fit", async () => {

@@ -57,8 +57,14 @@ export class PushSender {
     }
   }
 
+  /** False if the message is read, too old, superseded, or switched off in the settings. */
   private async isPushDue(notification: NotificationRow): Promise<boolean> {
     if (notification.readAt || new Date() > addHours(notification.createdAt, MAX_PUSH_AGE_HOURS)) {
+      return false;
+    }
+    const laterNotifications =
+      await this.notificationsRepository.listLaterNotifications(notification);
+    if (laterNotifications.length > 0) {
       return false;
     }
     const settings = await this.pushRepository.getSettings(notification.userId);
