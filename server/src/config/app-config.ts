@@ -13,7 +13,11 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().min(1),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
-  PUSH_WEBHOOK_URL: z.url({ protocol: /^https?$/ }).optional(),
+  // `fetch` refuses credentials with an error that quotes them, and job errors are logged.
+  PUSH_WEBHOOK_URL: z
+    .url({ protocol: /^https?$/, abort: true })
+    .refine(url => !hasCredentials(new URL(url)), "must not contain a user name or password")
+    .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   TRUSTED_PROXIES: z.string().optional(),
 });
@@ -77,4 +81,8 @@ export function parseVariables<Variables>(
     throw new ConfigurationError(`Invalid environment:\n${z.prettifyError(result.error)}`);
   }
   return result.data;
+}
+
+function hasCredentials(url: URL): boolean {
+  return url.username !== "" || url.password !== "";
 }

@@ -16,6 +16,15 @@ describe("parseConfig", () => {
     expect(config).toMatchObject({ port: 3000, pushWebhookUrl: null });
   });
 
+  it.each(["https://user:secret@push.example", "not a URL"])(
+    "refuses the PUSH_WEBHOOK_URL %s",
+    url => {
+      const environment = { ...TEST_ENVIRONMENT, PUSH_WEBHOOK_URL: url };
+
+      expect(() => parseConfig(environment)).toThrow(/PUSH_WEBHOOK_URL/);
+    },
+  );
+
   it("removes the trailing slash of PUBLIC_URL", () => {
     const config = parseConfig({ ...TEST_ENVIRONMENT, PUBLIC_URL: "https://meltem.example/" });
 
