@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "@/ui/components/Text";
+import { Touchable } from "@/ui/components/Touchable";
+import { layout, sizes, spacing } from "@/ui/tokens";
+
+type ResultCountProps = {
+  count: number;
+  /** Pass it while a filter is set. */
+  onReset?: () => void;
+};
+
+/** The header of a filtered list. It gives way to `NoMatches` when `count` is 0. */
+export function ResultCount({ count, onReset }: ResultCountProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (count === 0) return null;
+
+  return (
+    <View style={styles.row}>
+      <Text aria-live="polite" variant="labelSmall" color="textSecondary" style={layout.fill}>
+        {t("explore.filters.resultCount", { count })}
+      </Text>
+      {onReset && (
+        <Touchable
+          aria-label={t("explore.filters.reset")}
+          onPress={() => onReset()}
+          style={styles.reset}
+        >
+          <Text variant="labelSmall" color="accent">
+            {t("explore.filters.reset")}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The text is at the top of the touch target, because the chips above have their own padding.
+  row: {
+    ...layout.row,
+    alignItems: "flex-start",
+    minHeight: sizes.touchTarget,
+    marginBottom: -spacing.md,
+  },
+  reset: { minHeight: sizes.touchTarget },
+});
