@@ -4,6 +4,7 @@ import { toPhoto } from "../photos/photo.mapper.js";
 import type { BookingDetails } from "./booking-details.repository.js";
 import { getModifiableUntil } from "./booking-status.js";
 import type { Booking, BookingChangeRequest } from "./bookings.schemas.js";
+import type { StaffBooking } from "./staff-bookings.schemas.js";
 
 export function toBooking(details: BookingDetails, locale: Locale): Booking {
   const { booking, venue, roomType, event } = details;
@@ -45,6 +46,18 @@ export function toBooking(details: BookingDetails, locale: Locale): Booking {
     checkedInAt: booking.checkedInAt?.toISOString() ?? null,
     createdAt: booking.createdAt.toISOString(),
     updatedAt: booking.updatedAt.toISOString(),
+  };
+}
+
+export function toStaffBooking(details: BookingDetails, locale: Locale): StaffBooking {
+  const { booking, account } = details;
+  return {
+    ...toBooking(details, locale),
+    guestName: account?.name ?? booking.guestName,
+    guestPhone: account?.phone ?? booking.guestPhone,
+    guestEmail: account?.email ?? null,
+    source: booking.guestName === null ? "app" : "phone",
+    version: booking.version,
   };
 }
 

@@ -14,11 +14,23 @@ import { BookingsController } from "./bookings.controller.js";
 import { BookingsRepository } from "./bookings.repository.js";
 import { BookingsService } from "./bookings.service.js";
 import { CapacityRepository } from "./capacity.repository.js";
+import { CheckInsController } from "./check-ins.controller.js";
+import { CheckInsService } from "./check-ins.service.js";
 import { SessionBookingsService } from "./session-bookings.service.js";
+import { StaffBookingActionsController } from "./staff-booking-actions.controller.js";
+import { StaffBookingActionsService } from "./staff-booking-actions.service.js";
+import { StaffBookingsController } from "./staff-bookings.controller.js";
+import { StaffBookingsRepository } from "./staff-bookings.repository.js";
+import { StaffBookingsService } from "./staff-bookings.service.js";
 
 @Module({
   imports: [RoomsModule, TablesModule],
-  controllers: [BookingsController],
+  controllers: [
+    BookingsController,
+    CheckInsController,
+    StaffBookingActionsController,
+    StaffBookingsController,
+  ],
   providers: [
     BookingAvailabilityService,
     BookingChangesService,
@@ -32,7 +44,11 @@ import { SessionBookingsService } from "./session-bookings.service.js";
     BookingsRepository,
     BookingsService,
     CapacityRepository,
+    CheckInsService,
     SessionBookingsService,
+    StaffBookingActionsService,
+    StaffBookingsRepository,
+    StaffBookingsService,
   ],
   exports: [BookingCreationService, BookingDetailsRepository, SessionBookingsService],
 })
