@@ -40,6 +40,10 @@ export function selectNewStarts(starts: Date[], existingStarts: Date[], now: Dat
   return newStarts;
 }
 
+export function assertStartIsAvailable(start: Date, existingStarts: Date[], now: Date): void {
+  selectNewStarts([start], existingStarts, now);
+}
+
 export function assertSessionIsActive(session: EventSessionRow, now: Date): void {
   if (session.cancelledAt !== null || session.endsAt <= now) {
     throw new ProblemException(

@@ -15,6 +15,7 @@ import { toAuditSubject, toStaffEventSession } from "./event-session.mapper.js";
 import {
   assertEditKeepsBookings,
   assertSessionIsActive,
+  assertStartIsAvailable,
   listSeriesStarts,
   selectNewStarts,
 } from "./session-rules.js";
@@ -92,7 +93,7 @@ export class StaffEventSessionsService {
       assertEditKeepsBookings(storedSession, values);
       if (!isEqual(startsAt, storedSession.startsAt)) {
         const existingStarts = await this.repository.listUpcomingStarts(transaction, event.id, now);
-        selectNewStarts([startsAt], existingStarts, now);
+        assertStartIsAvailable(startsAt, existingStarts, now);
       }
 
       const session = await this.repository.updateSession(transaction, id, values);

@@ -1,4 +1,7 @@
 import { z } from "zod";
+import { idSchema } from "../common/field.schemas.js";
+
+const MAX_PHOTO_COUNT = 20;
 
 export const photoSizeSchema = z.enum(["list", "full"]).meta({ id: "PhotoSize" });
 
@@ -12,6 +15,9 @@ export const photoSchema = z
 
 /** Staff attach a photo to content by its `id`. */
 export const staffPhotoSchema = photoSchema.extend({ id: z.uuid() }).meta({ id: "StaffPhoto" });
+
+/** In display order; the first is the cover. */
+export const photoIdsSchema = z.array(idSchema).max(MAX_PHOTO_COUNT);
 
 export type PhotoSize = z.infer<typeof photoSizeSchema>;
 export type Photo = z.infer<typeof photoSchema>;

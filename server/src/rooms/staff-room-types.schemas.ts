@@ -6,16 +6,13 @@ import {
   versionSchema,
 } from "../common/field.schemas.js";
 import { ROOM_AMENITIES } from "../database/schema/rooms.js";
-import { staffPhotoSchema } from "../photos/photos.schemas.js";
+import { photoIdsSchema, staffPhotoSchema } from "../photos/photos.schemas.js";
 import { MAX_ROOM_GUESTS } from "./room-availability.schemas.js";
 import { roomAmenitySchema, roomKindSchema } from "./room-type.schemas.js";
 
 const MAX_NAME_LENGTH = 120;
 const MAX_DESCRIPTION_LENGTH = 2000;
 const MAX_SIZE_M2 = 2000;
-const MAX_PHOTO_COUNT = 20;
-
-const photoIdsSchema = z.array(idSchema).max(MAX_PHOTO_COUNT);
 
 const editableFields = {
   kind: roomKindSchema,

@@ -23,6 +23,6 @@ export function priceStay(
   return { nights, totalPrice: sumNightlyRates(nights) };
 }
 
-export function sumNightlyRates(nights: PricedNight[]): string {
+function sumNightlyRates(nights: PricedNight[]): string {
   return nights.reduce((total, night) => total.plus(night.rate), new Big(0)).toFixed(2);
 }

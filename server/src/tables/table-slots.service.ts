@@ -17,7 +17,7 @@ import type { NextAvailableDate, TableSlot, TableSlotsQuery } from "./table-slot
 const GENERATION_CRON_EXPRESSION = "0 21 * * *";
 
 /** The capacity of a booking that is being changed, which counts as free. */
-export interface HeldSlot {
+interface HeldSlot {
   slotId: string;
   guests: number;
 }

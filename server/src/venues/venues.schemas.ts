@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { weekdaySchema } from "../common/date-range.js";
 import { dateSchema, moneySchema, timeSchema } from "../common/field.schemas.js";
 import {
   CUISINES,
@@ -24,7 +25,7 @@ const openingPeriodSchema = z
   .meta({ id: "OpeningPeriod" });
 
 const openingHourSchema = openingPeriodSchema
-  .extend({ weekday: z.int().min(0).max(6).describe("0 is Sunday") })
+  .extend({ weekday: weekdaySchema })
   .meta({ id: "OpeningHour" });
 
 const openingExceptionSchema = z

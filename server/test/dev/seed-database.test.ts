@@ -1,4 +1,4 @@
-import { eq, ne, sql } from "drizzle-orm";
+import { eq, ne } from "drizzle-orm";
 import { describe, expect, it, vi } from "vitest";
 import { seedDatabase } from "../../dev/seed/seed-database.js";
 import { toIstanbulDate } from "../../src/common/istanbul-time.js";
