@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { useUpcomingBookingsQuery } from "@/hooks/bookings";
 import { useCatalogueSync } from "@/hooks/catalogue";
 import { SheetProvider } from "@/ui/components/SheetProvider";
 
@@ -15,5 +16,6 @@ export function RootLayout({ children }: { children: ReactNode }): ReactElement 
 /** Runs the hooks that must be active whichever screen is open. */
 function BackgroundTasks(): null {
   useCatalogueSync();
+  useUpcomingBookingsQuery();
   return null;
 }

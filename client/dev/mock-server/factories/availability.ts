@@ -1,8 +1,12 @@
 import { randomUUID } from "node:crypto";
-import type { EventSession } from "@meltem/api-client";
-import { addMinutes } from "@/domain/time";
+import type { EventSession, RoomType, TableSlot } from "@meltem/api-client";
+import { addDays, addMinutes, createInstant, type IsoDate, listDates } from "@/domain/time";
+import type { RoomNight } from "../capacity";
 
 const SESSION_DURATION_MINUTES = 90;
+const MEAL_DURATION_MINUTES = 120;
+/** A slot that is earlier than this belongs to the previous evening. */
+const SERVICE_DAY_START_TIME = "05:00";
 
 /** By default on Saturday 12 June 2027 at 21:00, with every place free. */
 export function createEventSession({
@@ -19,4 +23,40 @@ export function createEventSession({
     remainingCapacity: capacity,
     ...overrides,
   };
+}
+
+/** By default dinner on Saturday 12 June 2027 at 19:30. A time such as 00:30 falls a day later. */
+export function createTableSlot({
+  date = "2027-06-12",
+  time = "19:30",
+  ...overrides
+}: Partial<TableSlot> = {}): TableSlot {
+  const startsAt = createInstant(time < SERVICE_DAY_START_TIME ? addDays(date, 1) : date, time);
+  return {
+    id: randomUUID(),
+    venueId: randomUUID(),
+    date,
+    time,
+    meal: "dinner",
+    startsAt: startsAt.toISOString(),
+    endsAt: addMinutes(startsAt, MEAL_DURATION_MINUTES).toISOString(),
+    remainingCapacity: 10,
+    ...overrides,
+  };
+}
+
+/** By default each night has one free room, at the room type's own rate. */
+export function createRoomNights(
+  roomType: RoomType,
+  startDate: IsoDate,
+  nightCount: number,
+  overrides: Partial<RoomNight> = {},
+): RoomNight[] {
+  return listDates(startDate, nightCount).map(date => ({
+    roomTypeId: roomType.id,
+    date,
+    rate: roomType.nightlyRate,
+    remainingCapacity: 1,
+    ...overrides,
+  }));
 }

@@ -1,3 +1,27 @@
 import type { tables as en } from "../en/tables";
 
-export const tables: typeof en = {};
+export const tables: typeof en = {
+  title: "Masa ayırtın",
+  changeTitle: "Rezervasyonu değiştirin",
+  calendar: "Takvim",
+  chooseDate: "Tarih seçin",
+  guests: "Kişi sayısı",
+  maxGuests: "En fazla {{max}}",
+  addGuest: "Kişi ekle",
+  removeGuest: "Kişi çıkar",
+  pickTime: "Saat seçin",
+  pickAnotherTime: "Başka bir saat seçin",
+  summary: "{{meal}}, {{guests}} kişi",
+  noSlots: {
+    title_one: "{{count}} kişilik boş masa yok",
+    title_other: "{{count}} kişilik boş masa yok",
+    nextDate: "İlk boş gün: {{date}}",
+    findNextDate: "İlk boş günü bul",
+    noLaterDate: "Sonraki günler de dolu. Başka bir öğün ya da daha az kişiyle deneyin.",
+  },
+  noService: {
+    title: "Burada masa rezervasyonu yok",
+    message: "{{venue}}, uygulamadan masa rezervasyonu almıyor.",
+    call: "Mekânı ara",
+  },
+};

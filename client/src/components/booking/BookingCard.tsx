@@ -1,0 +1,85 @@
+import type { Booking } from "@meltem/api-client";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { type BookingCategory, getBookingCategory } from "@/domain/bookingFormatters";
+import { getIstanbulTime } from "@/domain/time";
+import { useBookingFormatters } from "@/hooks/useBookingFormatters";
+import { useFormatters } from "@/hooks/useFormatters";
+import { useResolvePhoto } from "@/hooks/useResolvePhoto";
+import { Card } from "@/ui/components/Card";
+import { Picture } from "@/ui/components/Picture";
+import { Text } from "@/ui/components/Text";
+import { joinLabels } from "@/ui/joinLabels";
+import { type ColorName, layout, radii, spacing } from "@/ui/tokens";
+import { BookingStatusBadge } from "./BookingStatusBadge";
+
+type BookingCardProps = {
+  booking: Booking;
+  /** Shows only the time, under a heading that names the day. A stay always shows its dates. */
+  hideDate?: boolean;
+};
+
+const PICTURE_SIZE = 84;
+
+const CATEGORY_COLORS: Record<BookingCategory, ColorName> = {
+  room: "stay",
+  table: "dine",
+  event: "events",
+  workshop: "family",
+  package: "family",
+  boat: "discover",
+};
+
+export function BookingCard({ booking, hideDate = false }: BookingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const resolvePhoto = useResolvePhoto();
+  const { formatPrice } = useFormatters();
+  const { formatParty, formatSchedule } = useBookingFormatters();
+
+  const category = getBookingCategory(booking);
+  const categoryLabel = t(`bookings.categories.${category}`);
+  const statusLabel = t(`bookings.statuses.${booking.status}`);
+  const showsTimeOnly = hideDate && booking.kind !== "room";
+  const schedule = showsTimeOnly ? getIstanbulTime(booking.startAt) : formatSchedule(booking);
+  const detail = booking.totalPrice ? formatPrice(booking.totalPrice) : formatParty(booking);
+
+  return (
+    <Card
+      aria-label={joinLabels(booking.title, categoryLabel, schedule, detail, statusLabel)}
+      onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
+      style={styles.card}
+    >
+      <Picture {...resolvePhoto(booking.photo ?? undefined)} style={styles.picture} />
+      <View style={styles.text}>
+        <View style={styles.header}>
+          <Text variant="labelSmall" color={CATEGORY_COLORS[category]}>
+            {categoryLabel}
+          </Text>
+          <BookingStatusBadge status={booking.status} />
+        </View>
+        <Text variant="subheading" numberOfLines={2}>
+          {booking.title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {`${schedule} · ${detail}`}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...layout.row, padding: spacing.md },
+  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radii.control },
+  text: { flex: 1, gap: 2 },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,32 @@
+import type { Booking, BookingKind, BookingLimits } from "@meltem/api-client";
+import { zUpdateBookingRequest } from "@meltem/api-client/zod";
+import { addMinutes, getMinutesBetween, type Instant, MINUTES_PER_HOUR } from "./time";
+
+/** A booking in progress is still upcoming. */
+export function isUpcoming({ status, endAt }: Booking, now: Date): boolean {
+  const isActive = status === "pending" || status === "confirmed";
+  return isActive && now < new Date(endAt);
+}
+
+export function compareStartTimes(first: Booking, second: Booking): number {
+  return getMinutesBetween(second.startAt, first.startAt);
+}
+
+/** The deadline that a booking would get. An existing booking carries it as `modifiableUntil`. */
+export function getChangeDeadline(
+  kind: BookingKind,
+  startAt: Instant,
+  limits: BookingLimits,
+): Date {
+  const hours = kind === "table" ? limits.tableChangeDeadlineHours : limits.changeDeadlineHours;
+  return addMinutes(startAt, -hours * MINUTES_PER_HOUR);
+}
+
+/** A change exactly at `deadline` is still allowed. */
+export function hasDeadlinePassed(deadline: Instant, now: Date): boolean {
+  return now > new Date(deadline);
+}
+
+export function isNoteValid(note: string | null | undefined): boolean {
+  return zUpdateBookingRequest.shape.note.safeParse(note).success;
+}

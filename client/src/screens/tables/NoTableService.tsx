@@ -1,0 +1,20 @@
+import type { Venue } from "@meltem/api-client";
+import { openURL } from "expo-linking";
+import Utensils from "lucide-react-native/icons/utensils";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/ui/components/EmptyState";
+
+export function NoTableService({ venue }: { venue: Venue }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      icon={Utensils}
+      iconColor="dine"
+      title={t("tables.noService.title")}
+      message={t("tables.noService.message", { venue: venue.name })}
+      action={{ label: t("tables.noService.call"), onPress: () => openURL(`tel:${venue.phone}`) }}
+    />
+  );
+}

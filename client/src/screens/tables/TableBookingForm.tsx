@@ -1,0 +1,90 @@
+import type { Booking, BookingLimits, SeatBookingRequest, Venue } from "@meltem/api-client";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { BookingFooter } from "@/components/booking/BookingFooter";
+import { DeadlineNotice } from "@/components/booking/DeadlineNotice";
+import { NoteField } from "@/components/booking/NoteField";
+import { useBookingFormatters } from "@/hooks/useBookingFormatters";
+import { useFormatters } from "@/hooks/useFormatters";
+import { FormScrollView } from "@/ui/components/FormScrollView";
+import { SegmentedControl } from "@/ui/components/SegmentedControl";
+import { Stepper } from "@/ui/components/Stepper";
+import { Text } from "@/ui/components/Text";
+import { SlotPicker } from "./SlotPicker";
+import { TableDatePicker } from "./TableDatePicker";
+import { type TableChoices, useTableSelection } from "./useTableSelection";
+
+type TableBookingFormProps = {
+  venue: Venue;
+  limits: BookingLimits;
+  initialChoices: TableChoices;
+  /** The booking that is being changed. */
+  booking: Booking | undefined;
+};
+
+export function TableBookingForm({ booking, ...options }: TableBookingFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const { formatOvernight } = useBookingFormatters();
+  const [note, setNote] = useState(booking?.note ?? "");
+  const selection = useTableSelection({ ...options, bookingId: booking?.id });
+  const { search, meals, meal, slot, updateChoices } = selection;
+  const { maxTablePartySize } = options.limits;
+
+  function createRequest(): SeatBookingRequest | null {
+    if (!slot) return null;
+    const guests = search.partySize;
+    const children = Math.min(booking?.children ?? 0, guests);
+    return { kind: "table", refId: slot.id, guests, children, note: note.trim() || null };
+  }
+
+  const prompt = t(
+    selection.isChosenSlotUnavailable ? "tables.pickAnotherTime" : "tables.pickTime",
+  );
+  const summary = {
+    title: slot ? formatDateTime(slot.startsAt) : prompt,
+    subtitle: t("tables.summary", { meal: t(`catalogue.meals.${meal}`), guests: search.partySize }),
+  };
+
+  return (
+    <>
+      <FormScrollView>
+        <TableDatePicker
+          {...selection.dateRange}
+          value={search.date}
+          onChange={date => updateChoices({ date, slotId: undefined })}
+        />
+        <Stepper
+          label={t("tables.guests")}
+          hint={t("tables.maxGuests", { max: maxTablePartySize })}
+          value={search.partySize}
+          min={1}
+          max={maxTablePartySize}
+          decrementLabel={t("tables.removeGuest")}
+          incrementLabel={t("tables.addGuest")}
+          onChange={partySize => updateChoices({ partySize })}
+        />
+        {meals.length > 1 ? (
+          <SegmentedControl
+            options={meals.map(value => ({ value, label: t(`catalogue.meals.${value}`) }))}
+            value={meal}
+            onChange={value => updateChoices({ meal: value, slotId: undefined })}
+          />
+        ) : (
+          <Text role="heading" variant="label">
+            {t(`catalogue.meals.${meal}`)}
+          </Text>
+        )}
+        <SlotPicker selection={selection} />
+        <NoteField kind="table" value={note} onChange={setNote} />
+        {slot && <DeadlineNotice kind="table" startAt={slot.startsAt} />}
+      </FormScrollView>
+      <BookingFooter
+        request={createRequest()}
+        bookingId={booking?.id}
+        summary={summary}
+        hint={slot && formatOvernight(slot.date, slot.startsAt)}
+      />
+    </>
+  );
+}
