@@ -23,6 +23,7 @@ const PROFILE = { name: "Defne Yıldırım", phone: "+905321112233" };
 const NOTE = "Allergic to shellfish";
 const CHILD_AGES = [7, 11];
 const DEVICE_TOKEN = "device-token";
+const PLAN_ITEM_ID = "0b9f6c1e-52c4-4d0e-9a57-3f1d2c7e8a64";
 const PERSONAL_VALUES = [
   VISITOR_EMAIL,
   ...Object.values(PROFILE),
@@ -30,6 +31,7 @@ const PERSONAL_VALUES = [
   NOTE,
   `{${CHILD_AGES.join(",")}}`,
   DEVICE_TOKEN,
+  PLAN_ITEM_ID,
 ];
 
 /** A visitor who has used every feature, whose stay is in progress and whose mail is failing. */
@@ -41,7 +43,20 @@ async function createVisitorWithData() {
     .send({ token: DEVICE_TOKEN, platform: "ios" })
     .expect(204);
   await client.patch("/notifications/settings").send({ bookingUpdates: false }).expect(200);
-  await joinSessionWaitlist(client, (await createEventSession(server)).id).expect(201);
+
+  const session = await createEventSession(server);
+  await joinSessionWaitlist(client, session.id).expect(201);
+  const planItem = {
+    id: PLAN_ITEM_ID,
+    eventSessionId: session.id,
+    startTime: session.startsAt,
+    endTime: session.endsAt,
+    order: 0,
+  };
+  await client
+    .put("/plan")
+    .send({ date: "2027-06-12", version: 0, items: [planItem] })
+    .expect(200);
 
   const residence = await createVenue(server, { type: "residence" });
   const { body: enquiry } = await sendEnquiry(client, { venueId: residence.id }).expect(201);
