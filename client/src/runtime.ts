@@ -9,6 +9,7 @@ import { logStorageError } from "./core/storage";
 import { configureApiClient } from "./services/configureApiClient";
 import type { Services } from "./services/Services";
 import type { TokenStorage } from "./services/TokenStorage";
+import { childAgesAtom } from "./state/childAges";
 import { localeAtom } from "./state/locale";
 import { restorePersistedAtoms, type Store } from "./state/persistedAtom";
 import { createSession, sessionAtom } from "./state/session";
@@ -60,6 +61,7 @@ export async function startRuntime({ apiUrl, tokenStorage }: Services): Promise<
     } else {
       tokenStorage.deleteToken().catch(logStorageError);
       removeUserQueries(queryClient).catch(logStorageError);
+      store.set(childAgesAtom, []);
     }
   }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useUpcomingBookingsQuery } from "@/hooks/bookings";
 import { useCatalogueSync } from "@/hooks/catalogue";
+import { useEventScheduleQuery } from "@/hooks/eventSchedule";
 import { SheetProvider } from "@/ui/components/SheetProvider";
 
 /** Wraps every screen. It is inside the navigation container, so sheets can navigate. */
@@ -16,6 +17,7 @@ export function RootLayout({ children }: { children: ReactNode }): ReactElement 
 /** Runs the hooks that must be active whichever screen is open. */
 function BackgroundTasks(): null {
   useCatalogueSync();
+  useEventScheduleQuery();
   useUpcomingBookingsQuery();
   return null;
 }

@@ -1,1 +1,30 @@
-export const family = {};
+export const family = {
+  types: { workshop: "Workshop", play: "Play session", package: "Family package" },
+  ages: {
+    range: "Ages {{ageMin}}–{{ageMax}}",
+    from: "Ages {{ageMin}}+",
+    upTo: "Up to age {{ageMax}}",
+    underOne: "Under 1",
+    list_one: "Age {{ages}}",
+    list_other: "Ages {{ages}}",
+    fieldLabel: "Age of child {{position}}",
+    outOfRange: "{{range}} only",
+  },
+  filters: {
+    types: { workshop: "Workshops", play: "Play venues", package: "Packages" },
+    day: "Day",
+    anyDay: "Any day",
+    ages: "Children’s ages",
+    agesHint: "Tap an age for each child. This phone remembers them for your bookings.",
+    noAges: "No children added yet",
+    addChild: "Add a child: {{age}}",
+    removeChild: "Remove a child: {{age}}",
+    partialMatches: "Include activities that suit only some of them",
+    noMatchesHint: "Try another day, or check the children’s ages.",
+  },
+  partialMatch: "Not for: {{ages}}",
+  suggestDay: {
+    title: "Suggest a day",
+    message: "A workshop, lunch and a boat, timed for your children’s ages",
+  },
+};

@@ -1,3 +1,33 @@
 import type { family as en } from "../en/family";
 
-export const family: typeof en = {};
+export const family: typeof en = {
+  types: { workshop: "Atölye", play: "Oyun seansı", package: "Aile paketi" },
+  ages: {
+    range: "{{ageMin}}–{{ageMax}} yaş",
+    from: "{{ageMin}} yaş ve üzeri",
+    upTo: "{{ageMax}} yaş ve altı",
+    underOne: "1 yaş altı",
+    list_one: "{{ages}} yaş",
+    list_other: "{{ages}} yaş",
+    fieldLabel: "{{position}}. çocuğun yaşı",
+    outOfRange: "Yalnızca {{range}} için",
+  },
+  filters: {
+    types: { workshop: "Atölyeler", play: "Oyun alanları", package: "Paketler" },
+    day: "Gün",
+    anyDay: "Tüm günler",
+    ages: "Çocukların yaşı",
+    agesHint:
+      "Her çocuk için bir yaşa dokunun. Yaşlar, rezervasyonlarınız için bu telefonda saklanır.",
+    noAges: "Henüz çocuk eklenmedi",
+    addChild: "Çocuk ekle: {{age}}",
+    removeChild: "Çocuğu çıkar: {{age}}",
+    partialMatches: "Yalnızca bazılarına uyan etkinlikleri de göster",
+    noMatchesHint: "Başka bir gün deneyin ya da çocukların yaşını kontrol edin.",
+  },
+  partialMatch: "{{ages}} için uygun değil",
+  suggestDay: {
+    title: "Bize bir gün öner",
+    message: "Çocuklarınızın yaşına göre atölye, öğle yemeği ve tekne",
+  },
+};

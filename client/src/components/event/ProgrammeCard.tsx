@@ -1,0 +1,55 @@
+import type { Programme } from "@meltem/api-client";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { isDateInSpan } from "@/domain/events/sessions";
+import { getIstanbulDate } from "@/domain/time";
+import { useFormatters } from "@/hooks/useFormatters";
+import { useNow } from "@/hooks/useNow";
+import { useResolvePhoto } from "@/hooks/useResolvePhoto";
+import { Badge } from "@/ui/components/Badge";
+import { Card } from "@/ui/components/Card";
+import { Picture } from "@/ui/components/Picture";
+import { Scrim } from "@/ui/components/Scrim";
+import { Text } from "@/ui/components/Text";
+import { joinLabels } from "@/ui/joinLabels";
+import { spacing } from "@/ui/tokens";
+
+type ProgrammeCardProps = { programme: Programme; style?: StyleProp<ViewStyle> };
+
+export function ProgrammeCard({ programme, style }: ProgrammeCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const resolvePhoto = useResolvePhoto();
+  const dates = useFormatters().formatDateRange(programme.startDate, programme.endDate);
+  const isCurrent = isDateInSpan(getIstanbulDate(useNow()), programme);
+  const statusLabel = isCurrent ? t("events.programme.current") : undefined;
+
+  return (
+    <Card
+      padded={false}
+      aria-label={joinLabels(programme.title, dates, statusLabel)}
+      onPress={() => navigation.navigate("Programme", { programmeId: programme.id })}
+      style={style}
+    >
+      <Picture {...resolvePhoto(programme.photos[0])} style={styles.cover}>
+        <Scrim edge="bottom" height="100%" />
+        {statusLabel && <Badge label={statusLabel} tone="success" variant="surface" />}
+        <View style={styles.text}>
+          <Text variant="titleSmall" color="textInverse">
+            {programme.title}
+          </Text>
+          <Text variant="labelSmall" color="textInverse">
+            {dates}
+          </Text>
+        </View>
+      </Picture>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { flexGrow: 1, minHeight: 148, gap: spacing.xl, padding: spacing.md },
+  text: { marginTop: "auto", paddingHorizontal: spacing.xs },
+});
