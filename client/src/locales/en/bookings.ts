@@ -8,6 +8,7 @@ export const bookings = {
     package: "Family package",
     boat: "Boat",
   },
+  datePicker: { title: "Choose a date", calendar: "Calendar" },
   statuses: {
     pending: "Pending",
     confirmed: "Confirmed",

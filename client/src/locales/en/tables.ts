@@ -1,8 +1,6 @@
 export const tables = {
   title: "Reserve a table",
   changeTitle: "Change your table",
-  calendar: "Calendar",
-  chooseDate: "Choose a date",
   guests: "Guests",
   maxGuests: "Up to {{max}}",
   addGuest: "Add a guest",

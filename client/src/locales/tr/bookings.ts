@@ -9,6 +9,7 @@ export const bookings: typeof en = {
     package: "Aile paketi",
     boat: "Tekne",
   },
+  datePicker: { title: "Tarih seçin", calendar: "Takvim" },
   statuses: {
     pending: "Onay bekliyor",
     confirmed: "Onaylandı",

@@ -3,8 +3,6 @@ import type { tables as en } from "../en/tables";
 export const tables: typeof en = {
   title: "Masa ayırtın",
   changeTitle: "Rezervasyonu değiştirin",
-  calendar: "Takvim",
-  chooseDate: "Tarih seçin",
   guests: "Kişi sayısı",
   maxGuests: "En fazla {{max}}",
   addGuest: "Kişi ekle",

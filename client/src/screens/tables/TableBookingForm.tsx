@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { BookingFooter } from "@/components/booking/BookingFooter";
 import { DeadlineNotice } from "@/components/booking/DeadlineNotice";
 import { NoteField } from "@/components/booking/NoteField";
+import { DateStripPicker } from "@/components/DateStripPicker";
 import { useBookingFormatters } from "@/hooks/useBookingFormatters";
 import { useFormatters } from "@/hooks/useFormatters";
 import { FormScrollView } from "@/ui/components/FormScrollView";
@@ -11,7 +12,6 @@ import { SegmentedControl } from "@/ui/components/SegmentedControl";
 import { Stepper } from "@/ui/components/Stepper";
 import { Text } from "@/ui/components/Text";
 import { SlotPicker } from "./SlotPicker";
-import { TableDatePicker } from "./TableDatePicker";
 import { type TableChoices, useTableSelection } from "./useTableSelection";
 
 type TableBookingFormProps = {
@@ -49,7 +49,7 @@ export function TableBookingForm({ booking, ...options }: TableBookingFormProps)
   return (
     <>
       <FormScrollView>
-        <TableDatePicker
+        <DateStripPicker
           {...selection.dateRange}
           value={search.date}
           onChange={date => updateChoices({ date, slotId: undefined })}

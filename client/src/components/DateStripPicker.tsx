@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { TableDateRange } from "@/domain/tableDates";
 import { getIstanbulDate, type IsoDate } from "@/domain/time";
 import { useCalendarLabels } from "@/hooks/useCalendarLabels";
 import { useFormatters } from "@/hooks/useFormatters";
@@ -11,21 +10,41 @@ import { Calendar } from "@/ui/components/Calendar";
 import { SectionHeader } from "@/ui/components/SectionHeader";
 import { Sheet } from "@/ui/components/Sheet";
 import { WeekStrip } from "@/ui/components/WeekStrip";
+import { joinLabels } from "@/ui/joinLabels";
 import { spacing } from "@/ui/tokens";
 
-type TableDatePickerProps = TableDateRange & { value: IsoDate; onChange(date: IsoDate): void };
+type DateStripPickerProps = {
+  value: IsoDate;
+  onChange(date: IsoDate): void;
+  minDate: IsoDate;
+  maxDate: IsoDate;
+  markedDates?: IsoDate[];
+  /** What a mark means, for screen readers. */
+  markedLabel?: string;
+};
 
-export function TableDatePicker({
+/** A week strip under the month's name, with a calendar for dates further away. */
+export function DateStripPicker({
   value,
   onChange,
   minDate,
   maxDate,
-}: TableDatePickerProps): ReactElement {
+  markedDates,
+  markedLabel,
+}: DateStripPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const calendarLabels = useCalendarLabels();
   const today = getIstanbulDate(useNow());
-  const days = useWeekStripDays(minDate, maxDate);
+  const days = useWeekStripDays(minDate, maxDate).map(day =>
+    markedDates?.includes(day.date)
+      ? {
+          ...day,
+          marked: true,
+          accessibilityLabel: joinLabels(day.accessibilityLabel, markedLabel),
+        }
+      : day,
+  );
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
 
   function selectCalendarDate(date: IsoDate): void {
@@ -38,12 +57,15 @@ export function TableDatePicker({
       <SectionHeader
         variant="subheading"
         title={formatMonth(value)}
-        action={{ label: t("tables.calendar"), onPress: () => setIsCalendarOpen(true) }}
+        action={{
+          label: t("bookings.datePicker.calendar"),
+          onPress: () => setIsCalendarOpen(true),
+        }}
       />
       <WeekStrip days={days} value={value} onChange={onChange} />
       <Sheet
         visible={isCalendarOpen}
-        title={t("tables.chooseDate")}
+        title={t("bookings.datePicker.title")}
         closeLabel={t("common.close")}
         onClose={() => setIsCalendarOpen(false)}
       >
@@ -52,7 +74,8 @@ export function TableDatePicker({
           today={today}
           minDate={minDate}
           maxDate={maxDate}
-          labels={calendarLabels}
+          markedDates={markedDates}
+          labels={{ ...calendarLabels, marked: markedLabel }}
           onChange={selectCalendarDate}
         />
       </Sheet>
