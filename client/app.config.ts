@@ -3,6 +3,11 @@ import type { ExpoConfig } from "expo/config";
 const APPLICATION_ID = "com.meltemmarina.app";
 const BRAND_COLOR = "#0066D6";
 
+const LOCATION_PERMISSION_TEXTS = {
+  en: "Meltem uses your location to show where you are on the map and to give directions. It stays on your phone.",
+  tr: "Meltem, haritada yerinizi göstermek ve yol tarifi vermek için konumunuzu kullanır. Konumunuz telefonunuzda kalır.",
+};
+
 /** `assetDirectory` is relative to the Expo project root, which differs for the dev entries. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
   return {
@@ -27,7 +32,21 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       // A backup would copy the visitor's cached bookings and preferences off the phone.
       allowBackup: false,
     },
+    locales: {
+      en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PERMISSION_TEXTS.en } },
+      tr: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PERMISSION_TEXTS.tr } },
+    },
     plugins: [
+      [
+        "expo-location",
+        {
+          locationWhenInUsePermission: LOCATION_PERMISSION_TEXTS.en,
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ["react-native-maps", { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
       ["expo-localization", { supportedLocales: ["tr", "en"] }],
       ["expo-secure-store", { faceIDPermission: false }],
       [

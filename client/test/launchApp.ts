@@ -13,6 +13,7 @@ import {
   setNetwork,
   setNow,
 } from "./device";
+import { type LocationOptions, setLocation } from "./location";
 
 /** A Thursday. */
 const DEFAULT_NOW = createInstant("2027-06-10", "12:00");
@@ -30,6 +31,7 @@ export interface LaunchOptions extends RestartOptions {
   signedIn?: boolean;
   deviceLanguages?: string[];
   now?: Instant;
+  location?: LocationOptions;
   services?: Partial<Services>;
 }
 
@@ -57,6 +59,7 @@ export async function launchApp(
   await resetDevice();
   setNow(options.now ?? DEFAULT_NOW);
   setDeviceLanguages(options.deviceLanguages ?? ["en"]);
+  setLocation(options.location);
 
   server = await startMockServer({ ...createMockState(), ...options.state });
   const services = { ...nativeServices, apiUrl: server.url, ...options.services };

@@ -46,3 +46,11 @@ jest.mock("expo-web-browser", () => ({
   openAuthSessionAsync: jest.fn(),
   openBrowserAsync: jest.fn(async () => ({ type: "opened" })),
 }));
+jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
+jest.mock("expo-location", () => ({
+  ...jest.requireActual("expo-location"),
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
+  geocodeAsync: jest.fn(),
+}));

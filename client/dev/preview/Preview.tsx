@@ -5,12 +5,14 @@ import { App } from "@/App";
 import type { Services } from "@/services/Services";
 import { getDevApiUrl } from "../getDevApiUrl";
 import { browserTokenStorage } from "./browserTokenStorage";
+import { SvgMapCanvas } from "./SvgMapCanvas";
 
 const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
 const services: Services = {
   apiUrl: getDevApiUrl(),
   tokenStorage: browserTokenStorage,
+  MapCanvas: SvgMapCanvas,
 };
 
 export function Preview(): ReactElement {

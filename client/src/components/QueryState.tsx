@@ -15,11 +15,18 @@ type QueryStateProps<Data> = {
   /** Null data means that the item does not exist. */
   query: UseQueryResult<Data | null>;
   skeleton: ReactNode;
+  /** Replaces the refetch of `query`, where one tap should retry several queries. */
+  onRetry?: () => void;
   children(data: Data): ReactNode;
 };
 
 /** Renders the content whenever there is data, even stale; otherwise the reason there is none. */
-export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>): ReactNode {
+export function QueryState<Data>({
+  query,
+  skeleton,
+  onRetry,
+  children,
+}: QueryStateProps<Data>): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
 
@@ -56,7 +63,7 @@ export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<
         iconColor="danger"
         title={t("common.loadFailed")}
         message={getErrorMessage(query.error, t)}
-        action={{ label: t("common.retry"), onPress: query.refetch }}
+        action={{ label: t("common.retry"), onPress: onRetry ?? query.refetch }}
       />
     );
   }

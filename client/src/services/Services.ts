@@ -1,3 +1,5 @@
+import type { ComponentType } from "react";
+import type { MapCanvasProps } from "./MapCanvas";
 import type { TokenStorage } from "./TokenStorage";
 
 /** What differs between the entry points. Everything else is imported directly. */
@@ -5,4 +7,5 @@ export interface Services {
   /** Without a trailing slash. */
   apiUrl: string;
   tokenStorage: TokenStorage;
+  MapCanvas: ComponentType<MapCanvasProps>;
 }

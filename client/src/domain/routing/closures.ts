@@ -12,3 +12,11 @@ export function listActiveClosures(closures: MapClosure[], instant: Instant): Ma
 export function getClosedEdgeIds(closures: MapClosure[]): Set<string> {
   return new Set(closures.map(closure => closure.edgeId));
 }
+
+/** The latest end of `closures`, or null if one of them has none. */
+export function getReopeningTime(closures: MapClosure[]): Date | null {
+  const time = Math.max(
+    ...closures.map(({ endsAt }) => (endsAt === null ? Infinity : Date.parse(endsAt))),
+  );
+  return Number.isFinite(time) ? new Date(time) : null;
+}

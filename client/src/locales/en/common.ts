@@ -12,6 +12,7 @@ export const common = {
   seeAll: "See all",
   loading: "Loading",
   loadFailed: "This didn’t load",
+  linkFailed: "No app on this device can open that.",
   notFound: "We couldn’t find that",
   today: "Today",
   tonight: "Tonight",

@@ -1,3 +1,31 @@
 import type { arrival as en } from "../en/arrival";
 
-export const arrival: typeof en = {};
+export const arrival: typeof en = {
+  title: "Ulaşım",
+  drivingTime: "Sürüş süresi",
+  routeFromLocation: "Konumumdan rota oluştur",
+  typeAddress: "Adres yazın",
+  typeInstead: "Bunun yerine yola çıkacağınız yeri yazın.",
+  openInMaps: "Haritalar’da aç",
+  address: {
+    label: "Başlangıç adresi",
+    placeholder: "Adres, ilçe ya da havalimanı",
+    submit: "Sürüş süresini göster",
+    notFound: "Bu adresi bulamadık. En yakın ili, ilçeyi ya da havalimanını deneyin.",
+    ambiguous: "Hangisi size daha yakın?",
+  },
+  estimate: {
+    fromLocation: "Konumunuzdan",
+    fromAddress: "Başlangıç: {{name}}",
+    duration: "Yaklaşık {{duration}}",
+    roadDistance: "Kara yoluyla yaklaşık {{distance}}, akıcı trafikte",
+    straightLine: "Kuş uçuşu {{distance}}",
+    noDuration: "Oradan sürüş süresini tahmin edemiyoruz. Tam rotayı Haritalar’da görebilirsiniz.",
+    arrived: "Zaten buradasınız",
+    welcome: "Hoş geldiniz! Yürürken harita size yol gösterir.",
+  },
+  empty: {
+    title: "Henüz ulaşım bilgisi yok",
+    message: "Ulaşım seçenekleri eklendikçe burada görünecek.",
+  },
+};

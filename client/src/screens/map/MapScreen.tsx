@@ -1,14 +1,36 @@
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/ui/components/Screen";
+import { MapDataState } from "@/components/map/MapDataState";
+import { BackHeader } from "@/ui/components/BackHeader";
 import { TitleHeader } from "@/ui/components/TitleHeader";
+import { MapExplorer } from "./MapExplorer";
+import type { MapParams } from "./useMapSelection";
 
-export function MapScreen(): ReactElement {
+type MapScreenProps = StaticScreenProps<MapParams | undefined>;
+
+export function MapScreen({ route }: MapScreenProps): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Screen>
-      <TitleHeader title={t("common.tabs.map")} />
-    </Screen>
+    <MapDataState header={<TitleHeader title={t("common.tabs.map")} />}>
+      <MapExplorer params={route.params} />
+    </MapDataState>
+  );
+}
+
+/** The same map pushed over another screen, so that Back returns there. */
+export function FocusedMapScreen({ route }: MapScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { goBack } = useNavigation();
+
+  return (
+    <MapDataState
+      header={
+        <BackHeader title={t("common.tabs.map")} backLabel={t("common.back")} onBack={goBack} />
+      }
+    >
+      <MapExplorer params={route.params} onBack={goBack} />
+    </MapDataState>
   );
 }

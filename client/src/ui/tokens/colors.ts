@@ -15,6 +15,16 @@ export const mapColors = {
   garden: "#D3E8C6",
   path: "#FFFFFF",
   pier: "#E9DFC9",
+  beach: "#F9EBC3",
+  wood: "#BBDBAB",
+  pitch: "#B5DBC0",
+  plaza: "#F1EADB",
+  parking: "#E3E3E4",
+  boat: "#FFFFFF",
+  buildingOutline: "#D9CFBB",
+  pathCasing: "#E2DACA",
+  tread: "#B8AD98",
+  inactiveRoute: "#8FBCED",
 } as const;
 
 export const colors = {

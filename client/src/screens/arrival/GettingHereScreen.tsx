@@ -1,0 +1,76 @@
+import type { Destination } from "@meltem/api-client";
+import { useNavigation } from "@react-navigation/native";
+import CarFront from "lucide-react-native/icons/car-front";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { RefreshControl } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { QueryState } from "@/components/QueryState";
+import { StaleDataBanner } from "@/components/StaleDataBanner";
+import { useAmenitiesQuery, useDestinationQuery } from "@/hooks/catalogue";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { BackHeader } from "@/ui/components/BackHeader";
+import { EmptyState } from "@/ui/components/EmptyState";
+import { FormScrollView } from "@/ui/components/FormScrollView";
+import { Screen } from "@/ui/components/Screen";
+import { SkeletonList } from "@/ui/components/SkeletonList";
+import { spacing } from "@/ui/tokens";
+import { AddressCard } from "./AddressCard";
+import { ArrivalOptionCard } from "./ArrivalOptionCard";
+import { DrivingCard } from "./DrivingCard";
+
+export function GettingHereScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Screen>
+      <BackHeader
+        title={t("arrival.title")}
+        backLabel={t("common.back")}
+        onBack={navigation.goBack}
+      />
+      <QueryState
+        query={useDestinationQuery()}
+        skeleton={<SkeletonList aria-label={t("common.loading")} />}
+      >
+        {destination => <ArrivalGuide destination={destination} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function ArrivalGuide({ destination }: { destination: Destination }): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const query = useDestinationQuery();
+  const pullToRefresh = usePullToRefresh(query, useAmenitiesQuery());
+  const { lat, lon, origins, arrivalOptions } = destination;
+  const position = lat === null || lon === null ? null : { lat, lon };
+
+  return (
+    <FormScrollView
+      refreshControl={<RefreshControl {...pullToRefresh} />}
+      contentContainerStyle={{ gap: spacing.md, paddingBottom: insets.bottom + spacing.lg }}
+    >
+      <StaleDataBanner query={query} />
+      {position && (
+        <>
+          <AddressCard destination={destination} />
+          <DrivingCard destination={position} origins={origins} />
+        </>
+      )}
+      {arrivalOptions.map(option => (
+        <ArrivalOptionCard key={option.kind + option.title} option={option} />
+      ))}
+      {!position && arrivalOptions.length === 0 && (
+        <EmptyState
+          icon={CarFront}
+          title={t("arrival.empty.title")}
+          message={t("arrival.empty.message")}
+          action={{ label: t("common.retry"), onPress: pullToRefresh.onRefresh }}
+        />
+      )}
+    </FormScrollView>
+  );
+}

@@ -1,0 +1,44 @@
+import type { MapEdge } from "@meltem/api-client";
+import Construction from "lucide-react-native/icons/construction";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { getReopeningTime } from "@/domain/routing/closures";
+import type { Directions } from "@/domain/routing/directions";
+import { useActiveClosures } from "@/hooks/useActiveClosures";
+import { useFormatters } from "@/hooks/useFormatters";
+import { Notice } from "@/ui/components/Notice";
+import { joinDetails } from "@/ui/joinDetails";
+
+/** One notice for each closed lift or path that changed the route. */
+export function ClosureNotices({ directions }: { directions: Directions }): ReactElement[] {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const activeClosures = useActiveClosures();
+  const { route, blockingEdges } = directions;
+
+  function getName({ name, kind }: MapEdge): string {
+    return name ?? t(`directions.closure.unnamed.${kind}`);
+  }
+
+  return [...new Set(blockingEdges.map(getName))].map(name => {
+    const edgeIds = blockingEdges.filter(edge => getName(edge) === name).map(edge => edge.id);
+    const closures = activeClosures.filter(closure => edgeIds.includes(closure.edgeId));
+    const reopensAt = getReopeningTime(closures);
+    const details = joinDetails(
+      closures.find(closure => closure.reason)?.reason,
+      reopensAt
+        ? t("directions.closure.until", { time: formatDateTime(reopensAt) })
+        : t("directions.closure.indefinite"),
+    );
+
+    return (
+      <Notice
+        key={name}
+        tone="warning"
+        icon={Construction}
+        title={t(route ? "directions.closure.rerouted" : "directions.closure.closed", { name })}
+        message={details}
+      />
+    );
+  });
+}

@@ -1,0 +1,88 @@
+import { useBottomSheet } from "@gorhom/bottom-sheet";
+import { createContext, type ReactElement, type ReactNode, use, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MapSheet } from "@/components/map/MapSheet";
+import { SheetHandle } from "@/ui/components/SheetHandle";
+import { Touchable } from "@/ui/components/Touchable";
+import { layout, sizes, spacing } from "@/ui/tokens";
+
+type DirectionsSheetProps = {
+  restingHeight: number;
+  isExpanded: boolean;
+  onExpandedChange: (isExpanded: boolean) => void;
+  children: ReactNode;
+};
+
+/** From the top of the safe area to just under the card with the two endpoints. */
+export const ENDPOINTS_CLEARANCE = 110;
+
+// The sheet passes no props of ours to its handle.
+const ExpansionContext = createContext({ isExpanded: false, toggle: () => {} });
+
+/** Its content scrolls at either height, so that any step can be tapped with the map in view. */
+export function DirectionsSheet({
+  restingHeight,
+  isExpanded,
+  onExpandedChange,
+  children,
+}: DirectionsSheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const snapPoints = useMemo(() => [restingHeight, "100%"], [restingHeight]);
+
+  return (
+    <ExpansionContext value={{ isExpanded, toggle: () => onExpandedChange(!isExpanded) }}>
+      <MapSheet
+        index={isExpanded ? 1 : 0}
+        snapPoints={snapPoints}
+        topInset={insets.top + ENDPOINTS_CLEARANCE}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        enableContentPanningGesture={false}
+        handleComponent={ExpandHandle}
+        onChange={index => onExpandedChange(index === 1)}
+      >
+        <VisibleArea>
+          <ScrollView
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}
+          >
+            {children}
+          </ScrollView>
+        </VisibleArea>
+      </MapSheet>
+    </ExpansionContext>
+  );
+}
+
+function ExpandHandle(): ReactElement {
+  const { t } = useTranslation();
+  const { isExpanded, toggle } = use(ExpansionContext);
+
+  return (
+    <Touchable
+      aria-label={t(isExpanded ? "directions.showMap" : "directions.expandSteps")}
+      onPress={toggle}
+      style={styles.handle}
+    >
+      <SheetHandle />
+    </Touchable>
+  );
+}
+
+/** The sheet lays its content out at full height, part of which is below the screen at rest. */
+function VisibleArea({ children }: { children: ReactNode }): ReactElement {
+  const { animatedPosition } = useBottomSheet();
+  const hiddenPart = useAnimatedStyle(() => ({
+    marginBottom: Math.max(0, animatedPosition.get()),
+  }));
+
+  return <Animated.View style={[layout.fill, hiddenPart]}>{children}</Animated.View>;
+}
+
+const styles = StyleSheet.create({
+  // The touch target reaches over the top of the content, where the middle holds no control.
+  handle: { alignSelf: "center", width: 72, height: sizes.touchTarget, marginBottom: -spacing.xl },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+});
