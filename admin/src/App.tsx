@@ -24,7 +24,7 @@ export function App(): ReactElement {
     <QueryClientProvider client={queryClient}>
       <MantineProvider theme={theme} forceColorScheme="light">
         <DatesProvider settings={{ locale, weekendDays: [] }}>
-          <Notifications position="bottom-center" />
+          <Notifications position="top-center" />
           <RouterProvider router={router} />
         </DatesProvider>
       </MantineProvider>

@@ -1,4 +1,4 @@
-import { SegmentedControl, Stack } from "@mantine/core";
+import { Group, SegmentedControl } from "@mantine/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/Notice";
@@ -8,11 +8,10 @@ export function StaleVersionNotice({ review }: { review: StaleVersionReview }): 
   const { t } = useTranslation();
   return (
     <Notice tone="warning" title={t("forms.stale.title")}>
-      <Stack gap="xs" align="flex-start">
+      <Group gap="xs" justify="space-between">
         {t("forms.stale.description")}
         <SegmentedControl<VisibleVersion>
           aria-label={t("forms.stale.compare")}
-          bg="yellow.2"
           data={[
             { value: "edited", label: t("forms.stale.edited") },
             { value: "latest", label: t("forms.stale.latest") },
@@ -20,7 +19,7 @@ export function StaleVersionNotice({ review }: { review: StaleVersionReview }): 
           value={review.visibleVersion}
           onChange={review.showVersion}
         />
-      </Stack>
+      </Group>
     </Notice>
   );
 }

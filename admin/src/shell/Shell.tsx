@@ -50,7 +50,8 @@ export function Shell(): ReactElement {
         <Outlet />
       </main>
       <UnsavedChangesBlocker />
-      <ScrollRestoration />
+      {/* Every full page load has the same `key`, so the path tells them apart. */}
+      <ScrollRestoration getKey={({ key, pathname }) => `${key} ${pathname}`} />
     </div>
   );
 }

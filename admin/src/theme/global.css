@@ -72,6 +72,21 @@ h1 {
   box-shadow: inset 0 0 0 1px var(--input-bd);
 }
 
+.mantine-Input-input {
+  text-overflow: ellipsis;
+}
+
+/* A disabled field still has to be read, as when comparing two versions of a form. */
+.mantine-Input-input:is(:disabled, :has(input:disabled)) {
+  color: var(--mantine-color-gray-7);
+  opacity: 1;
+}
+
+.mantine-RadioIndicator-indicator:not([data-checked]),
+:is(.mantine-Radio-radio, .mantine-Checkbox-input):not(:checked, [data-error]) {
+  border-color: var(--mantine-color-gray-5);
+}
+
 /* Safari on iOS zooms in on a field whose text is smaller than 16 px. */
 @media (pointer: coarse) {
   .mantine-Input-input {
@@ -148,6 +163,15 @@ h1 {
 .mantine-Drawer-close {
   min-width: var(--control-height);
   min-height: var(--control-height);
+}
+
+.mantine-Notification-root {
+  background: var(--mantine-color-gray-8);
+}
+
+.mantine-Notification-description,
+.mantine-Notification-closeButton:not(:hover) {
+  color: var(--mantine-color-white);
 }
 
 .mantine-Table-th {

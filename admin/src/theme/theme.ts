@@ -84,9 +84,16 @@ export function createConsoleTheme(t: TFunction): MantineThemeOverride {
 }
 
 function createComponentDefaults(t: TFunction): MantineThemeComponents {
-  const closeButtonProps = { "aria-label": t("common.close") };
+  const closeButtonProps = { "aria-label": t("common.close"), iconSize: 20 };
+  const dialogProps = {
+    closeButtonProps,
+    overlayProps: { color: TEXT_COLOR, backgroundOpacity: 0.45 },
+    // The header would otherwise count as a second banner landmark of the page.
+    attributes: { header: { role: "presentation" } },
+  };
   const dateProps = {
     valueFormat: "D MMM YYYY",
+    hideOutsideDates: true,
     ariaLabels: t("common.calendar", { returnObjects: true }),
   };
   return {
@@ -96,12 +103,12 @@ function createComponentDefaults(t: TFunction): MantineThemeComponents {
     Checkbox: { defaultProps: { radius: 6 } },
     DateInput: { defaultProps: dateProps },
     DatePickerInput: { defaultProps: dateProps },
-    Drawer: { defaultProps: { closeButtonProps } },
+    Drawer: { defaultProps: dialogProps },
     InputClearButton: { defaultProps: { "aria-label": t("common.clear") } },
     InputWrapper: {
       defaultProps: { inputWrapperOrder: ["label", "input", "error", "description"] },
     },
-    Modal: { defaultProps: { closeButtonProps, centered: true, radius: "xl", padding: "lg" } },
+    Modal: { defaultProps: { ...dialogProps, centered: true, radius: "xl", padding: "lg" } },
     MultiSelect: { defaultProps: { nothingFoundMessage: t("common.nothingMatches") } },
     Notification: { defaultProps: { closeButtonProps } },
     Popover: { defaultProps: { shadow: "md" } },

@@ -1,7 +1,7 @@
 import { Button, Group, Text, TextInput } from "@mantine/core";
 import { type Locale, updateCurrentMember, verifyStaffSignInCode } from "@meltem/api-client";
 import { useMutation } from "@tanstack/react-query";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "@/components/ErrorNotice";
 import { describeError } from "@/core/problems";
@@ -23,6 +23,7 @@ export function CodeStep({ email, chosenLocale, onChangeEmail }: CodeStepProps):
   const { t } = useTranslation();
   const [code, setCode] = useState("");
   const [codeError, setCodeError] = useState<string>();
+  const inputRef = useRef<HTMLInputElement>(null);
   const resend = useCodeRequest(email, () => {
     changeCode("");
     showSuccessToast(t("signIn.resent"));
@@ -32,7 +33,10 @@ export function CodeStep({ email, chosenLocale, onChangeEmail }: CodeStepProps):
       await verifyStaffSignInCode({ body: { email, code: digits } });
       if (chosenLocale) await updateCurrentMember({ body: { locale: chosenLocale } });
     },
-    onError: error => setCodeError(describeError(error)),
+    onError: error => {
+      setCodeError(describeError(error));
+      inputRef.current?.select();
+    },
     meta: { showsErrorInline: true },
   });
 
@@ -63,6 +67,7 @@ export function CodeStep({ email, chosenLocale, onChangeEmail }: CodeStepProps):
       onSubmit={() => submitCode(code)}
     >
       <TextInput
+        ref={inputRef}
         label={t("signIn.code")}
         size="md"
         inputMode="numeric"

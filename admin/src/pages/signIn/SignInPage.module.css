@@ -3,6 +3,11 @@
   background: var(--mantine-color-white);
 }
 
+/* The hidden page's dialogs are in a portal, which React's Activity leaves visible. */
+body:has(.page) :global(:is(.mantine-Modal-root, .mantine-Drawer-root, .mantine-Popover-dropdown)) {
+  display: none;
+}
+
 .illustration {
   display: block;
   width: 100%;

@@ -43,6 +43,10 @@ body {
   overflow-wrap: anywhere;
 }
 
+::selection {
+  background: #cce0f7;
+}
+
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
