@@ -12,3 +12,15 @@ export async function completeSignIn(email = DEFAULT_ACCOUNT_EMAIL) {
   await pressButton("Continue");
   await waitFor(() => expect(screen.queryAllByText("Keep browsing").length).toBe(0));
 }
+
+export async function selectRadio(name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole("radio", { name }));
+}
+
+export async function selectTab(name: string) {
+  await fireEventAsync.press(await screen.findByRole("tab", { name }));
+}
+
+export function findQrCode() {
+  return screen.findByRole("img", { name: "QR code" });
+}
