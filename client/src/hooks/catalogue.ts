@@ -25,6 +25,11 @@ const eventsQuery = queryOptions({
   queryFn: async () => (await listEvents()).data,
 });
 
+const programmesQuery = queryOptions({
+  queryKey: ["catalogue", "programmes"],
+  queryFn: async () => (await listProgrammes()).data,
+});
+
 export function useDestinationQuery(): UseQueryResult<Destination> {
   return useQuery({
     queryKey: ["catalogue", "destination"],
@@ -57,9 +62,14 @@ export function useEventQuery(eventId: string): UseQueryResult<Event | null> {
 }
 
 export function useProgrammesQuery(): UseQueryResult<Programme[]> {
+  return useQuery(programmesQuery);
+}
+
+/** The data is null if the catalogue has no programme with `programmeId`. */
+export function useProgrammeQuery(programmeId: string): UseQueryResult<Programme | null> {
   return useQuery({
-    queryKey: ["catalogue", "programmes"],
-    queryFn: async () => (await listProgrammes()).data,
+    ...programmesQuery,
+    select: programmes => programmes.find(programme => programme.id === programmeId) ?? null,
   });
 }
 

@@ -1,24 +1,34 @@
-import { listEventSessions } from "@meltem/api-client";
+import { type EventSession, listEventSessions } from "@meltem/api-client";
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { createEventListings, type EventListing } from "@/domain/events/listings";
 import {
+  type DateSpan,
   listUpcomingSessions,
+  mergeLiveSessions,
   type ScheduledSession,
   toScheduledSession,
 } from "@/domain/events/sessions";
-import { addDays, getIstanbulDate } from "@/domain/time";
+import { addDays, getIstanbulDate, type IsoDate } from "@/domain/time";
+import { useEventSessionsQuery } from "./availability";
 import { useEventsQuery, useVenuesQuery } from "./catalogue";
+import { combineQueries } from "./combineQueries";
+import { useIsOffline } from "./useIsOffline";
 import { useNow } from "./useNow";
 
 /** At 30 sessions a day, this fills half of the 2 MB that Android allows a storage row. */
 export const SCHEDULE_DAYS_AHEAD = 180;
+const LIVE_DAY_COUNT = 8;
 
 export interface EventListingsResult {
   /** Every event, package and boat with its upcoming sessions. Empty until `query` has data. */
   listings: EventListing[];
-  /** The state of the least complete underlying query. Its `refetch` refetches all of them. */
+  /** The events, the venues and the schedule, combined. */
   query: UseQueryResult;
+}
+
+export interface LiveEventListingsResult extends EventListingsResult {
+  capacityQuery: UseQueryResult;
 }
 
 async function fetchSchedule(): Promise<ScheduledSession[]> {
@@ -27,29 +37,16 @@ async function fetchSchedule(): Promise<ScheduledSession[]> {
   return (await listEventSessions({ query })).data.map(toScheduledSession);
 }
 
-function combineQueries(queries: [UseQueryResult, ...UseQueryResult[]]): UseQueryResult {
-  const reportedQuery =
-    queries.find(query => query.data === undefined) ??
-    queries.find(query => query.isError) ??
-    queries[0];
-  const otherQueries = queries.filter(query => query !== reportedQuery);
-
-  return {
-    ...reportedQuery,
-    refetch: async () => {
-      const otherRefetches = otherQueries.map(query => query.refetch());
-      const [result] = await Promise.all([reportedQuery.refetch(), ...otherRefetches]);
-      return result;
-    },
-  };
-}
-
 /** Session times without their capacity, so they can be persisted and shown offline. */
 export function useEventScheduleQuery(): UseQueryResult<ScheduledSession[]> {
   return useQuery({ queryKey: ["catalogue", "eventSchedule"], queryFn: fetchSchedule });
 }
 
-export function useEventListings(): EventListingsResult {
+/** `live.sessions` replace the schedule within `live.span`. Memoise `live`. */
+export function useEventListings(live?: {
+  span: DateSpan;
+  sessions: EventSession[];
+}): EventListingsResult {
   const now = useNow();
   const eventsQuery = useEventsQuery();
   const venuesQuery = useVenuesQuery();
@@ -60,8 +57,23 @@ export function useEventListings(): EventListingsResult {
 
   const listings = useMemo(() => {
     if (!events || !venues || !schedule) return [];
-    return createEventListings(events, venues, listUpcomingSessions(schedule, now));
-  }, [events, venues, schedule, now]);
+    const sessions = live ? mergeLiveSessions(schedule, live.sessions, live.span) : schedule;
+    return createEventListings(events, venues, listUpcomingSessions(sessions, now));
+  }, [events, venues, schedule, live, now]);
 
   return { listings, query: combineQueries([scheduleQuery, eventsQuery, venuesQuery]) };
+}
+
+/** While online, the sessions of `LIVE_DAY_COUNT` days from `startDate` have their capacity. */
+export function useLiveEventListings(startDate: IsoDate): LiveEventListingsResult {
+  const isOffline = useIsOffline();
+  const span = useMemo(
+    () => ({ startDate, endDate: addDays(startDate, LIVE_DAY_COUNT - 1) }),
+    [startDate],
+  );
+  const capacityQuery = useEventSessionsQuery(span);
+  const sessions = isOffline || capacityQuery.isError ? undefined : capacityQuery.data;
+  const live = useMemo(() => sessions && { span, sessions }, [span, sessions]);
+
+  return { ...useEventListings(live), capacityQuery };
 }
