@@ -1,11 +1,11 @@
 import BottomSheet, { type BottomSheetProps } from "@gorhom/bottom-sheet";
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { StyleSheet } from "react-native";
 import { SheetBackground } from "@/ui/components/SheetBackground";
 import { SheetHandle } from "@/ui/components/SheetHandle";
 
 /** A non-modal bottom sheet: the map above it stays usable. */
-export function MapSheet(props: BottomSheetProps): ReactElement {
+export function MapSheet(props: BottomSheetProps & { ref?: Ref<BottomSheet> }): ReactElement {
   return (
     <BottomSheet
       accessible={false}

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { DOT_DIAMETER, type PinDisplay } from "@/domain/map/pinLayout";
+import { DOT_DIAMETER, hasLabel, type PinDisplay } from "@/domain/map/pinLayout";
 import { Icon } from "@/ui/components/Icon";
 import { Text } from "@/ui/components/Text";
 import { applyOpacity, colors, radii, shadows } from "@/ui/tokens";
@@ -12,9 +12,9 @@ const ICON_SCALE = 0.54;
 
 export const PinView = memo(function PinView({ pin, display }: PinViewProps): ReactElement {
   return (
-    <View aria-hidden style={styles.pin}>
+    <View aria-hidden style={[styles.pin, display === "labelAbove" && styles.reversed]}>
       <PinSymbol pin={pin} display={display} />
-      {display === "labelled" && <PinLabel pin={pin} />}
+      {hasLabel(display) && <PinLabel pin={pin} />}
     </View>
   );
 });
@@ -94,7 +94,8 @@ function PinLabel({ pin }: { pin: MapPin }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  pin: { alignItems: "center" },
+  pin: { flex: 1, alignItems: "center" },
+  reversed: { flexDirection: "column-reverse" },
   centered: { alignItems: "center", justifyContent: "center" },
   disc: {
     ...shadows.control,

@@ -28,7 +28,7 @@ import { useMarkers } from "./useMarkers";
 /** The closest that the camera goes by itself. */
 const CLOSE_UP_METERS_PER_POINT = 0.42;
 /** Room for a pin and its label at each edge. */
-export const PIN_PADDING: Padding = { top: 32, bottom: 48, horizontal: 52 };
+export const PIN_PADDING: Padding = { top: 44, bottom: 44, horizontal: 52 };
 const NO_LINES: MapLine[] = [];
 
 export interface MapFocus {
@@ -143,7 +143,7 @@ function isPinInView(pin: MapPin, camera: Camera, size: Size): boolean {
   if (PIN_VARIANTS[pin.variant].isRequired) return true;
   const { x, y } = getScreenPoint(pin.position, camera, size);
   const { top, bottom, horizontal } = PIN_PADDING;
-  return x > horizontal && x < size.width - horizontal && y > top / 2 && y < size.height - bottom;
+  return x > horizontal && x < size.width - horizontal && y > top && y < size.height - bottom;
 }
 
 const styles = StyleSheet.create({

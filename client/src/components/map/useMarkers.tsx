@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { layOutPins, quantizeScale } from "@/domain/map/pinLayout";
+import { hasLabel, layOutPins, quantizeScale } from "@/domain/map/pinLayout";
 import type { MapLine, MapMarker } from "@/services/MapCanvas";
-import { sizes } from "@/ui/tokens";
+import { layout, sizes } from "@/ui/tokens";
 import { PinView } from "./PinView";
 import { getPinGeometry, type MapPin, PIN_VARIANTS } from "./pins";
 
@@ -30,25 +30,27 @@ export function useMarkers(
 
   return pins.flatMap(pin => {
     const display = displays.get(pin.id);
-    if (!display) return [];
+    // A dot says only that there is something to tap.
+    if (!display || (display === "dot" && !onPinPress)) return [];
 
     const { diameter, labelSize } = getPinGeometry(pin, fontScale);
-    const label = (display === "labelled" && labelSize) || { width: 0, height: 0 };
+    const label = (hasLabel(display) && labelSize) || { width: 0, height: 0 };
     const targetSize = Math.max(sizes.touchTarget, diameter + 2 * SHADOW_MARGIN);
     const margin = (targetSize - diameter) / 2;
+    const height = Math.max(targetSize, margin + diameter + label.height + SHADOW_MARGIN);
+    const isLabelAbove = display === "labelAbove";
 
     return {
       id: [pin.id, pin.variant, pin.color, pin.text, pin.label, display, fontScale].join(),
       position: pin.position,
-      size: {
-        width: Math.max(targetSize, label.width),
-        height: Math.max(targetSize, margin + diameter + label.height + SHADOW_MARGIN),
-      },
-      anchorY: targetSize / 2,
+      size: { width: Math.max(targetSize, label.width), height },
+      anchorY: isLabelAbove ? height - targetSize / 2 : targetSize / 2,
       // Touch targets overlap, and a dot must not take the tap from an icon beside it.
       zIndex: display === "dot" ? 0 : PIN_VARIANTS[pin.variant].zIndex,
       content: (
-        <View style={{ paddingTop: margin }}>
+        <View
+          style={[layout.fill, isLabelAbove ? { paddingBottom: margin } : { paddingTop: margin }]}
+        >
           <PinView pin={pin} display={display} />
         </View>
       ),

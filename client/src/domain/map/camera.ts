@@ -1,3 +1,4 @@
+import { getCenter, getDistance } from "geolib";
 import { type Coordinates, offsetPosition, type Point, projectPosition } from "./coordinates";
 
 /** North is always up. */
@@ -79,4 +80,15 @@ export function intersectsBounds(positions: Coordinates[], bounds: Bounds): bool
   return (
     south <= bounds.north && north >= bounds.south && west <= bounds.east && east >= bounds.west
   );
+}
+
+/** The `fraction` of `positions` nearest to their centroid. */
+export function listCentralPositions(positions: Coordinates[], fraction: number): Coordinates[] {
+  const center = getCenter(positions);
+  if (!center) return [];
+  return positions
+    .map(position => ({ position, meters: getDistance(center, position) }))
+    .sort((a, b) => a.meters - b.meters)
+    .slice(0, Math.ceil(positions.length * fraction))
+    .map(({ position }) => position);
 }

@@ -26,6 +26,7 @@ export const directions = {
     title: "No route",
     stepFree: "No step-free route; contact information desk",
     any: "No open route; contact information desk",
+    help: "Our team will help you get there.",
     noMap: "Directions aren’t available yet; contact information desk",
   },
   detour: {

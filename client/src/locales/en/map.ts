@@ -15,17 +15,6 @@ export const map = {
     discover: "Boats",
     living: "Living",
   },
-  venueTypes: {
-    hotel: "Hotel",
-    restaurant: "Restaurant",
-    bar: "Bar",
-    cafe: "Café",
-    shop: "Shop",
-    family: "Family",
-    residence: "Residence",
-    boat: "Boat trips",
-    attraction: "Attraction",
-  },
   search: {
     title: "Search the map",
     placeholder: "Restaurants, shops, toilets…",

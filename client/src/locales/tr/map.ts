@@ -17,17 +17,6 @@ export const map: typeof en = {
     discover: "Tekneler",
     living: "Yaşam",
   },
-  venueTypes: {
-    hotel: "Otel",
-    restaurant: "Restoran",
-    bar: "Bar",
-    cafe: "Kafe",
-    shop: "Mağaza",
-    family: "Aile",
-    residence: "Konut",
-    boat: "Tekne turları",
-    attraction: "Gezilecek yer",
-  },
   search: {
     title: "Haritada ara",
     placeholder: "Restoran, mağaza, tuvalet…",

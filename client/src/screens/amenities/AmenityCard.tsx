@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
+import Clock from "lucide-react-native/icons/clock";
 import Footprints from "lucide-react-native/icons/footprints";
 import Navigation from "lucide-react-native/icons/navigation";
 import RouteOff from "lucide-react-native/icons/route-off";
@@ -8,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { describeLocation } from "@/components/map/poiText";
 import { AMENITY_ICONS } from "@/components/poiStyles";
+import { joinFacts } from "@/domain/joinFacts";
 import { getWalkingMinutes } from "@/domain/routing/route";
 import { useFormatDistance } from "@/hooks/useFormatDistance";
 import { useFormatters } from "@/hooks/useFormatters";
@@ -18,9 +20,8 @@ import { IconButton } from "@/ui/components/IconButton";
 import { IconTile } from "@/ui/components/IconTile";
 import { Text } from "@/ui/components/Text";
 import { Touchable } from "@/ui/components/Touchable";
-import { joinDetails } from "@/ui/joinDetails";
 import { joinLabels } from "@/ui/joinLabels";
-import { sizes, spacing } from "@/ui/tokens";
+import { layout, sizes, spacing } from "@/ui/tokens";
 import type { AmenityItem } from "./useAmenityList";
 
 type AmenityCardProps = AmenityItem & { fromId: string | undefined };
@@ -32,21 +33,21 @@ export function AmenityCard({ amenity, meters, fromId }: AmenityCardProps): Reac
   const formatDistance = useFormatDistance();
   const stepFree = useAtomValue(stepFreeAtom);
   const { id, kind, title, hours, note } = amenity;
-  const details = joinDetails(describeLocation(amenity, t), hours);
+  const location = describeLocation(amenity, t);
 
   function describeWalk(): string | undefined {
     if (meters === undefined) return undefined;
     if (meters === null)
       return t(stepFree ? "directions.detour.impossible" : "directions.noRoute.title");
     if (meters === 0) return t("amenities.rightHere");
-    return joinDetails(formatDuration(getWalkingMinutes(meters)), formatDistance(meters));
+    return joinFacts(formatDuration(getWalkingMinutes(meters)), formatDistance(meters));
   }
   const walk = describeWalk();
 
   return (
     <Card padded={false}>
       <Touchable
-        aria-label={joinLabels(title, walk, details, note)}
+        aria-label={joinLabels(title, walk, location, hours, note)}
         accessibilityHint={t("amenities.showOnMap")}
         onPress={() => navigation.navigate("FocusedMap", { poiId: id })}
         style={styles.content}
@@ -56,18 +57,20 @@ export function AmenityCard({ amenity, meters, fromId }: AmenityCardProps): Reac
           <View style={styles.titles}>
             <Text variant="subheading">{title}</Text>
             <Text variant="caption" color="textSecondary">
-              {details}
+              {location}
             </Text>
           </View>
         </View>
-        {walk ? (
-          <Badge
-            label={walk}
-            icon={meters === null ? RouteOff : Footprints}
-            tone={meters === null ? "warning" : "info"}
-            style={styles.badge}
-          />
-        ) : null}
+        <View style={layout.wrap}>
+          {walk ? (
+            <Badge
+              label={walk}
+              icon={meters === null ? RouteOff : Footprints}
+              tone={meters === null ? "warning" : "info"}
+            />
+          ) : null}
+          {hours ? <Badge label={hours} icon={Clock} /> : null}
+        </View>
         {note ? (
           <Text variant="caption" color="textSecondary">
             {note}
@@ -88,6 +91,6 @@ const styles = StyleSheet.create({
   content: { gap: spacing.sm, padding: spacing.lg },
   heading: { flexDirection: "row", gap: spacing.md, paddingRight: sizes.field },
   titles: { flex: 1 },
-  badge: { alignSelf: "flex-start" },
+
   directions: { position: "absolute", top: spacing.lg + 2, right: spacing.lg },
 });

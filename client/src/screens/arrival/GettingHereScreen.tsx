@@ -14,7 +14,7 @@ import { EmptyState } from "@/ui/components/EmptyState";
 import { FormScrollView } from "@/ui/components/FormScrollView";
 import { Screen } from "@/ui/components/Screen";
 import { SkeletonList } from "@/ui/components/SkeletonList";
-import { spacing } from "@/ui/tokens";
+import { layout, spacing } from "@/ui/tokens";
 import { AddressCard } from "./AddressCard";
 import { ArrivalOptionCard } from "./ArrivalOptionCard";
 import { DrivingCard } from "./DrivingCard";
@@ -51,7 +51,10 @@ function ArrivalGuide({ destination }: { destination: Destination }): ReactEleme
   return (
     <FormScrollView
       refreshControl={<RefreshControl {...pullToRefresh} />}
-      contentContainerStyle={{ gap: spacing.md, paddingBottom: insets.bottom + spacing.lg }}
+      contentContainerStyle={[
+        layout.content,
+        { gap: spacing.md, paddingBottom: insets.bottom + spacing.lg },
+      ]}
     >
       <StaleDataBanner query={query} />
       {position && (

@@ -2,12 +2,12 @@ import type { MapEdge } from "@meltem/api-client";
 import Construction from "lucide-react-native/icons/construction";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { joinFacts } from "@/domain/joinFacts";
 import { getReopeningTime } from "@/domain/routing/closures";
 import type { Directions } from "@/domain/routing/directions";
 import { useActiveClosures } from "@/hooks/useActiveClosures";
 import { useFormatters } from "@/hooks/useFormatters";
 import { Notice } from "@/ui/components/Notice";
-import { joinDetails } from "@/ui/joinDetails";
 
 /** One notice for each closed lift or path that changed the route. */
 export function ClosureNotices({ directions }: { directions: Directions }): ReactElement[] {
@@ -24,7 +24,7 @@ export function ClosureNotices({ directions }: { directions: Directions }): Reac
     const edgeIds = blockingEdges.filter(edge => getName(edge) === name).map(edge => edge.id);
     const closures = activeClosures.filter(closure => edgeIds.includes(closure.edgeId));
     const reopensAt = getReopeningTime(closures);
-    const details = joinDetails(
+    const details = joinFacts(
       closures.find(closure => closure.reason)?.reason,
       reopensAt
         ? t("directions.closure.until", { time: formatDateTime(reopensAt) })

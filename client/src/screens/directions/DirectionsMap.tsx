@@ -8,11 +8,12 @@ import { PIN_PADDING, SiteMap } from "@/components/map/SiteMap";
 import { useClosureOverlay } from "@/components/map/useClosureOverlay";
 import type { Coordinates } from "@/domain/map/coordinates";
 import type { SiteLocation } from "@/domain/map/location";
+import { sampleLine } from "@/domain/map/outlines";
 import type { RouteStep } from "@/domain/routing/steps";
 import { usePois } from "@/hooks/usePois";
 import type { MapLine } from "@/services/MapCanvas";
 import { stepFreeAtom } from "@/state/stepFree";
-import { colors, layout, mapColors, radii } from "@/ui/tokens";
+import { colors, layout, mapColors, radii, spacing } from "@/ui/tokens";
 import { ENDPOINTS_CLEARANCE } from "./DirectionsSheet";
 import { getStepIcon } from "./stepIcons";
 import type { DirectionsResult } from "./useDirections";
@@ -27,12 +28,17 @@ type DirectionsMapProps = {
 
 const LINK_LINE_STYLE = { color: colors.accent, width: 3, dashPattern: [1, 5] };
 
+function getMidpoint({ nodes, start }: RouteStep): Coordinates {
+  const samples = sampleLine(nodes, 1);
+  return samples[Math.floor(samples.length / 2)]?.position ?? start;
+}
+
 function listConnectorPins(steps: RouteStep[]): MapPin[] {
   return steps
     .filter(step => step.kind !== "walk")
     .map(step => ({
       id: `${step.kind}:${step.start.id}:${step.end.id}`,
-      position: step.nodes[Math.floor((step.nodes.length - 1) / 2)] ?? step.start,
+      position: getMidpoint(step),
       variant: "waypoint",
       color: "text",
       icon: getStepIcon(step),
@@ -112,7 +118,7 @@ export function DirectionsMap({
     ].join(),
     positions: listFocusPositions(directions, selectedStepIndex),
     padding: {
-      top: insets.top + ENDPOINTS_CLEARANCE + PIN_PADDING.top / 2,
+      top: insets.top + ENDPOINTS_CLEARANCE + PIN_PADDING.top - spacing.md,
       bottom: radii.sheet + PIN_PADDING.bottom,
       horizontal: PIN_PADDING.horizontal,
     },

@@ -31,7 +31,7 @@ export function DirectionsPanel(props: DirectionsPanelProps): ReactElement {
   const { params, directions, selectedStepIndex, onStepPress } = props;
   const { from, to, route } = directions;
 
-  if (!hasPaths) return <InformationDeskNotice message={t("directions.noRoute.noMap")} />;
+  if (!hasPaths) return <InformationDeskNotice title={t("directions.noRoute.noMap")} />;
   if (!to || (!params.toId && !params.fromId)) return <EndpointPrompt {...props} param="toId" />;
   if (!from) return <EndpointPrompt {...props} param="fromId" />;
   if (route?.segments.length === 0) {
@@ -49,7 +49,7 @@ export function DirectionsPanel(props: DirectionsPanelProps): ReactElement {
       <RouteSummary directions={directions} />
       {!route && (
         <InformationDeskNotice
-          message={t(stepFree ? "directions.noRoute.stepFree" : "directions.noRoute.any")}
+          title={t(stepFree ? "directions.noRoute.stepFree" : "directions.noRoute.any")}
         />
       )}
       <ClosureAgeBanner />

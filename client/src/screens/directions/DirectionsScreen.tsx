@@ -1,5 +1,6 @@
+import type BottomSheet from "@gorhom/bottom-sheet";
 import { CommonActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { MapDataState } from "@/components/map/MapDataState";
@@ -43,7 +44,7 @@ function DirectionsView({ params }: { params: DirectionsParams }): ReactElement 
   const locationResult = useSiteLocation(true);
   const directions = useDirections(params, locationResult.location);
   const [editedParam, setEditedParam] = useState<keyof DirectionsParams | null>(null);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const sheetRef = useRef<BottomSheet>(null);
 
   // A selected step belongs to one route, and lapses when the route changes.
   const routeKey = directions.route?.nodes.map(node => node.id).join();
@@ -55,7 +56,7 @@ function DirectionsView({ params }: { params: DirectionsParams }): ReactElement 
 
   function toggleStep(stepIndex: number): void {
     setSelection(stepIndex === selectedStepIndex ? null : { routeKey, stepIndex });
-    setIsExpanded(false);
+    sheetRef.current?.collapse();
   }
 
   function setEndpoint(param: keyof DirectionsParams, poiId: string | undefined): void {
@@ -81,11 +82,7 @@ function DirectionsView({ params }: { params: DirectionsParams }): ReactElement 
         selectedStepIndex={selectedStepIndex}
         height={height - sheetHeight + radii.sheet}
       />
-      <DirectionsSheet
-        restingHeight={sheetHeight}
-        isExpanded={isExpanded}
-        onExpandedChange={setIsExpanded}
-      >
+      <DirectionsSheet restingHeight={sheetHeight} ref={sheetRef}>
         <DirectionsPanel
           params={params}
           directions={directions}

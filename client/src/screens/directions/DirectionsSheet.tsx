@@ -1,5 +1,14 @@
+import type BottomSheet from "@gorhom/bottom-sheet";
 import { useBottomSheet } from "@gorhom/bottom-sheet";
-import { createContext, type ReactElement, type ReactNode, use, useMemo } from "react";
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useMemo,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -11,8 +20,7 @@ import { layout, sizes, spacing } from "@/ui/tokens";
 
 type DirectionsSheetProps = {
   restingHeight: number;
-  isExpanded: boolean;
-  onExpandedChange: (isExpanded: boolean) => void;
+  ref: Ref<BottomSheet>;
   children: ReactNode;
 };
 
@@ -20,29 +28,29 @@ type DirectionsSheetProps = {
 export const ENDPOINTS_CLEARANCE = 110;
 
 // The sheet passes no props of ours to its handle.
-const ExpansionContext = createContext({ isExpanded: false, toggle: () => {} });
+const IsExpandedContext = createContext(false);
 
 /** Its content scrolls at either height, so that any step can be tapped with the map in view. */
 export function DirectionsSheet({
   restingHeight,
-  isExpanded,
-  onExpandedChange,
+  ref,
   children,
 }: DirectionsSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [restingHeight, "100%"], [restingHeight]);
 
   return (
-    <ExpansionContext value={{ isExpanded, toggle: () => onExpandedChange(!isExpanded) }}>
+    <IsExpandedContext value={isExpanded}>
       <MapSheet
-        index={isExpanded ? 1 : 0}
+        ref={ref}
         snapPoints={snapPoints}
         topInset={insets.top + ENDPOINTS_CLEARANCE}
         animateOnMount={false}
         enableDynamicSizing={false}
         enableContentPanningGesture={false}
         handleComponent={ExpandHandle}
-        onChange={index => onExpandedChange(index === 1)}
+        onChange={index => setIsExpanded(index === 1)}
       >
         <VisibleArea>
           <ScrollView
@@ -52,18 +60,19 @@ export function DirectionsSheet({
           </ScrollView>
         </VisibleArea>
       </MapSheet>
-    </ExpansionContext>
+    </IsExpandedContext>
   );
 }
 
 function ExpandHandle(): ReactElement {
   const { t } = useTranslation();
-  const { isExpanded, toggle } = use(ExpansionContext);
+  const isExpanded = use(IsExpandedContext);
+  const { collapse, expand } = useBottomSheet();
 
   return (
     <Touchable
       aria-label={t(isExpanded ? "directions.showMap" : "directions.expandSteps")}
-      onPress={toggle}
+      onPress={() => (isExpanded ? collapse() : expand())}
       style={styles.handle}
     >
       <SheetHandle />
@@ -84,5 +93,5 @@ function VisibleArea({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   // The touch target reaches over the top of the content, where the middle holds no control.
   handle: { alignSelf: "center", width: 72, height: sizes.touchTarget, marginBottom: -spacing.xl },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter },
 });

@@ -7,14 +7,14 @@ import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { Button } from "@/ui/components/Button";
 import { Notice } from "@/ui/components/Notice";
 
-export function InformationDeskNotice({ message }: { message: string }): ReactElement {
+export function InformationDeskNotice({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const phone = useDestinationQuery().data?.phone;
 
   return (
     <>
-      <Notice tone="danger" icon={RouteOff} message={message} />
+      <Notice tone="danger" icon={RouteOff} title={title} message={t("directions.noRoute.help")} />
       {phone ? (
         <Button
           icon={Phone}

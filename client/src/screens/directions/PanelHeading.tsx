@@ -1,20 +1,35 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { IconTile } from "@/ui/components/IconTile";
-import { TextPair } from "@/ui/components/TextPair";
+import { Text } from "@/ui/components/Text";
 import { useAnnouncement } from "@/ui/hooks/useAnnouncement";
-import { layout, sizes } from "@/ui/tokens";
+import { spacing } from "@/ui/tokens";
+
+/** On a shorter screen, the icon would push the buttons out of the sheet. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 780;
 
 type PanelHeadingProps = { icon: LucideIcon; title: string; message: string };
 
 export function PanelHeading({ icon, title, message }: PanelHeadingProps): ReactElement {
+  const { height } = useWindowDimensions();
   useAnnouncement(title);
 
   return (
-    <View accessible style={layout.row}>
-      <IconTile icon={icon} size={sizes.field} />
-      <TextPair title={title} subtitle={message} variant="heading" />
+    <View accessible style={styles.heading}>
+      {height >= MIN_WINDOW_HEIGHT_FOR_ICON && <IconTile icon={icon} size={56} />}
+      <View>
+        <Text variant="heading" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.md },
+});

@@ -3,6 +3,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { joinFacts } from "@/domain/joinFacts";
 import type { RouteEndpoint } from "@/domain/routing/endpoint";
 import type { RouteSegment } from "@/domain/routing/route";
 import type { RouteStep } from "@/domain/routing/steps";
@@ -11,7 +12,6 @@ import { useFormatDistance } from "@/hooks/useFormatDistance";
 import { IconTile } from "@/ui/components/IconTile";
 import { Text } from "@/ui/components/Text";
 import { Touchable } from "@/ui/components/Touchable";
-import { joinDetails } from "@/ui/joinDetails";
 import { joinLabels } from "@/ui/joinLabels";
 import { colors, layout, radii, spacing } from "@/ui/tokens";
 import { getStepIcon } from "./stepIcons";
@@ -57,10 +57,10 @@ export function StepList({
     return {
       icon: getStepIcon(step),
       title: describeStep(step, t),
-      caption: joinDetails(
-        kind !== "walk" && name,
-        kind !== "lift" && formatDistance(meters),
-        isFirst && start.level !== 0 && t("map.level", { level: start.level }),
+      caption: joinFacts(
+        kind === "walk" ? null : name,
+        kind === "lift" ? null : formatDistance(meters),
+        isFirst && start.level !== 0 ? t("map.level", { level: start.level }) : null,
       ),
       hint: [startHint, instruction].filter(Boolean).join(". "),
     };

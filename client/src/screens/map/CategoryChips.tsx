@@ -1,22 +1,11 @@
 import Info from "lucide-react-native/icons/info";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { type PoiStyle, VENUE_TYPE_STYLES } from "@/components/poiStyles";
+import { SECTION_ICONS } from "@/components/categoryIcons";
 import { getPoiCategory, POI_CATEGORIES, type PoiCategory } from "@/domain/map/poi";
 import { usePois } from "@/hooks/usePois";
 import { Chip } from "@/ui/components/Chip";
 import { ChipRow } from "@/ui/components/ChipRow";
-
-const CATEGORY_STYLES: Record<PoiCategory, PoiStyle> = {
-  dine: VENUE_TYPE_STYLES.restaurant,
-  shop: VENUE_TYPE_STYLES.shop,
-  amenities: { icon: Info, color: "accent" },
-  stay: VENUE_TYPE_STYLES.hotel,
-  family: VENUE_TYPE_STYLES.family,
-  events: VENUE_TYPE_STYLES.attraction,
-  discover: VENUE_TYPE_STYLES.boat,
-  living: VENUE_TYPE_STYLES.residence,
-};
 
 type CategoryChipsProps = {
   value: PoiCategory | null;
@@ -43,8 +32,8 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactEle
           role="radio"
           variant="floating"
           label={t(`map.categories.${category}`)}
-          icon={CATEGORY_STYLES[category].icon}
-          iconColor={CATEGORY_STYLES[category].color}
+          icon={category === "amenities" ? Info : SECTION_ICONS[category]}
+          iconColor={category === "amenities" ? "accent" : category}
           selected={value === category}
           onPress={() => onChange(category)}
         />

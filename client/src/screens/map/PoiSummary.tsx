@@ -1,18 +1,22 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import type { Venue } from "@meltem/api-client";
+import { useNavigation } from "@react-navigation/native";
 import Navigation from "lucide-react-native/icons/navigation";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { describePoi } from "@/components/map/poiText";
 import { AMENITY_ICONS } from "@/components/poiStyles";
+import { OpeningBadge } from "@/components/venue/OpeningBadge";
 import type { Poi } from "@/domain/map/poi";
+import { useOpeningLabels } from "@/hooks/useOpeningLabels";
+import { useOpenVenue } from "@/hooks/useOpenVenue";
 import { useResolvePhoto } from "@/hooks/useResolvePhoto";
 import { Button } from "@/ui/components/Button";
 import { ButtonRow } from "@/ui/components/ButtonRow";
 import { IconTile } from "@/ui/components/IconTile";
 import { Picture } from "@/ui/components/Picture";
 import { Text } from "@/ui/components/Text";
-import { radii } from "@/ui/tokens";
+import { layout, radii } from "@/ui/tokens";
 import { PinHeading } from "./PinHeading";
 
 const THUMBNAIL_SIZE = 76;
@@ -22,12 +26,13 @@ type PoiSummaryProps = { poi: Poi; onClose: () => void };
 export function PoiSummary({ poi, onClose }: PoiSummaryProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openVenue = useOpenVenue();
   const resolvePhoto = useResolvePhoto();
   const isAmenity = poi.type === "amenity";
 
   function openDetails(): void {
     if (poi.type === "amenity") navigation.navigate("Amenities", { kind: poi.kind });
-    else navigation.dispatch(StackActions.push("VenueDetail", { venueId: poi.id }));
+    else openVenue(poi);
   }
 
   return (
@@ -46,7 +51,7 @@ export function PoiSummary({ poi, onClose }: PoiSummaryProps): ReactElement {
         <Text variant="caption" color="textSecondary">
           {describePoi(poi, t)}
         </Text>
-        {isAmenity && <Text variant="labelSmall">{poi.hours}</Text>}
+        {isAmenity ? <Text variant="labelSmall">{poi.hours}</Text> : <VenueOpening venue={poi} />}
       </PinHeading>
       {isAmenity && poi.note !== "" && <Text color="textSecondary">{poi.note}</Text>}
       <ButtonRow>
@@ -58,6 +63,20 @@ export function PoiSummary({ poi, onClose }: PoiSummaryProps): ReactElement {
         />
       </ButtonRow>
     </>
+  );
+}
+
+function VenueOpening({ venue }: { venue: Venue }): ReactElement | null {
+  const opening = useOpeningLabels(venue);
+  if (!opening) return null;
+
+  return (
+    <View style={layout.wrap}>
+      <OpeningBadge opening={opening} />
+      <Text variant="caption" color="textSecondary">
+        {opening.detail}
+      </Text>
+    </View>
   );
 }
 

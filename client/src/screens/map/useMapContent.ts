@@ -2,12 +2,16 @@ import MapPinIcon from "lucide-react-native/icons/map-pin";
 import { useMemo } from "react";
 import { createLocationPin, createPoiPin, type MapPin } from "@/components/map/pins";
 import { useClosureOverlay } from "@/components/map/useClosureOverlay";
+import { listCentralPositions } from "@/domain/map/camera";
 import type { Coordinates } from "@/domain/map/coordinates";
 import type { SiteLocation } from "@/domain/map/location";
 import { getPoiCategory, type Poi } from "@/domain/map/poi";
 import { usePois } from "@/hooks/usePois";
 import type { MapLine } from "@/services/MapCanvas";
 import type { CameraTarget, LabelledPoint, MapSelection } from "./useMapSelection";
+
+/** The map opens on its busiest part, since outlying pins would shrink the rest to dots. */
+const CENTRAL_PIN_FRACTION = 0.6;
 
 interface MapContent {
   pins: MapPin[];
@@ -50,8 +54,10 @@ export function useMapContent(
     [selectedPoi, point, location, closureOverlay, filteredPois],
   );
 
+  const centralPositions = useMemo(() => listCentralPositions(pois, CENTRAL_PIN_FRACTION), [pois]);
   const selectedPois = selectedPoi ? [selectedPoi] : [];
   const positionsByTarget: Record<CameraTarget, Coordinates[]> = {
+    siteCenter: centralPositions,
     allPins: filteredPois,
     // A point may lie beyond the base map, where only the site beside it gives any orientation.
     selection: point ? [point, ...pois] : selectedPois,

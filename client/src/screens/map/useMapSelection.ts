@@ -13,7 +13,8 @@ const labelledPointSchema = z.object({
 
 export type LabelledPoint = z.infer<typeof labelledPointSchema>;
 
-export type CameraTarget = "allPins" | "selection" | "tappedPin" | "location" | "none";
+export type CameraTarget =
+  "siteCenter" | "allPins" | "selection" | "tappedPin" | "location" | "none";
 
 export interface MapSelection {
   category: PoiCategory | null;
@@ -35,7 +36,7 @@ function parseParams(params: MapParams | undefined, revision: number): MapSelect
     category: null,
     poiId,
     point,
-    cameraTarget: poiId || point ? "selection" : "allPins",
+    cameraTarget: poiId || point ? "selection" : "siteCenter",
     revision,
   };
 }

@@ -1,80 +1,44 @@
-import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { focusManager } from "@tanstack/react-query";
+import { type ReactElement, useState, useSyncExternalStore } from "react";
 import { Platform } from "react-native";
-import MapView, { type MapPressEvent, type MapViewProps } from "react-native-maps";
-import { useReducedMotion } from "react-native-reanimated";
-import { radii } from "@/ui/tokens";
+import type { Region } from "react-native-maps";
 import type { MapCanvasProps } from "../MapCanvas";
 import { getMetersPerPoint, toRegion } from "./mapConversions";
-import { NativeMapMarker } from "./NativeMapMarker";
-import { createGroundPolygon, renderLineLayer, renderPolygonLayer } from "./NativeMapShapes";
-import { useInsertionOrder } from "./useInsertionOrder";
+import { NativeMapView } from "./NativeMapView";
+import { useFrozenValue } from "./useFrozenValue";
 
-const CAMERA_ANIMATION_MS = 350;
-/** Keeps the map provider's logo above the rounded top of a sheet. */
-const ATTRIBUTION_PADDING = { top: 0, right: 0, bottom: radii.sheet, left: 0 };
+/**
+ * On Android, react-native-maps 1.27 loses track of children that change while the app is paused,
+ * or while the view is detached or reattaching. The map therefore holds still until it is visible
+ * again, and after a detach it is mounted afresh at the region that the visitor left.
+ */
+export function NativeMapCanvas(latestProps: MapCanvasProps): ReactElement {
+  const isScreenFocused = useIsFocused();
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const props = useFrozenValue(latestProps, !isScreenFocused || !isAppActive);
+  const { camera, size, onScaleChange } = props;
+  const [lastView, setLastView] = useState(() => ({ camera, region: toRegion(camera, size) }));
 
-const PLATFORM_PROPS = Platform.select<MapViewProps>({
-  ios: { showsPointsOfInterests: false, cameraZoomRange: { maxCenterCoordinateDistance: 20_000 } },
-  android: { mapType: "none", minZoomLevel: 13, moveOnMarkerPress: false, toolbarEnabled: false },
-});
+  const [mount, setMount] = useState({ key: 0, isScreenFocused });
+  if (mount.isScreenFocused !== isScreenFocused) {
+    const needsRemount = isScreenFocused && Platform.OS === "android";
+    setMount({ key: needsRemount ? mount.key + 1 : mount.key, isScreenFocused });
+  }
 
-export function NativeMapCanvas({
-  size,
-  camera,
-  polygons,
-  lines,
-  markers,
-  interactive,
-  onScaleChange,
-  onPress,
-}: MapCanvasProps): ReactElement {
-  const mapRef = useRef<MapView>(null);
-  const [initialCamera] = useState(camera);
-  const [isReady, setIsReady] = useState(false);
-  const animationMs = useReducedMotion() || !interactive ? 0 : CAMERA_ANIMATION_MS;
-
-  useEffect(() => {
-    // Android drops a camera command that arrives before the map is ready.
-    if (!isReady || camera === initialCamera) return;
-    mapRef.current?.animateToRegion(toRegion(camera, size), animationMs);
-  }, [isReady, camera, initialCamera, size, animationMs]);
-
-  const polygonLayer = useMemo(
-    () => renderPolygonLayer([createGroundPolygon(initialCamera.center), ...polygons]),
-    [initialCamera, polygons],
-  );
-  // On Android, a child inserted before others overwrites the native entry at its index, and the
-  // overwritten marker can then never be removed. New children must be appended.
-  const children = useInsertionOrder([
-    polygonLayer,
-    renderLineLayer(lines, polygonLayer.key, polygons.length + 1),
-    ...markers.map(marker => <NativeMapMarker key={marker.id} marker={marker} />),
-  ]);
-
-  function handlePress({ nativeEvent }: MapPressEvent): void {
-    if (nativeEvent.action !== "marker-press") onPress?.();
+  function handleRegionChange(region: Region): void {
+    // A view that has not been laid out has a region of no width, and so no scale.
+    if (region.longitudeDelta <= 0) return;
+    setLastView({ camera, region });
+    onScaleChange(getMetersPerPoint(region, size));
   }
 
   return (
-    <MapView
-      {...PLATFORM_PROPS}
-      ref={mapRef}
-      testID="map-view"
-      style={size}
-      initialRegion={toRegion(initialCamera, size)}
-      mapPadding={interactive ? ATTRIBUTION_PADDING : undefined}
-      userInterfaceStyle="light"
-      scrollEnabled={interactive}
-      zoomEnabled={interactive}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      showsBuildings={false}
-      showsIndoors={false}
-      onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={region => onScaleChange(getMetersPerPoint(region, size))}
-      onPress={handlePress}
-    >
-      {children}
-    </MapView>
+    <NativeMapView
+      {...props}
+      key={mount.key}
+      initialRegion={lastView.camera === camera ? lastView.region : toRegion(camera, size)}
+      onRegionChange={handleRegionChange}
+    />
   );
 }
