@@ -1,4 +1,4 @@
-import { Injectable, type OnApplicationShutdown } from "@nestjs/common";
+import { Injectable, Logger, type OnApplicationShutdown } from "@nestjs/common";
 import { ConfigService } from "@nestjs/config";
 import { createTransport, type Transporter } from "nodemailer";
 import type { AppConfig } from "../config/app-config.js";
@@ -21,6 +21,7 @@ export interface Mail extends MailContent {
 
 @Injectable()
 export class Mailer implements OnApplicationShutdown {
+  private readonly logger = new Logger(Mailer.name);
   private readonly transporter: Transporter;
 
   constructor(config: ConfigService<AppConfig, true>) {
@@ -46,6 +47,18 @@ export class Mailer implements OnApplicationShutdown {
       });
     } catch (error) {
       throw new MailDeliveryError(error);
+    }
+  }
+
+  /** For jobs: throws only if a retry can succeed. `logLabel` must hold no personal data. */
+  async sendUnlessRefused(mail: Mail, logLabel: string): Promise<void> {
+    try {
+      await this.sendMail(mail);
+    } catch (error) {
+      if (!(error instanceof MailDeliveryError && error.isRecipientRefused)) {
+        throw error;
+      }
+      this.logger.warn(`Discarded the mail of ${logLabel}. ${error.message}`);
     }
   }
 

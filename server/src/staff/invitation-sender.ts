@@ -1,11 +1,10 @@
-import { Injectable, Logger, type OnModuleInit } from "@nestjs/common";
+import { Injectable, type OnModuleInit } from "@nestjs/common";
 import { ConfigService } from "@nestjs/config";
 import { z } from "zod";
 import { idSchema } from "../common/field.schemas.js";
 import type { AppConfig } from "../config/app-config.js";
 import { JobWorker } from "../jobs/job-worker.js";
 import type { Job } from "../jobs/job.js";
-import { MailDeliveryError } from "../mail/mail-delivery-error.js";
 import { Mailer } from "../mail/mailer.js";
 import { CONSOLE_PATH } from "./console.module.js";
 import { createInvitationMail } from "./staff-mails.js";
@@ -18,8 +17,6 @@ export const SEND_INVITATION_JOB: Job<{ staffId: string }> = {
 
 @Injectable()
 export class InvitationSender implements OnModuleInit {
-  private readonly logger = new Logger(InvitationSender.name);
-
   constructor(
     private readonly staffRepository: StaffRepository,
     private readonly jobWorker: JobWorker,
@@ -39,13 +36,7 @@ export class InvitationSender implements OnModuleInit {
       return;
     }
     const consoleUrl = `${this.config.get("publicUrl", { infer: true })}${CONSOLE_PATH}/`;
-    try {
-      await this.mailer.sendMail({ to: member.email, ...createInvitationMail(member, consoleUrl) });
-    } catch (error) {
-      if (!(error instanceof MailDeliveryError && error.isRecipientRefused)) {
-        throw error;
-      }
-      this.logger.warn(`Discarded the invitation of staff member ${staffId}. ${error.message}`);
-    }
+    const mail = { to: member.email, ...createInvitationMail(member, consoleUrl) };
+    await this.mailer.sendUnlessRefused(mail, `invited staff member ${staffId}`);
   }
 }

@@ -8,35 +8,40 @@ const ROLE_NAMES: Record<StaffRole, LocalizedText> = {
   administrator: { en: "Administrator", tr: "Yönetici" },
 };
 
+const INVITATION_TEXT = {
+  en: {
+    subject: "You’re invited to the Meltem staff console",
+    greeting: "Welcome to the team",
+    instructions:
+      "Sign in to the staff console with the address below. There is no password: we email you a code each time.",
+    emailLabel: "Email",
+    roleLabel: "Role",
+    buttonLabel: "Open the console",
+  },
+  tr: {
+    subject: "Meltem personel paneline davet edildiniz",
+    greeting: "Ekibe hoş geldiniz",
+    instructions:
+      "Personel paneline aşağıdaki e-posta adresiyle giriş yapabilirsiniz. Şifre gerekmez; her girişte size bir kod göndeririz.",
+    emailLabel: "E-posta",
+    roleLabel: "Rol",
+    buttonLabel: "Paneli aç",
+  },
+};
+
 export function createInvitationMail(member: StaffMemberRow, consoleUrl: string): MailContent {
   const { locale, name, email, role } = member;
-  if (locale === "tr") {
-    return {
-      locale,
-      subject: "Meltem personel paneline davet edildiniz",
-      heading: `Ekibe hoş geldiniz, ${name}`,
-      paragraphs: [
-        "Personel paneline aşağıdaki e-posta adresiyle giriş yapabilirsiniz. Şifre gerekmez; her girişte size bir kod göndeririz.",
-      ],
-      facts: [
-        { label: "E-posta", value: email },
-        { label: "Rol", value: ROLE_NAMES[role].tr },
-      ],
-      button: { label: "Paneli aç", url: consoleUrl },
-    };
-  }
+  const text = INVITATION_TEXT[locale];
   return {
     locale,
-    subject: "You’re invited to the Meltem staff console",
-    heading: `Welcome to the team, ${name}`,
-    paragraphs: [
-      "Sign in to the staff console with the address below. There is no password: we email you a code each time.",
-    ],
+    subject: text.subject,
+    heading: `${text.greeting}, ${name}`,
+    paragraphs: [text.instructions],
     facts: [
-      { label: "Email", value: email },
-      { label: "Role", value: ROLE_NAMES[role].en },
+      { label: text.emailLabel, value: email },
+      { label: text.roleLabel, value: ROLE_NAMES[role][locale] },
     ],
-    button: { label: "Open the console", url: consoleUrl },
+    button: { label: text.buttonLabel, url: consoleUrl },
   };
 }
 

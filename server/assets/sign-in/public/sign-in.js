@@ -87,9 +87,9 @@ async function submitRequest(button, path, body) {
 /** Resolves to an error message, or to undefined once the code has been mailed. */
 async function requestCode(button) {
   const email = emailInput.value;
-  codeInput.readOnly = true;
+  codeInput.disabled = true;
   const { problem } = await submitRequest(button, "/auth/code", { email, locale });
-  codeInput.readOnly = false;
+  codeInput.disabled = false;
   if (problem) {
     return describeProblem(problem, {
       invalid_request: messages.invalidEmail,
