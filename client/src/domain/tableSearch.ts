@@ -1,0 +1,50 @@
+import type { TableSlot, Venue } from "@meltem/api-client";
+import type { ClockTime, IsoDate } from "./time";
+import { isWalkInOnly } from "./venueFilters";
+
+export const MAX_SLOTS_PER_VENUE = 4;
+
+export interface TableSearch {
+  /** Null means today, or tomorrow if no table is left today. */
+  date: IsoDate | null;
+  /** Null means as early as possible. */
+  time: ClockTime | null;
+  partySize: number;
+}
+
+export const DEFAULT_TABLE_SEARCH: TableSearch = { date: null, time: null, partySize: 2 };
+
+/**
+ * Each venue's slots nearest to `target`, in time order, by venue id. The first entry is the
+ * venue with the nearest slot.
+ */
+export function groupNearestSlots(slots: TableSlot[], target: Date): Map<string, TableSlot[]> {
+  const slotsByDistance = slots
+    .map(slot => ({ slot, distanceMs: Math.abs(Date.parse(slot.startsAt) - target.getTime()) }))
+    .sort((first, second) => first.distanceMs - second.distanceMs);
+
+  const slotsByVenueId = new Map<string, TableSlot[]>();
+  for (const { slot } of slotsByDistance) {
+    const venueSlots = slotsByVenueId.get(slot.venueId);
+    if (!venueSlots) slotsByVenueId.set(slot.venueId, [slot]);
+    else if (venueSlots.length < MAX_SLOTS_PER_VENUE) venueSlots.push(slot);
+  }
+  for (const venueSlots of slotsByVenueId.values()) {
+    venueSlots.sort((first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt));
+  }
+  return slotsByVenueId;
+}
+
+/** Venues with a table in the order of `slotsByVenueId`, then walk-in venues, then full ones. */
+export function sortByAvailability(
+  venues: Venue[],
+  slotsByVenueId: Map<string, TableSlot[]>,
+): Venue[] {
+  const venuesById = new Map(venues.map(venue => [venue.id, venue]));
+  const otherVenues = venues.filter(venue => !slotsByVenueId.has(venue.id));
+  return [
+    ...[...slotsByVenueId.keys()].flatMap(venueId => venuesById.get(venueId) ?? []),
+    ...otherVenues.filter(isWalkInOnly),
+    ...otherVenues.filter(venue => !isWalkInOnly(venue)),
+  ];
+}

@@ -1,0 +1,5 @@
+import { z } from "zod";
+import { createPersistedAtom } from "./persistedAtom";
+
+/** Most recent first. */
+export const recentSearchesAtom = createPersistedAtom("recentSearches", z.array(z.string()), []);
