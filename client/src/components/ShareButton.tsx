@@ -10,7 +10,7 @@ type ShareButtonProps = {
   /** The text above the link. */
   message: string;
   /** The deep link's path, such as `venues/<id>`. */
-  path: string;
+  path?: string;
   variant?: "surface" | "field";
 };
 
@@ -24,7 +24,7 @@ export function ShareButton({
   async function shareLink(): Promise<void> {
     try {
       // Android ignores the `url` option, so the link is part of the message.
-      await Share.share({ message: `${message}\n${createURL(path)}` });
+      await Share.share({ message: path ? `${message}\n${createURL(path)}` : message });
     } catch {
       showToast({ type: "error", message: t("venue.shareFailed") });
     }

@@ -44,6 +44,10 @@ function getScheduleDay(referenceDate: IsoDate, offset: number): ScheduleDay {
   return { date, weekday: getWeekday(date), offset };
 }
 
+export function hasOpeningHours(schedule: OpeningSchedule): boolean {
+  return schedule.openingHours.length > 0 || schedule.openingExceptions.length > 0;
+}
+
 export function findOpeningException(
   schedule: OpeningSchedule,
   date: IsoDate,
@@ -96,9 +100,7 @@ function findOpeningMinute(
 }
 
 export function getOpeningStatus(schedule: OpeningSchedule, instant: Instant): OpeningStatus {
-  if (schedule.openingHours.length === 0 && schedule.openingExceptions.length === 0) {
-    return { state: "unknown" };
-  }
+  if (!hasOpeningHours(schedule)) return { state: "unknown" };
 
   const date = getIstanbulDate(instant);
   const minute = getMinuteOfDay(getIstanbulTime(instant));

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import type { Formatters } from "./formatters";
-import type { OpeningStatus } from "./openingHours";
-import { addDays, getIstanbulDate, getIstanbulTime } from "./time";
+import { listOpeningPeriods, type OpeningSchedule, type OpeningStatus } from "./openingHours";
+import { addDays, getIstanbulDate, getIstanbulTime, type IsoDate } from "./time";
 
 export interface OpeningLabels {
   state: "open" | "closesSoon" | "closed";
@@ -45,4 +45,13 @@ export function getOpeningLabels(
       ? t("venue.status.opensTomorrow", { time })
       : t("venue.status.opensOn", { date: formatters.formatDate(date), time });
   return { ...closedLabels, detail };
+}
+
+/** "12:00–15:00" or "Open 24 hours" for each period that starts on `date`; otherwise "Closed". */
+export function listPeriodLabels(schedule: OpeningSchedule, date: IsoDate, t: TFunction): string[] {
+  const periods = listOpeningPeriods(schedule, date);
+  if (periods.length === 0) return [t("venue.status.closed")];
+  return periods.map(({ opens, closes }) =>
+    opens === "00:00" && closes === "00:00" ? t("venue.openAllDay") : `${opens}–${closes}`,
+  );
 }

@@ -4,7 +4,7 @@ import { isWalkInOnly } from "./venueFilters";
 
 export const MAX_SLOTS_PER_VENUE = 4;
 
-export interface TableSearch {
+export interface TablePreferences {
   /** Null means today, or tomorrow if no table is left today. */
   date: IsoDate | null;
   /** Null means as early as possible. */
@@ -12,7 +12,7 @@ export interface TableSearch {
   partySize: number;
 }
 
-export const DEFAULT_TABLE_SEARCH: TableSearch = { date: null, time: null, partySize: 2 };
+export const DEFAULT_TABLE_PREFERENCES: TablePreferences = { date: null, time: null, partySize: 2 };
 
 /**
  * Each venue's slots nearest to `target`, in time order, by venue id. The first entry is the

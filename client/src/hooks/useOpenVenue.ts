@@ -4,5 +4,8 @@ import { useNavigation } from "@react-navigation/native";
 /** Returns a function that opens the detail screen for the venue's type. */
 export function useOpenVenue(): (venue: Pick<Venue, "id" | "type">) => void {
   const navigation = useNavigation();
-  return venue => navigation.navigate("VenueDetail", { venueId: venue.id });
+  return venue =>
+    navigation.navigate("VenueDetail", {
+      venueId: venue.id,
+    });
 }

@@ -14,6 +14,7 @@ function searchTitles(query: string, catalogue: Partial<SearchCatalogue>) {
   const entries = listSearchEntries(
     { venues: [], events: [], amenities: [], articles: [], ...catalogue },
     i18n,
+    "en",
   );
   return createSearch(entries)(query).map(entry => entry.title);
 }

@@ -1,6 +1,6 @@
 import type { Amenity, Article, Event, Photo, Venue } from "@meltem/api-client";
 import type { i18n as I18n, TFunction } from "i18next";
-import { LOCALES } from "@/core/i18n";
+import { LOCALES, type Locale } from "@/core/i18n";
 import { joinFacts } from "../joinFacts";
 import { listVenueTags } from "../venueLabels";
 
@@ -50,9 +50,13 @@ function listEventKeywords(event: Event, t: TFunction): string[] {
 }
 
 /** Keywords are in every locale, since visitors also type the words that they see on signs. */
-export function listSearchEntries(catalogue: SearchCatalogue, i18n: I18n): SearchEntry[] {
-  const { t } = i18n;
-  const keywordTranslators = LOCALES.map(locale => i18n.getFixedT(locale));
+export function listSearchEntries(
+  catalogue: SearchCatalogue,
+  i18n: I18n,
+  locale: Locale,
+): SearchEntry[] {
+  const t = i18n.getFixedT(locale);
+  const keywordTranslators = LOCALES.map(keywordLocale => i18n.getFixedT(keywordLocale));
   const venueNames = new Map(catalogue.venues.map(venue => [venue.id, venue.name]));
 
   function translateKeywords(listKeywords: (translate: TFunction) => string[]): string {
@@ -85,7 +89,8 @@ export function listSearchEntries(catalogue: SearchCatalogue, i18n: I18n): Searc
     title: amenity.title,
     subtitle: joinFacts(amenity.locationName, amenity.hours),
     keywords: translateKeywords(translate => [
-      translate(`search.synonyms.amenities.${amenity.kind}`),
+      translate(`amenities.kinds.${amenity.kind}`),
+      translate(`amenities.keywords.${amenity.kind}`),
     ]),
     description: amenity.note,
   }));

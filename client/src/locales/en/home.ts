@@ -1,1 +1,17 @@
-export const home = {};
+export const home = {
+  greetings: { morning: "Good morning", afternoon: "Good afternoon", evening: "Good evening" },
+  shortcuts: { stay: "Book a room", dine: "Find a table", events: "Events", family: "Family" },
+  nextBooking: "Your next booking",
+  showQrCode: "Show QR code",
+  planTitle: "Plan your day",
+  planMessage: "Workshops, lunch and a boat, timed for you",
+  currentProgramme: "This season",
+  nextProgramme: "Coming up",
+  thisWeek: "This week",
+  featured: "Featured places",
+  seeAllOf: "See all: {{title}}",
+  yourVisit: "Your visit",
+  gettingHereHint: "By road or by sea",
+  admissionHint: "No ticket needed",
+  petsHint: "Bring the whole family",
+};

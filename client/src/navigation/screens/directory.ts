@@ -3,6 +3,8 @@ import { createStackScreen } from "@react-navigation/stack";
 import { exploreSectionSchema } from "@/domain/exploreSections";
 import { ExploreScreen } from "@/screens/explore/ExploreScreen";
 import { HomeScreen } from "@/screens/home/HomeScreen";
+import { SavedScreen } from "@/screens/saved/SavedScreen";
+import { SearchScreen } from "@/screens/search/SearchScreen";
 import { VenueDetailScreen } from "@/screens/venue/VenueDetailScreen";
 
 export const homeTab = createBottomTabScreen({ screen: HomeScreen, linking: "" });
@@ -18,4 +20,6 @@ export const directoryScreens = {
     linking: "venues/:venueId",
     getId: ({ params }) => params.venueId,
   }),
+  Search: createStackScreen({ screen: SearchScreen, linking: "search" }),
+  Saved: createStackScreen({ screen: SavedScreen, linking: "saved" }),
 };

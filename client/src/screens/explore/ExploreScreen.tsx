@@ -1,4 +1,6 @@
-import type { StaticScreenProps } from "@react-navigation/native";
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import Heart from "lucide-react-native/icons/heart";
+import Search from "lucide-react-native/icons/search";
 import type { ComponentType, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -7,6 +9,7 @@ import {
   type ExploreSection,
 } from "@/domain/exploreSections";
 import { useOpenExplore } from "@/hooks/useOpenExplore";
+import { IconButton } from "@/ui/components/IconButton";
 import { Screen } from "@/ui/components/Screen";
 import { Tabs } from "@/ui/components/Tabs";
 import { TitleHeader } from "@/ui/components/TitleHeader";
@@ -32,6 +35,7 @@ export function ExploreScreen({
   route,
 }: StaticScreenProps<{ tab?: ExploreSection } | undefined>): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openExplore = useOpenExplore();
   const section = route.params?.tab ?? DEFAULT_EXPLORE_SECTION;
   const Section = SECTION_COMPONENTS[section];
@@ -42,7 +46,24 @@ export function ExploreScreen({
 
   return (
     <Screen>
-      <TitleHeader flush title={t("common.tabs.explore")}>
+      <TitleHeader
+        flush
+        title={t("common.tabs.explore")}
+        actions={
+          <>
+            <IconButton
+              icon={Heart}
+              aria-label={t("venue.saved.title")}
+              onPress={() => navigation.navigate("Saved")}
+            />
+            <IconButton
+              icon={Search}
+              aria-label={t("search.title")}
+              onPress={() => navigation.navigate("Search")}
+            />
+          </>
+        }
+      >
         <Tabs options={options} value={section} onChange={openExplore} />
       </TitleHeader>
       <Section />

@@ -1,38 +1,65 @@
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { Venue } from "@meltem/api-client";
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryState } from "@/components/QueryState";
+import { RefreshControl } from "react-native";
+import { DetailQueryState } from "@/components/DetailQueryState";
+import { ShareButton } from "@/components/ShareButton";
+import { StaleDataBanner } from "@/components/StaleDataBanner";
+import { SaveVenueButton } from "@/components/venue/SaveVenueButton";
+import { sortByNextSession } from "@/domain/events/listings";
+import { joinFacts } from "@/domain/joinFacts";
 import { useVenueQuery } from "@/hooks/catalogue";
-import { useResolvePhoto } from "@/hooks/useResolvePhoto";
+import { useEventListings } from "@/hooks/eventSchedule";
+import { useGalleryPhotos } from "@/hooks/useGalleryPhotos";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { HeroScreen } from "@/ui/components/HeroScreen";
-import { Skeleton } from "@/ui/components/Skeleton";
-import { Text } from "@/ui/components/Text";
+import { VenueEvents } from "./VenueEvents";
+import { VenueFacts } from "./VenueFacts";
+import { VenueFooter } from "./VenueFooter";
+import { VenueSummary } from "./VenueSummary";
 
 export function VenueDetailScreen({ route }: StaticScreenProps<{ venueId: string }>): ReactElement {
+  const query = useVenueQuery(route.params.venueId);
+
+  return (
+    <DetailQueryState query={query}>{venue => <VenueDetail venue={venue} />}</DetailQueryState>
+  );
+}
+
+function VenueDetail({ venue }: { venue: Venue }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const resolvePhoto = useResolvePhoto();
-  const query = useVenueQuery(route.params.venueId);
-  const name = query.data?.name ?? "";
-  const photos = query.data?.photos.map(photo => ({ ...resolvePhoto(photo, "full"), alt: name }));
+  const photos = useGalleryPhotos(venue.photos, venue.name);
+  const { listings: allListings, query } = useEventListings();
+  const pullToRefresh = usePullToRefresh(query);
+  const listings = sortByNextSession(
+    allListings.filter(listing => listing.venue.id === venue.id && listing.sessions.length > 0),
+  );
 
   return (
     <HeroScreen
-      title={name}
+      title={venue.name}
       backLabel={t("common.back")}
       onBack={navigation.goBack}
-      photos={photos ?? []}
+      actions={
+        <>
+          <ShareButton
+            message={joinFacts(venue.name, t("common.appName"))}
+            path={`venues/${venue.id}`}
+          />
+          <SaveVenueButton venue={venue} />
+        </>
+      }
+      photos={photos}
+      refreshControl={<RefreshControl {...pullToRefresh} />}
+      footer={<VenueFooter venue={venue} listings={listings} />}
     >
-      <QueryState query={query} skeleton={<Skeleton />}>
-        {venue => (
-          <>
-            <Text role="heading" variant="title">
-              {venue.name}
-            </Text>
-            <Text>{venue.description}</Text>
-          </>
-        )}
-      </QueryState>
+      <StaleDataBanner query={query} />
+      <VenueSummary venue={venue} />
+      <VenueFacts venue={venue} />
+      <VenueEvents venue={venue} listings={listings} />
     </HeroScreen>
   );
 }

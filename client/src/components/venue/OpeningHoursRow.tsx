@@ -1,0 +1,107 @@
+import Clock from "lucide-react-native/icons/clock";
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { joinFacts } from "@/domain/joinFacts";
+import type { OpeningSchedule } from "@/domain/openingHours";
+import { findOpeningException } from "@/domain/openingHours";
+import { listPeriodLabels } from "@/domain/openingLabels";
+import type { IsoDate } from "@/domain/time";
+import { addDays, getIstanbulDate, listDates } from "@/domain/time";
+import { useFormatters } from "@/hooks/useFormatters";
+import { useNow } from "@/hooks/useNow";
+import { Divider } from "@/ui/components/Divider";
+import { FactRow } from "@/ui/components/FactRow";
+import { Text } from "@/ui/components/Text";
+import { joinLabels } from "@/ui/joinLabels";
+import { colors, layout, radii, spacing } from "@/ui/tokens";
+
+const WEEK_DAY_COUNT = 7;
+/** Later exceptions are too far ahead to matter to a visit. */
+const EXCEPTION_DAYS_AHEAD = 90;
+
+/** Today's hours, which expand to the next seven days and the exceptions after them. */
+export function OpeningHoursRow({ schedule }: { schedule: OpeningSchedule }): ReactElement {
+  const { t } = useTranslation();
+  const { formatWeekday, formatDate } = useFormatters();
+  const today = getIstanbulDate(useNow());
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const laterExceptionDates = schedule.openingExceptions
+    .map(exception => exception.date)
+    .filter(
+      date =>
+        date >= addDays(today, WEEK_DAY_COUNT) && date <= addDays(today, EXCEPTION_DAYS_AHEAD),
+    )
+    .sort();
+
+  return (
+    <>
+      <FactRow
+        icon={Clock}
+        label={joinFacts(t("common.today"), findOpeningException(schedule, today)?.label)}
+        value={listPeriodLabels(schedule, today, t).join(", ")}
+        expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <View style={styles.table}>
+          {listDates(today, WEEK_DAY_COUNT).map(date => (
+            <DayRow
+              key={date}
+              schedule={schedule}
+              date={date}
+              title={formatWeekday(date)}
+              isToday={date === today}
+            />
+          ))}
+          {laterExceptionDates.length > 0 && <Divider />}
+          {laterExceptionDates.map(date => (
+            <DayRow key={date} schedule={schedule} date={date} title={formatDate(date)} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+type DayRowProps = { schedule: OpeningSchedule; date: IsoDate; title: string; isToday?: boolean };
+
+function DayRow({ schedule, date, title, isToday }: DayRowProps): ReactElement {
+  const { t } = useTranslation();
+  const exception = findOpeningException(schedule, date);
+  const periodLabels = listPeriodLabels(schedule, date, t);
+  const variant = isToday ? "label" : "body";
+
+  return (
+    <View
+      accessible
+      aria-label={joinLabels(title, exception?.label, ...periodLabels)}
+      style={styles.day}
+    >
+      <View style={layout.fill}>
+        <Text variant={variant}>{title}</Text>
+        {exception && (
+          <Text variant="labelTiny" color="warning">
+            {exception.label}
+          </Text>
+        )}
+      </View>
+      <Text variant={variant} align="right">
+        {periodLabels.join("\n")}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: {
+    gap: spacing.sm,
+    marginVertical: spacing.xs,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.field,
+  },
+  day: { ...layout.row, alignItems: "flex-start" },
+});

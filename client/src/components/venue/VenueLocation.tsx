@@ -1,0 +1,29 @@
+import type { Venue } from "@meltem/api-client";
+import MapPin from "lucide-react-native/icons/map-pin";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { joinFacts } from "@/domain/joinFacts";
+import { FactRow } from "@/ui/components/FactRow";
+import { spacing } from "@/ui/tokens";
+import { MiniMap } from "../map/MiniMap";
+
+export function VenueLocation({ venue }: { venue: Venue }): ReactElement {
+  const { t } = useTranslation();
+  const level = venue.level === 0 ? undefined : t("map.level", { level: venue.level });
+
+  return (
+    <>
+      <FactRow
+        icon={MapPin}
+        label={t("venue.location")}
+        value={joinFacts(venue.locationName, level)}
+      />
+      <MiniMap venue={venue} style={styles.map} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { marginTop: spacing.sm },
+});

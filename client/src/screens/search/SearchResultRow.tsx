@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AMENITY_ICONS } from "@/components/poiStyles";
+import { OpeningBadge } from "@/components/venue/OpeningBadge";
+import type { OpeningSchedule } from "@/domain/openingHours";
+import type { SearchEntry } from "@/domain/search/searchEntries";
+import { useOpeningLabels } from "@/hooks/useOpeningLabels";
+import { useResolvePhoto } from "@/hooks/useResolvePhoto";
+import { IconTile } from "@/ui/components/IconTile";
+import { Picture } from "@/ui/components/Picture";
+import { Text } from "@/ui/components/Text";
+import { Touchable } from "@/ui/components/Touchable";
+import { joinLabels } from "@/ui/joinLabels";
+import { layout, radii, spacing } from "@/ui/tokens";
+
+type SearchResultRowProps = { entry: SearchEntry; onPress(): void };
+
+const THUMBNAIL_SIZE = 56;
+const NO_SCHEDULE: OpeningSchedule = { openingHours: [], openingExceptions: [] };
+
+export function SearchResultRow({ entry, onPress }: SearchResultRowProps): ReactElement {
+  const resolvePhoto = useResolvePhoto();
+  const opening = useOpeningLabels(entry.kind === "venue" ? entry.venue : NO_SCHEDULE);
+
+  return (
+    <Touchable
+      aria-label={joinLabels(entry.title, entry.subtitle, opening?.label)}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {entry.kind === "amenity" ? (
+        <IconTile icon={AMENITY_ICONS[entry.amenity.kind]} size={THUMBNAIL_SIZE} />
+      ) : (
+        <Picture {...resolvePhoto(entry.photo)} style={styles.thumbnail} />
+      )}
+      <View style={layout.fill}>
+        <View style={styles.titleLine}>
+          <Text variant="subheading" style={styles.title}>
+            {entry.title}
+          </Text>
+          <OpeningBadge opening={opening} />
+        </View>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {entry.subtitle}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...layout.row, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.card },
+  titleLine: { ...layout.wrap, justifyContent: "space-between" },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,34 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { createSearch } from "@/domain/search/createSearch";
+import type { SearchEntry } from "@/domain/search/searchEntries";
+import { listSearchEntries } from "@/domain/search/searchEntries";
+import {
+  useAmenitiesQuery,
+  useArticlesQuery,
+  useEventsQuery,
+  useVenuesQuery,
+} from "@/hooks/catalogue";
+import { useLocale } from "@/hooks/useLocale";
+
+/** Searches the cached catalogue, so it works offline. */
+export function useCatalogueSearch(query: string): SearchEntry[] {
+  const { i18n } = useTranslation();
+  const locale = useLocale();
+  const venues = useVenuesQuery().data;
+  const events = useEventsQuery().data;
+  const amenities = useAmenitiesQuery().data;
+  const articles = useArticlesQuery().data;
+
+  const search = useMemo(() => {
+    const catalogue = {
+      venues: venues ?? [],
+      events: events ?? [],
+      amenities: amenities ?? [],
+      articles: articles ?? [],
+    };
+    return createSearch(listSearchEntries(catalogue, i18n, locale));
+  }, [venues, events, amenities, articles, i18n, locale]);
+
+  return useMemo(() => search(query), [search, query]);
+}
