@@ -10,9 +10,11 @@ import {
   listProgrammes,
   listVenues,
   type Programme,
+  type ResidenceDetails,
   type Venue,
 } from "@meltem/api-client";
 import { queryOptions, type UseQueryResult, useQuery } from "@tanstack/react-query";
+import { findRoomType, type HotelRoomType } from "@/domain/roomTypes";
 import { useMapGraphQuery } from "./map";
 
 const venuesQuery = queryOptions({
@@ -28,6 +30,11 @@ const eventsQuery = queryOptions({
 const programmesQuery = queryOptions({
   queryKey: ["catalogue", "programmes"],
   queryFn: async () => (await listProgrammes()).data,
+});
+
+const articlesQuery = queryOptions({
+  queryKey: ["catalogue", "articles"],
+  queryFn: async () => (await listArticles()).data,
 });
 
 export function useDestinationQuery(): UseQueryResult<Destination> {
@@ -46,6 +53,24 @@ export function useVenueQuery(venueId: string): UseQueryResult<Venue | null> {
   return useQuery({
     ...venuesQuery,
     select: venues => venues.find(venue => venue.id === venueId) ?? null,
+  });
+}
+
+/** The data is null if no hotel has a room type with `roomTypeId`. */
+export function useRoomTypeQuery(roomTypeId: string): UseQueryResult<HotelRoomType | null> {
+  return useQuery({ ...venuesQuery, select: venues => findRoomType(venues, roomTypeId) });
+}
+
+/** The data is null unless `venueId` is a residence. */
+export function useResidenceQuery(
+  venueId: string,
+): UseQueryResult<{ venue: Venue; residence: ResidenceDetails } | null> {
+  return useQuery({
+    ...venuesQuery,
+    select: venues => {
+      const venue = venues.find(({ id }) => id === venueId);
+      return venue?.residence ? { venue, residence: venue.residence } : null;
+    },
   });
 }
 
@@ -81,9 +106,14 @@ export function useAmenitiesQuery(): UseQueryResult<Amenity[]> {
 }
 
 export function useArticlesQuery(): UseQueryResult<Article[]> {
+  return useQuery(articlesQuery);
+}
+
+/** The data is null if the catalogue has no article with `articleId`. */
+export function useArticleQuery(articleId: string): UseQueryResult<Article | null> {
   return useQuery({
-    queryKey: ["catalogue", "articles"],
-    queryFn: async () => (await listArticles()).data,
+    ...articlesQuery,
+    select: articles => articles.find(article => article.id === articleId) ?? null,
   });
 }
 

@@ -24,6 +24,7 @@ export const common = {
     hours: "{{hours}} h",
     hoursAndMinutes: "{{hours}} h {{minutes}} min",
   },
+  area: "{{size}} m²",
   nightCount_one: "{{count}} night",
   nightCount_other: "{{count}} nights",
   guestCount_one: "{{count}} guest",
@@ -32,6 +33,12 @@ export const common = {
   adultCount_other: "{{count}} adults",
   childCount_one: "{{count}} child",
   childCount_other: "{{count}} children",
+  discard: {
+    title: "Discard what you’ve written?",
+    message: "It hasn’t been sent, and will be lost if you go back.",
+    confirm: "Discard",
+    cancel: "Keep editing",
+  },
   offline: {
     banner: "You’re offline. Showing saved information.",
     title: "You’re offline",

@@ -1,6 +1,7 @@
 import { account } from "./account";
 import { amenities } from "./amenities";
 import { arrival } from "./arrival";
+import { article } from "./article";
 import { bookings } from "./bookings";
 import { catalogue } from "./catalogue";
 import { common } from "./common";
@@ -26,6 +27,7 @@ export const en = {
   account,
   amenities,
   arrival,
+  article,
   bookings,
   catalogue,
   common,

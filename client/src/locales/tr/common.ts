@@ -32,6 +32,7 @@ export const common: typeof en = {
     hours: "{{hours}} sa",
     hoursAndMinutes: "{{hours}} sa {{minutes}} dk",
   },
+  area: "{{size}} m²",
   nightCount_one: "{{count}} gece",
   nightCount_other: "{{count}} gece",
   guestCount_one: "{{count}} kişi",
@@ -40,6 +41,12 @@ export const common: typeof en = {
   adultCount_other: "{{count}} yetişkin",
   childCount_one: "{{count}} çocuk",
   childCount_other: "{{count}} çocuk",
+  discard: {
+    title: "Yazdıklarınız silinsin mi?",
+    message: "Yazdıklarınız henüz gönderilmedi; geri dönerseniz kaybolacak.",
+    confirm: "Sil",
+    cancel: "Yazmaya devam et",
+  },
   offline: {
     banner: "Çevrimdışısınız. Kayıtlı bilgiler gösteriliyor.",
     title: "Çevrimdışısınız",

@@ -2,6 +2,7 @@ import type { en } from "../en";
 import { account } from "./account";
 import { amenities } from "./amenities";
 import { arrival } from "./arrival";
+import { article } from "./article";
 import { bookings } from "./bookings";
 import { catalogue } from "./catalogue";
 import { common } from "./common";
@@ -27,6 +28,7 @@ export const tr: typeof en = {
   account,
   amenities,
   arrival,
+  article,
   bookings,
   catalogue,
   common,

@@ -1,3 +1,42 @@
 import type { living as en } from "../en/living";
 
-export const living: typeof en = {};
+export const living: typeof en = {
+  bedroomCount_one: "{{count}} yatak odası",
+  bedroomCount_other: "{{count}} yatak odası",
+  bedroomCount_zero: "Stüdyo",
+  bathroomCount_one: "{{count}} banyo",
+  bathroomCount_other: "{{count}} banyo",
+  size: "Büyüklük",
+  bedrooms: "Yatak odası",
+  bathrooms: "Banyo",
+  features: "Özellikler",
+  salesOffice: "Satış ofisi",
+  enquire: "Bilgi al",
+  form: {
+    title: "Bilgi talebi gönderin",
+    name: "Ad soyad",
+    nameInvalid: "Adınızı en fazla {{max}} karakterle yazın",
+    phone: "Telefon",
+    phoneHint: "Yurt dışı numaralarını + ve ülke koduyla yazın.",
+    phoneInvalid: "0532 000 00 00 ya da +44 20 7946 0000 gibi bir telefon numarası girin",
+    message: "Mesaj",
+    messagePlaceholder: "Fiyatları, kat planlarını sorun ya da randevu isteyin",
+    messageInvalid: "En az {{min}}, en fazla {{max}} karakter yazın",
+    replyInfo: "Satış ofisi size e-postayla dönecek; yanıtı uygulamada da görebileceksiniz.",
+    send: "Talebi gönder",
+    sent: "Talebiniz gönderildi",
+    signedOutTitle: "Bu konut hakkında bilgi alın",
+    signedOutMessage: "Yanıtı burada görebilmek için giriş yapın.",
+  },
+  enquiries: {
+    title: "Bilgi taleplerim",
+    counts: "{{sentCount}} talep · {{answeredCount}} yanıt",
+    status: { new: "Yanıt bekliyor", answered: "Yanıtlandı" },
+    sentOn: "Gönderim: {{date}}",
+    emptyTitle: "Henüz talebiniz yok",
+    emptyMessage: "Bir konut hakkında soru sorun, yanıtı burada görün.",
+    browse: "Konutlara göz at",
+    signedOutTitle: "Sorularınız ve yanıtlarımız",
+    signedOutMessage: "Konutlarımız için gönderdiğiniz talepleri görmek için giriş yapın.",
+  },
+};

@@ -1,0 +1,125 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import Clock from "lucide-react-native/icons/clock";
+import Hotel from "lucide-react-native/icons/hotel";
+import Scaling from "lucide-react-native/icons/scaling";
+import Sunset from "lucide-react-native/icons/sunset";
+import Users from "lucide-react-native/icons/users";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { DetailQueryState } from "@/components/DetailQueryState";
+import { DetailScreen } from "@/components/DetailScreen";
+import { ShareButton } from "@/components/ShareButton";
+import { NightlyRates } from "@/components/stay/NightlyRates";
+import { joinFacts } from "@/domain/joinFacts";
+import type { HotelRoomType } from "@/domain/roomTypes";
+import type { StayParams } from "@/domain/stay";
+import { useRoomTypeQuery } from "@/hooks/catalogue";
+import { useOpenVenue } from "@/hooks/useOpenVenue";
+import { Badge } from "@/ui/components/Badge";
+import { CheckList } from "@/ui/components/CheckList";
+import { FactRow } from "@/ui/components/FactRow";
+import { SectionHeader } from "@/ui/components/SectionHeader";
+import { StatRow } from "@/ui/components/StatRow";
+import { Text } from "@/ui/components/Text";
+import { layout, spacing } from "@/ui/tokens";
+import { RoomDetailFooter } from "./RoomDetailFooter";
+import { RoomsLeftBadge } from "./RoomsLeftBadge";
+import { StayFields } from "./StayFields";
+import { useRouteStaySearch } from "./useRouteStaySearch";
+
+type RoomDetailScreenProps = StaticScreenProps<StayParams & { roomTypeId: string }>;
+
+export function RoomDetailScreen({ route }: RoomDetailScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useRoomTypeQuery(route.params.roomTypeId);
+  const search = useRouteStaySearch(route.params);
+
+  function renderDetail({ roomType, venue, hotel }: HotelRoomType): ReactElement {
+    const room = search.query.data?.find(candidate => candidate.roomType.id === roomType.id);
+    const shareMessage = joinFacts(roomType.name, venue.name);
+
+    return (
+      <DetailScreen
+        query={query}
+        title={roomType.name}
+        photos={roomType.photos}
+        actions={<ShareButton message={shareMessage} path={`room-types/${roomType.id}`} />}
+        footer={
+          venue.bookable && <RoomDetailFooter roomType={roomType} room={room} search={search} />
+        }
+      >
+        <View style={styles.header}>
+          <View style={layout.wrap}>
+            <Badge tone="info" label={t(`catalogue.roomKinds.${roomType.kind}`)} />
+            {room && <RoomsLeftBadge count={room.availableCount} />}
+          </View>
+          <Text role="heading" variant="title">
+            {roomType.name}
+          </Text>
+          <Text>{roomType.description}</Text>
+        </View>
+        <RoomFacts roomType={roomType} venue={venue} hotel={hotel} />
+        {venue.bookable && (
+          <>
+            <SectionHeader title={t("stay.yourStay")} />
+            <StayFields search={search} />
+            {room && <NightlyRates nights={room.nights} totalPrice={room.totalPrice} />}
+          </>
+        )}
+      </DetailScreen>
+    );
+  }
+
+  return <DetailQueryState query={query}>{renderDetail}</DetailQueryState>;
+}
+
+function RoomFacts({ roomType, venue, hotel }: HotelRoomType): ReactElement {
+  const { t } = useTranslation();
+  const openVenue = useOpenVenue();
+  const { sizeM2, maxGuests, view, amenities } = roomType;
+  const { checkInTime, checkOutTime } = hotel;
+
+  return (
+    <>
+      <StatRow
+        iconColor="stay"
+        stats={[
+          { icon: Scaling, label: t("stay.room.size"), value: t("common.area", { size: sizeM2 }) },
+          {
+            icon: Users,
+            label: t("stay.guests.label"),
+            value: t("stay.room.upTo", { max: maxGuests }),
+          },
+          { icon: Sunset, label: t("stay.room.view"), value: view },
+        ]}
+      />
+      <View>
+        <FactRow
+          icon={Hotel}
+          label={t("catalogue.venueTypes.hotel")}
+          value={joinFacts(venue.name, venue.locationName)}
+          onPress={() => openVenue(venue)}
+        />
+        <FactRow
+          icon={Clock}
+          label={t("stay.room.timesLabel")}
+          value={t("stay.room.times", { checkInTime, checkOutTime })}
+        />
+      </View>
+      {amenities.length > 0 && (
+        <>
+          <SectionHeader title={t("stay.room.amenities")} />
+          <CheckList
+            columnCount={2}
+            items={amenities.map(amenity => t(`catalogue.roomAmenities.${amenity}`))}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+});

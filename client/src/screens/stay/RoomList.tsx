@@ -1,0 +1,120 @@
+import type { RoomAvailability } from "@meltem/api-client";
+import { CommonActions, useNavigation } from "@react-navigation/native";
+import Columns3 from "lucide-react-native/icons/columns-3";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CardList } from "@/components/CardList";
+import { StaleDataBanner } from "@/components/StaleDataBanner";
+import { MAX_COMPARED_ROOMS, MIN_COMPARED_ROOMS } from "@/domain/roomTypes";
+import type { StayParams } from "@/domain/stay";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { Button } from "@/ui/components/Button";
+import { Footer } from "@/ui/components/Footer";
+import { showToast } from "@/ui/showToast";
+import { spacing } from "@/ui/tokens";
+import { ChangeDatesPrompt } from "./ChangeDatesPrompt";
+import { RoomCard } from "./RoomCard";
+import { useChooseRoom } from "./useChooseRoom";
+import type { RouteStaySearch } from "./useRouteStaySearch";
+
+type RoomListProps = {
+  rooms: RoomAvailability[];
+  search: RouteStaySearch;
+  /** The room type of the stay that is being changed. */
+  bookedRoomTypeId: string | undefined;
+};
+
+export function RoomList({ rooms, search, bookedRoomTypeId }: RoomListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { params, query } = search;
+  const pullToRefresh = usePullToRefresh(query);
+  const chooseRoom = useChooseRoom(params);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const items = rooms.map(room => ({ id: room.roomType.id, room }));
+  // A refresh can remove a selected room type.
+  const comparedIds = items.map(item => item.id).filter(id => selectedIds.includes(id));
+
+  function toggleCompared(id: string): void {
+    if (comparedIds.includes(id)) {
+      setSelectedIds(comparedIds.filter(comparedId => comparedId !== id));
+    } else if (comparedIds.length < MAX_COMPARED_ROOMS) {
+      setSelectedIds([...comparedIds, id]);
+    } else {
+      showToast({ type: "error", message: t("stay.compare.limit", { max: MAX_COMPARED_ROOMS }) });
+    }
+  }
+
+  return (
+    <>
+      <StaleDataBanner query={query} style={styles.banner} />
+      <CardList
+        {...pullToRefresh}
+        data={items}
+        renderItem={({ item: { id, room } }) => (
+          <RoomCard
+            room={room}
+            showsHotel={!params.venueId}
+            isBooked={id === bookedRoomTypeId}
+            isCompared={comparedIds.includes(id)}
+            onCompare={rooms.length >= MIN_COMPARED_ROOMS ? () => toggleCompared(id) : undefined}
+            onOpen={() => navigation.navigate("RoomDetail", { ...params, roomTypeId: id })}
+            onChoose={() => chooseRoom(id)}
+          />
+        )}
+        ListEmptyComponent={<NoRooms search={search} />}
+        contentContainerStyle={{
+          paddingTop: spacing.md,
+          paddingBottom: spacing.lg + insets.bottom,
+        }}
+      />
+      {comparedIds.length > 0 && <CompareFooter comparedIds={comparedIds} params={params} />}
+    </>
+  );
+}
+
+function NoRooms({ search }: { search: RouteStaySearch }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { venueId, bookingId } = search.params;
+  const searchAllHotelsAction = {
+    label: t("stay.results.searchAllHotels"),
+    onPress: () => navigation.dispatch(CommonActions.setParams({ venueId: undefined })),
+  };
+
+  return (
+    <ChangeDatesPrompt
+      search={search}
+      title={t("stay.results.emptyTitle")}
+      message={t("stay.results.emptyMessage")}
+      secondaryAction={venueId && !bookingId ? searchAllHotelsAction : undefined}
+    />
+  );
+}
+
+type CompareFooterProps = { comparedIds: string[]; params: StayParams };
+
+function CompareFooter({ comparedIds, params }: CompareFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Footer>
+      <Button
+        icon={Columns3}
+        label={t("stay.compare.open", { count: comparedIds.length })}
+        disabled={comparedIds.length < MIN_COMPARED_ROOMS}
+        onPress={() =>
+          navigation.navigate("RoomCompare", { ...params, roomTypeIds: comparedIds.join(",") })
+        }
+      />
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.gutter, marginTop: spacing.md },
+});
