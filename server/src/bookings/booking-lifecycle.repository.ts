@@ -21,11 +21,18 @@ export class BookingLifecycleRepository {
   /** The pending rooms whose check-in day has ended. */
   listUnanswered(now: Date): Promise<BookingVersion[]> {
     const today = toIstanbulDate(now);
-    return this.listVersions(and(eq(bookings.status, "pending"), lt(bookings.checkIn, today)));
+    return this.listVersions(and(eq(bookings.status, "pending"), lt(bookings.serviceDate, today)));
   }
 
   listEnded(now: Date): Promise<BookingVersion[]> {
-    return this.listVersions(and(eq(bookings.status, "confirmed"), lte(bookings.endAt, now)));
+    return this.listVersions(
+      and(
+        eq(bookings.status, "confirmed"),
+        // Implied by `endAt`, but lets the index skip future bookings.
+        lte(bookings.serviceDate, toIstanbulDate(now)),
+        lte(bookings.endAt, now),
+      ),
+    );
   }
 
   listWithChangeRequest(): Promise<BookingState[]> {
@@ -40,7 +47,7 @@ export class BookingLifecycleRepository {
       .select({ id: bookings.id, version: bookings.version })
       .from(bookings)
       .where(condition)
-      .orderBy(bookings.endAt)
+      .orderBy(bookings.serviceDate)
       .limit(MAX_BATCH_SIZE);
   }
 }

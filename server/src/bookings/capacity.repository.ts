@@ -86,8 +86,10 @@ function selectChanges(changes: CapacityChange[], resource: CapacityResource): C
 
 /** Staff may have cancelled or moved the session since the booking copied its times. */
 function createSessionCondition({ startAt, endAt }: CapacityChange): SQL | undefined {
-  const { cancelledAt, startsAt, endsAt } = eventSessions;
-  return and(isNull(cancelledAt), eq(startsAt, startAt), eq(endsAt, endAt));
+  // PostgreSQL stores microseconds, which the copies in a Date have lost.
+  const startsAt = sql`date_trunc('milliseconds', ${eventSessions.startsAt})`;
+  const endsAt = sql`date_trunc('milliseconds', ${eventSessions.endsAt})`;
+  return and(isNull(eventSessions.cancelledAt), eq(startsAt, startAt), eq(endsAt, endAt));
 }
 
 function createNightsCondition({ refId, dates }: CapacityChange): SQL | undefined {

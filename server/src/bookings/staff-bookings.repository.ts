@@ -1,5 +1,18 @@
 import { Inject, Injectable } from "@nestjs/common";
-import { and, asc, desc, eq, getTableColumns, gte, lte, or, type SQL, sql } from "drizzle-orm";
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  isNotNull,
+  lte,
+  or,
+  type SQL,
+  sql,
+} from "drizzle-orm";
 import type { Staff } from "../access/principals.js";
 import { createVenueScopeCondition } from "../access/venue-scope.js";
 import type { Database } from "../database/database.js";
@@ -21,22 +34,29 @@ export class StaffBookingsRepository {
     private readonly detailsRepository: BookingDetailsRepository,
   ) {}
 
-  searchBookings(staff: Staff, query: StaffBookingsQuery): Promise<BookingDetails[]> {
+  async searchBookings(staff: Staff, query: StaffBookingsQuery): Promise<BookingDetails[]> {
     const { search, startDate, endDate, venueId, kind, status, order, cursor, limit } = query;
-    return this.detailsRepository.listDetails({
-      where: and(
-        createVenueScopeCondition(staff, bookings.venueId),
-        search ? createSearchCondition(search) : undefined,
-        startDate ? gte(bookings.serviceDate, startDate) : undefined,
-        endDate ? lte(bookings.serviceDate, endDate) : undefined,
-        venueId ? eq(bookings.venueId, venueId) : undefined,
-        kind ? eq(bookings.kind, kind) : undefined,
-        status ? eq(bookings.status, status) : undefined,
-        cursor ? createCursorCondition(cursor, order) : undefined,
-      ),
-      orderBy: SORT_COLUMNS.map(order === "asc" ? asc : desc),
-      limit,
-    });
+    const orderBy = SORT_COLUMNS.map(order === "asc" ? asc : desc);
+    // The page is chosen first, so that only its rows are joined.
+    const page = await this.database
+      .select({ id: bookings.id })
+      .from(bookings)
+      .where(
+        and(
+          createVenueScopeCondition(staff, bookings.venueId),
+          search ? createSearchCondition(search) : undefined,
+          startDate ? gte(bookings.serviceDate, startDate) : undefined,
+          endDate ? lte(bookings.serviceDate, endDate) : undefined,
+          venueId ? eq(bookings.venueId, venueId) : undefined,
+          kind ? eq(bookings.kind, kind) : undefined,
+          status ? eq(bookings.status, status) : undefined,
+          cursor ? createCursorCondition(cursor, order) : undefined,
+        ),
+      )
+      .orderBy(...orderBy)
+      .limit(limit);
+    const pageIds = page.map(row => row.id);
+    return this.detailsRepository.listDetails({ where: inArray(bookings.id, pageIds), orderBy });
   }
 
   listHistory(bookingId: string): Promise<(BookingHistoryRow & { staffName: string | null })[]> {
@@ -49,14 +69,18 @@ export class StaffBookingsRepository {
   }
 }
 
-/** Each alternative has an index on `bookings`, so PostgreSQL combines them and scans nothing. */
-function createSearchCondition(search: string): SQL | undefined {
-  const userIds = sql`select ${users.id} from ${users} where ${createNameSearchCondition(users.name, search)}`;
-  return or(
+/**
+ * `any(array(…))` makes PostgreSQL collect the matches through their indexes first. Otherwise it
+ * may read every booking in page order, looking for a rare name.
+ */
+function createSearchCondition(search: string): SQL {
+  const isMatchingUser = createNameSearchCondition(users.name, search);
+  const isMatch = or(
     eq(bookings.code, normalizeBookingCode(search)),
-    createNameSearchCondition(bookings.guestName, search),
-    sql`${bookings.userId} = any(array(${userIds}))`,
+    and(isNotNull(bookings.guestName), createNameSearchCondition(bookings.guestName, search)),
+    sql`${bookings.userId} = any(array(select id from ${users} where ${isMatchingUser}))`,
   );
+  return sql`${bookings.id} = any(array(select id from ${bookings} where ${isMatch}))`;
 }
 
 function createCursorCondition(cursor: string, order: StaffBookingsQuery["order"]): SQL {

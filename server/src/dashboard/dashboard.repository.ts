@@ -20,8 +20,8 @@ type RequestCounts = Pick<
 >;
 
 const IS_PENDING = eq(bookings.status, "pending");
-const HAS_CHANGE_REQUEST = sql`${bookings.id} in
-  (select ${bookingChangeRequests.bookingId} from ${bookingChangeRequests})`;
+// With `in (select …)`, PostgreSQL would join the details of every booking before filtering.
+const HAS_CHANGE_REQUEST = sql`${bookings.id} = any(array(select booking_id from ${bookingChangeRequests}))`;
 
 @Injectable()
 export class DashboardRepository {

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 import { eventSessions } from "../../src/database/schema/events.js";
 import {
@@ -68,6 +69,15 @@ describe("POST /bookings for a session", () => {
     });
 
     expect(response).toMatchObject(buildProblem(409, "capacity_unavailable"));
+  });
+
+  it("books a session whose stored times have microseconds", async () => {
+    const session = await createEventSession(server);
+    await server.database
+      .update(eventSessions)
+      .set({ startsAt: sql`starts_at + interval '1999 microseconds'` });
+
+    expect((await postAsNewVisitor(server, buildSessionRequest(session))).status).toBe(201);
   });
 
   it("answers a cancelled session as taken", async () => {

@@ -117,7 +117,8 @@ export const bookings = pgTable(
     index().on(table.userId, table.startAt, table.id),
     index().on(table.serviceDate, table.startAt, table.id),
     index().on(table.venueId, table.serviceDate, table.startAt, table.id),
-    index().on(table.status, table.endAt),
+    index().on(table.status, table.serviceDate, table.startAt, table.id),
+    index().on(table.kind, table.serviceDate, table.startAt, table.id),
     index().on(table.idempotencyKeyHash),
     index()
       .on(table.roomTypeId)
