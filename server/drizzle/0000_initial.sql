@@ -488,7 +488,8 @@ CREATE INDEX "booking_history_booking_id_index" ON "booking_history" USING btree
 CREATE INDEX "bookings_user_id_start_at_id_index" ON "bookings" USING btree ("user_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_service_date_start_at_id_index" ON "bookings" USING btree ("service_date","start_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_venue_id_service_date_start_at_id_index" ON "bookings" USING btree ("venue_id","service_date","start_at","id");--> statement-breakpoint
-CREATE INDEX "bookings_status_end_at_index" ON "bookings" USING btree ("status","end_at");--> statement-breakpoint
+CREATE INDEX "bookings_status_service_date_start_at_id_index" ON "bookings" USING btree ("status","service_date","start_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_kind_service_date_start_at_id_index" ON "bookings" USING btree ("kind","service_date","start_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_idempotency_key_hash_index" ON "bookings" USING btree ("idempotency_key_hash");--> statement-breakpoint
 CREATE INDEX "bookings_room_type_id_index" ON "bookings" USING btree ("room_type_id") WHERE "bookings"."room_type_id" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_table_slot_id_index" ON "bookings" USING btree ("table_slot_id") WHERE "bookings"."table_slot_id" is not null;--> statement-breakpoint

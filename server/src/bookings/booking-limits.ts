@@ -21,3 +21,5 @@ export const TABLE_CHANGE_DEADLINE_HOURS = 2;
 
 export const MAX_UPCOMING_BOOKINGS = 30;
 export const MAX_NOTE_LENGTH = 300;
+/** The reason that staff give for declining or cancelling. */
+export const MAX_REASON_LENGTH = 300;

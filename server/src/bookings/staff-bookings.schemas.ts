@@ -1,11 +1,11 @@
 import { z } from "zod";
 import { createTextSchema, dateSchema, idSchema, versionSchema } from "../common/field.schemas.js";
 import { BOOKING_ACTIONS, bookingActorEnum } from "../database/schema/bookings.js";
+import { MAX_REASON_LENGTH } from "./booking-limits.js";
 import { bookingEditsSchema, pageQuerySchema } from "./booking-requests.schemas.js";
 import { bookingKindSchema, bookingSchema, bookingStatusSchema } from "./bookings.schemas.js";
 
 const MAX_SEARCH_LENGTH = 100;
-const MAX_REASON_LENGTH = 300;
 
 export const staffBookingsFilterSchema = z.object({
   search: createTextSchema(0, MAX_SEARCH_LENGTH)

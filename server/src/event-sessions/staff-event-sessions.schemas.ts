@@ -1,5 +1,6 @@
 import { minutesInDay } from "date-fns/constants";
 import { z } from "zod";
+import { MAX_REASON_LENGTH } from "../bookings/booking-limits.js";
 import { weekdayFilterSchema } from "../common/date-range.js";
 import {
   createTextSchema,
@@ -13,7 +14,6 @@ import { eventSessionSchema, sessionDateRangeSchema } from "./event-sessions.sch
 const MIN_DURATION_MINUTES = 5;
 const MAX_SESSION_CAPACITY = 10_000;
 const MAX_DAILY_START_COUNT = 48;
-const MAX_REASON_LENGTH = 300;
 
 const durationMinutesSchema = z.int().min(MIN_DURATION_MINUTES).max(minutesInDay);
 const capacitySchema = z.int().min(1).max(MAX_SESSION_CAPACITY);
