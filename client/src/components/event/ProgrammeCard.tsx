@@ -34,7 +34,7 @@ export function ProgrammeCard({ programme, style }: ProgrammeCardProps): ReactEl
       style={style}
     >
       <Picture {...resolvePhoto(programme.photos[0])} style={styles.cover}>
-        <Scrim edge="bottom" height="100%" />
+        <Scrim edge="bottom" height="85%" />
         {statusLabel && <Badge label={statusLabel} tone="success" variant="surface" />}
         <View style={styles.text}>
           <Text variant="titleSmall" color="textInverse">

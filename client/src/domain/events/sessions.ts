@@ -77,9 +77,16 @@ export function releaseOwnCapacity(
   );
 }
 
-/** The first session that is not sold out, or else the first. */
-export function findDefaultSession(sessions: ScheduledSession[]): ScheduledSession | undefined {
-  return sessions.find(session => !isSoldOut(session)) ?? sessions[0];
+/** The first session with room for `guestCount`; else the first that is not sold out; else the first. */
+export function findDefaultSession(
+  sessions: ScheduledSession[],
+  guestCount = 1,
+): ScheduledSession | undefined {
+  return (
+    sessions.find(session => !lacksCapacity(session, guestCount)) ??
+    sessions.find(session => !isSoldOut(session)) ??
+    sessions[0]
+  );
 }
 
 /** The total remaining capacity of `sessions`, if it is known and at most `LOW_CAPACITY_LIMIT`. */

@@ -1,6 +1,7 @@
 export const family = {
   types: { workshop: "Workshop", play: "Play session", package: "Family package" },
   ages: {
+    all: "All ages",
     range: "Ages {{ageMin}}–{{ageMax}}",
     from: "Ages {{ageMin}}+",
     upTo: "Up to age {{ageMax}}",
@@ -22,7 +23,8 @@ export const family = {
     partialMatches: "Include activities that suit only some of them",
     noMatchesHint: "Try another day, or check the children’s ages.",
   },
-  partialMatch: "Not for: {{ages}}",
+  partialMatch_one: "Not for your child aged {{ages}}",
+  partialMatch_other: "Not for your children aged {{ages}}",
   suggestDay: {
     title: "Suggest a day",
     message: "A workshop, lunch and a boat, timed for your children’s ages",

@@ -3,6 +3,7 @@ import type { family as en } from "../en/family";
 export const family: typeof en = {
   types: { workshop: "Atölye", play: "Oyun seansı", package: "Aile paketi" },
   ages: {
+    all: "Her yaş",
     range: "{{ageMin}}–{{ageMax}} yaş",
     from: "{{ageMin}} yaş ve üzeri",
     upTo: "{{ageMax}} yaş ve altı",
@@ -25,7 +26,8 @@ export const family: typeof en = {
     partialMatches: "Yalnızca bazılarına uyan etkinlikleri de göster",
     noMatchesHint: "Başka bir gün deneyin ya da çocukların yaşını kontrol edin.",
   },
-  partialMatch: "{{ages}} için uygun değil",
+  partialMatch_one: "{{ages}} yaşındaki çocuğunuz için uygun değil",
+  partialMatch_other: "{{ages}} yaşındaki çocuklarınız için uygun değil",
   suggestDay: {
     title: "Bize bir gün öner",
     message: "Çocuklarınızın yaşına göre atölye, öğle yemeği ve tekne",

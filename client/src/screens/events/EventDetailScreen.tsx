@@ -1,34 +1,78 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryState } from "@/components/QueryState";
-import { useEventQuery } from "@/hooks/catalogue";
-import { HeroScreen } from "@/ui/components/HeroScreen";
-import { Skeleton } from "@/ui/components/Skeleton";
-import { TextPair } from "@/ui/components/TextPair";
+import { DetailQueryState } from "@/components/DetailQueryState";
+import { SignedOutPrompt } from "@/components/SignedOutPrompt";
+import { useBookingQuery } from "@/hooks/bookings";
+import { useDestinationQuery, useEventQuery, useVenueQuery } from "@/hooks/catalogue";
+import { combineQueries } from "@/hooks/combineQueries";
+import { useIsSignedIn } from "@/hooks/session";
+import { BackHeader } from "@/ui/components/BackHeader";
+import { Screen } from "@/ui/components/Screen";
+import { EventDetail } from "./EventDetail";
 
 /** With `bookingId`, the screen changes that booking. */
-type EventDetailScreenProps = StaticScreenProps<{
-  eventId: string;
-  sessionId?: string;
-  bookingId?: string;
-}>;
+type EventDetailParams = { eventId: string; sessionId?: string; bookingId?: string };
 
-export function EventDetailScreen({ route }: EventDetailScreenProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const query = useEventQuery(route.params.eventId);
+/** Shows and books an event, a workshop, a play session, a package or a boat. */
+export function EventDetailScreen({ route }: StaticScreenProps<EventDetailParams>): ReactElement {
+  const { eventId, sessionId, bookingId } = route.params;
+  const isSignedIn = useIsSignedIn();
+  const eventQuery = useEventQuery(eventId);
+  const venueQuery = useVenueQuery(eventQuery.data?.venueId ?? "");
+  const destinationQuery = useDestinationQuery();
+  const bookingQuery = useBookingQuery(bookingId);
+
+  const query = combineQueries([
+    eventQuery,
+    venueQuery,
+    destinationQuery,
+    ...(bookingId ? [bookingQuery] : []),
+  ]);
+  const event = eventQuery.data;
+  const venue = venueQuery.data;
+  const limits = destinationQuery.data?.limits;
+  const booking = bookingQuery.data ?? undefined;
+
+  if (bookingId && !isSignedIn) return <SignedOutChange />;
 
   return (
-    <HeroScreen
-      title={query.data?.title ?? ""}
-      backLabel={t("common.back")}
-      onBack={navigation.goBack}
-      photos={[]}
-    >
-      <QueryState query={query} skeleton={<Skeleton />}>
-        {event => <TextPair variant="title" title={event.title} subtitle={event.description} />}
-      </QueryState>
-    </HeroScreen>
+    <DetailQueryState query={query}>
+      {() =>
+        event &&
+        venue &&
+        limits && (
+          // The key resets the form when a link names another session.
+          <EventDetail
+            key={sessionId}
+            event={event}
+            venue={venue}
+            limits={limits}
+            initialSessionId={sessionId ?? booking?.refId}
+            booking={booking}
+          />
+        )
+      }
+    </DetailQueryState>
+  );
+}
+
+function SignedOutChange(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Screen background="surface">
+      <BackHeader
+        title={t("common.appName")}
+        backLabel={t("common.back")}
+        onBack={navigation.goBack}
+      />
+      <SignedOutPrompt
+        reason="bookings"
+        title={t("bookings.detail.signedOutTitle")}
+        message={t("bookings.detail.signedOutMessage")}
+      />
+    </Screen>
   );
 }

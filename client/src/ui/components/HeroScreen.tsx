@@ -1,13 +1,8 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from "react";
-import {
-  ScrollView,
-  type ScrollViewProps,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { type ScrollViewProps, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, layout, radii, sizes, spacing } from "../tokens";
+import { FormScrollView } from "./FormScrollView";
 import { HeroHeader, type HeroHeaderProps } from "./HeroHeader";
 import { type GalleryPhoto, PhotoGallery } from "./PhotoGallery";
 import { Screen } from "./Screen";
@@ -17,7 +12,6 @@ type HeroScreenProps = HeroHeaderProps & {
   photos: readonly GalleryPhoto[];
   footer?: ReactNode;
   refreshControl?: ScrollViewProps["refreshControl"];
-  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 };
 
@@ -30,7 +24,6 @@ export function HeroScreen({
   photos,
   footer,
   refreshControl,
-  scrollViewRef,
   children,
   ...headerProps
 }: HeroScreenProps): ReactElement {
@@ -43,8 +36,8 @@ export function HeroScreen({
   return (
     <Screen background="surface">
       <HeroHeader {...headerProps} isOpaque={isHeaderOpaque} />
-      <ScrollView
-        ref={scrollViewRef}
+      <FormScrollView
+        contentContainerStyle={styles.content}
         refreshControl={refreshControl}
         scrollEventThrottle={16}
         onScroll={event => setIsHeaderOpaque(event.nativeEvent.contentOffset.y > opaqueOffset)}
@@ -52,13 +45,14 @@ export function HeroScreen({
         <PhotoGallery photos={photos} height={heroHeight} bottomInset={radii.sheet} />
         <Scrim edge="top" height={headerBottom} />
         <View style={[styles.sheet, !footer && { marginBottom: insets.bottom }]}>{children}</View>
-      </ScrollView>
+      </FormScrollView>
       {footer}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   sheet: {
     ...layout.content,
     marginTop: -radii.sheet,

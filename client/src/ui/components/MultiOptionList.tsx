@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { toggleItem } from "../toggleItem";
 import { type ListOption, OptionRow } from "./OptionRow";
 
 type MultiOptionListProps<Value> = {
@@ -13,10 +14,6 @@ export function MultiOptionList<Value extends string | number>({
   values,
   onChange,
 }: MultiOptionListProps<Value>): ReactElement {
-  function toggleValue(value: Value): void {
-    onChange(values.includes(value) ? values.filter(other => other !== value) : [...values, value]);
-  }
-
   return (
     <View role="group">
       {options.map(option => (
@@ -25,7 +22,7 @@ export function MultiOptionList<Value extends string | number>({
           option={option}
           role="checkbox"
           checked={values.includes(option.value)}
-          onPress={() => toggleValue(option.value)}
+          onPress={() => onChange(toggleItem(values, option.value))}
         />
       ))}
     </View>

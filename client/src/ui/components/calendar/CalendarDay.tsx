@@ -1,12 +1,21 @@
 import { createContext, type ReactElement, useContext } from "react";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import type { DateData } from "react-native-calendars/src/types";
 import { joinLabels } from "../../joinLabels";
-import { CELL_MAX_FONT_SCALE, type ColorName, colors, radii, sizes } from "../../tokens";
+import {
+  applyOpacity,
+  CELL_MAX_FONT_SCALE,
+  type ColorName,
+  colors,
+  radii,
+  sizes,
+} from "../../tokens";
 import { DayDot } from "../DayDot";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import { type CalendarLabels, formatMonth, getMonth } from "./calendarDates";
+
+type CalendarPeriod = { title: string; startDate: string; endDate: string };
 
 /** Every date is `YYYY-MM-DD`. */
 export type CalendarState = {
@@ -19,6 +28,8 @@ export type CalendarState = {
   minDate?: string;
   maxDate?: string;
   markedDates?: readonly string[];
+  /** Tinted runs of days, such as a festival. Both ends are inclusive. */
+  periods?: readonly CalendarPeriod[];
   labels: CalendarLabels;
 };
 
@@ -38,29 +49,41 @@ function getUnselectedColor(date: string, state: CalendarState): ColorName {
   return date === state.today || isInRange(date, state) ? "accent" : "text";
 }
 
+function getCellStyle(
+  date: string,
+  state: CalendarState,
+  period: CalendarPeriod | undefined,
+): StyleProp<ViewStyle> {
+  return [
+    styles.cell,
+    period && styles.inPeriod,
+    isInRange(date, state) && styles.inRange,
+    (date === state.value || date === period?.startDate) && styles.rangeStart,
+    (date === state.endDate || date === period?.endDate) && styles.rangeEnd,
+  ];
+}
+
 export function CalendarDay({ date: dateData }: { date?: DateData }): ReactElement | null {
   const state = useContext(CalendarContext);
   if (!state || !dateData) return null;
 
   const { dateString: date, day } = dateData;
-  const isStart = date === state.value;
-  const isEnd = date === state.endDate;
-  const isSelected = isStart || isEnd;
+  const isSelected = date === state.value || date === state.endDate;
   const isDisabled = isOutOfBounds(date, state);
   const isMarked = state.markedDates?.includes(date);
+  const period = state.periods?.find(
+    ({ startDate, endDate }) => startDate <= date && date <= endDate,
+  );
   const dateLabel = `${day} ${formatMonth(getMonth(date), state.labels)}`;
 
   return (
-    <View
-      style={[
-        styles.cell,
-        isInRange(date, state) && styles.inRange,
-        isStart && styles.rangeStart,
-        isEnd && styles.rangeEnd,
-      ]}
-    >
+    <View style={getCellStyle(date, state, period)}>
       <Touchable
-        aria-label={joinLabels(dateLabel, isMarked ? state.labels.marked : undefined)}
+        aria-label={joinLabels(
+          dateLabel,
+          isMarked ? state.labels.marked : undefined,
+          period?.title,
+        )}
         aria-selected={isSelected || isInRange(date, state)}
         disabled={isDisabled}
         onPress={() => state.onChange(date)}
@@ -81,6 +104,7 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
 
 const styles = StyleSheet.create({
   cell: { alignSelf: "stretch" },
+  inPeriod: { backgroundColor: applyOpacity(colors.events, 0.08) },
   inRange: { backgroundColor: colors.accentSoft },
   rangeStart: { borderTopLeftRadius: radii.control, borderBottomLeftRadius: radii.control },
   rangeEnd: { borderTopRightRadius: radii.control, borderBottomRightRadius: radii.control },

@@ -1,0 +1,127 @@
+import type { Booking, BookingLimits, Event, Venue } from "@meltem/api-client";
+import { useAtomValue } from "jotai";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { DeadlineNotice } from "@/components/booking/DeadlineNotice";
+import { NoteField } from "@/components/booking/NoteField";
+import { DetailScreen } from "@/components/DetailScreen";
+import { DiscardGuard } from "@/components/DiscardGuard";
+import { ShareButton } from "@/components/ShareButton";
+import { countGuests, createInitialParty, getBookedParty } from "@/domain/events/party";
+import { isSoldOut } from "@/domain/events/sessions";
+import { joinFacts } from "@/domain/joinFacts";
+import { useBookingFormatters } from "@/hooks/useBookingFormatters";
+import { childAgesAtom } from "@/state/childAges";
+import { CheckList } from "@/ui/components/CheckList";
+import { Divider } from "@/ui/components/Divider";
+import { Notice } from "@/ui/components/Notice";
+import { SectionHeader } from "@/ui/components/SectionHeader";
+import { Text } from "@/ui/components/Text";
+import { spacing } from "@/ui/tokens";
+import { BoatFacts } from "./BoatFacts";
+import { EventHeading } from "./EventHeading";
+import { EventLocation } from "./EventLocation";
+import { PartyFields } from "./PartyFields";
+import { ProgrammeLink } from "./ProgrammeLink";
+import { ReserveFooter } from "./ReserveFooter";
+import { SessionPicker } from "./SessionPicker";
+import { useSessionSelection } from "./useSessionSelection";
+
+type EventDetailProps = {
+  event: Event;
+  venue: Venue;
+  limits: BookingLimits;
+  initialSessionId: string | undefined;
+  /** The booking that is being changed. */
+  booking: Booking | undefined;
+};
+
+export function EventDetail({
+  event,
+  venue,
+  limits,
+  initialSessionId,
+  booking,
+}: EventDetailProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatParty, formatSchedule } = useBookingFormatters();
+  const savedAges = useAtomValue(childAgesAtom);
+  const [party, setParty] = useState(() =>
+    booking
+      ? getBookedParty(booking)
+      : createInitialParty(event, savedAges, limits.maxSessionGuests),
+  );
+  const [note, setNote] = useState(booking?.note ?? "");
+  const guestCount = countGuests(party);
+  const selection = useSessionSelection({
+    eventId: event.id,
+    initialSessionId,
+    guestCount,
+    booking,
+  });
+  const { session, sessions } = selection;
+
+  return (
+    <DetailScreen
+      query={selection.query}
+      title={event.title}
+      photos={event.photos}
+      actions={
+        <ShareButton message={joinFacts(event.title, venue.name)} path={`events/${event.id}`} />
+      }
+      footer={
+        <ReserveFooter
+          event={event}
+          selection={selection}
+          party={party}
+          note={note}
+          bookingId={booking?.id}
+        />
+      }
+    >
+      <EventHeading event={event} venue={venue} />
+      {booking ? (
+        <Notice
+          title={t("events.changingBooking")}
+          message={joinFacts(formatSchedule(booking), formatParty(booking))}
+        />
+      ) : (
+        <Text>{event.description}</Text>
+      )}
+      <ProgrammeLink event={event} />
+      {event.boat && (
+        <BoatFacts boat={event.boat} pier={venue} session={session ?? sessions?.[0]} />
+      )}
+      <SessionPicker event={event} selection={selection} bookedSessionId={booking?.refId} />
+      {sessions?.length !== 0 && (
+        <>
+          <PartyFields
+            event={event}
+            limits={limits}
+            remainingCapacity={session?.remainingCapacity}
+            party={party}
+            onChange={setParty}
+          />
+          <NoteField kind={event.kind} value={note} onChange={setNote} />
+        </>
+      )}
+      {session && !isSoldOut(session) && (
+        <DeadlineNotice kind={event.kind} startAt={session.startsAt} />
+      )}
+      <Divider />
+      {event.items.length > 0 && (
+        <View style={styles.included}>
+          <SectionHeader title={t("events.included")} />
+          <CheckList items={event.items} />
+        </View>
+      )}
+      <EventLocation event={event} venue={venue} />
+      <DiscardGuard hasUnsentText={note.trim() !== (booking?.note ?? "")} />
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  included: { gap: spacing.sm },
+});

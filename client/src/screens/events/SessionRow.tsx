@@ -1,0 +1,52 @@
+import type { Event } from "@meltem/api-client";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { CapacityBadge } from "@/components/event/CapacityBadge";
+import { formatCapacity } from "@/domain/events/eventLabels";
+import { isSoldOut, type ScheduledSession } from "@/domain/events/sessions";
+import { joinFacts } from "@/domain/joinFacts";
+import { addMinutes, getIstanbulTime } from "@/domain/time";
+import { useFormatters } from "@/hooks/useFormatters";
+import { ChoiceCard } from "@/ui/components/ChoiceCard";
+import { joinLabels } from "@/ui/joinLabels";
+
+type SessionRowProps = {
+  event: Event;
+  session: ScheduledSession;
+  showsDate: boolean;
+  /** The booking that is being changed is in this session. */
+  isBooked: boolean;
+  selected: boolean;
+  onPress(): void;
+};
+
+export function SessionRow({
+  event: { boat },
+  session,
+  showsDate,
+  isBooked,
+  selected,
+  onPress,
+}: SessionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatLongDate, formatTimeRange } = useFormatters();
+  const date = formatLongDate(session.date);
+  const times = formatTimeRange(session.startsAt, session.endsAt);
+  const boardingTime = boat && getIstanbulTime(addMinutes(session.startsAt, -boat.boardingMinutes));
+  const details = [
+    boardingTime ? t("events.boat.boardingTime", { time: boardingTime }) : undefined,
+    isBooked ? t("events.sessions.booked") : undefined,
+  ];
+
+  return (
+    <ChoiceCard
+      title={showsDate ? date : times}
+      subtitle={joinFacts(showsDate ? times : undefined, ...details)}
+      aria-label={joinLabels(date, times, ...details, formatCapacity(session.remainingCapacity, t))}
+      trailing={<CapacityBadge remainingCapacity={session.remainingCapacity} />}
+      selected={selected}
+      disabled={isSoldOut(session)}
+      onPress={onPress}
+    />
+  );
+}
