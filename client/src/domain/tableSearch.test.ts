@@ -33,10 +33,12 @@ test("venues are ordered by their nearest table, then walk-ins, then full restau
   const later = createVenue();
   const sooner = createVenue();
   const slots = [...createSlots(later.id, ["21:00"]), ...createSlots(sooner.id, ["19:00"])];
+  const target = createInstant(DATE, "18:00");
 
   const venues = sortByAvailability(
     [full, cafe, later, sooner],
-    groupNearestSlots(slots, createInstant(DATE, "18:00")),
+    groupNearestSlots(slots, target),
+    target,
   );
 
   expect(venues).toEqual([sooner, later, cafe, full]);

@@ -14,13 +14,14 @@ export interface TablePreferences {
 
 export const DEFAULT_TABLE_PREFERENCES: TablePreferences = { date: null, time: null, partySize: 2 };
 
-/**
- * Each venue's slots nearest to `target`, in time order, by venue id. The first entry is the
- * venue with the nearest slot.
- */
+function getDistanceMs(slot: TableSlot, target: Date): number {
+  return Math.abs(Date.parse(slot.startsAt) - target.getTime());
+}
+
+/** Each venue's slots nearest to `target`, in time order, by venue id. */
 export function groupNearestSlots(slots: TableSlot[], target: Date): Map<string, TableSlot[]> {
   const slotsByDistance = slots
-    .map(slot => ({ slot, distanceMs: Math.abs(Date.parse(slot.startsAt) - target.getTime()) }))
+    .map(slot => ({ slot, distanceMs: getDistanceMs(slot, target) }))
     .sort((first, second) => first.distanceMs - second.distanceMs);
 
   const slotsByVenueId = new Map<string, TableSlot[]>();
@@ -35,15 +36,23 @@ export function groupNearestSlots(slots: TableSlot[], target: Date): Map<string,
   return slotsByVenueId;
 }
 
-/** Venues with a table in the order of `slotsByVenueId`, then walk-in venues, then full ones. */
+/** Venues with a table, nearest to `target` first, then walk-in venues, then full ones. */
 export function sortByAvailability(
   venues: Venue[],
   slotsByVenueId: Map<string, TableSlot[]>,
+  target: Date,
 ): Venue[] {
-  const venuesById = new Map(venues.map(venue => [venue.id, venue]));
+  const availableVenues = venues
+    .flatMap(venue => {
+      const distancesMs = slotsByVenueId.get(venue.id)?.map(slot => getDistanceMs(slot, target));
+      return distancesMs ? { venue, distanceMs: Math.min(...distancesMs) } : [];
+    })
+    .sort((first, second) => first.distanceMs - second.distanceMs)
+    .map(({ venue }) => venue);
   const otherVenues = venues.filter(venue => !slotsByVenueId.has(venue.id));
+
   return [
-    ...[...slotsByVenueId.keys()].flatMap(venueId => venuesById.get(venueId) ?? []),
+    ...availableVenues,
     ...otherVenues.filter(isWalkInOnly),
     ...otherVenues.filter(venue => !isWalkInOnly(venue)),
   ];

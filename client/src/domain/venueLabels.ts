@@ -13,3 +13,8 @@ export function listVenueTags(venue: Venue, t: TFunction): string[] {
 export function formatPriceLevel(priceLevel: number | null): string | undefined {
   return priceLevel === null ? undefined : "₺".repeat(priceLevel);
 }
+
+/** A hotel is always open and a residence's hours are its sales office's, so lists omit both. */
+export function hasListedOpeningStatus(venue: Venue): boolean {
+  return venue.type !== "hotel" && venue.type !== "residence";
+}

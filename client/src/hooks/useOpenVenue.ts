@@ -5,7 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 export function useOpenVenue(): (venue: Pick<Venue, "id" | "type">) => void {
   const navigation = useNavigation();
   return venue =>
-    navigation.navigate("VenueDetail", {
+    navigation.navigate(venue.type === "residence" ? "Residence" : "VenueDetail", {
       venueId: venue.id,
     });
 }

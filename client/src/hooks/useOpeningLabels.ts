@@ -5,9 +5,9 @@ import { useFormatters } from "./useFormatters";
 import { useNow } from "./useNow";
 
 /** The venue's opening status in words, updated every minute. */
-export function useOpeningLabels(schedule: OpeningSchedule): OpeningLabels | undefined {
+export function useOpeningLabels(schedule: OpeningSchedule | undefined): OpeningLabels | undefined {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const now = useNow();
-  return getOpeningLabels(getOpeningStatus(schedule, now), now, t, formatters);
+  return schedule && getOpeningLabels(getOpeningStatus(schedule, now), now, t, formatters);
 }

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { joinFacts } from "@/domain/joinFacts";
-import { formatPriceLevel, listVenueTags } from "@/domain/venueLabels";
+import { formatPriceLevel, hasListedOpeningStatus, listVenueTags } from "@/domain/venueLabels";
 import { useOpeningLabels } from "@/hooks/useOpeningLabels";
 import { useOpenVenue } from "@/hooks/useOpenVenue";
 import { useResolvePhoto } from "@/hooks/useResolvePhoto";
@@ -18,17 +18,20 @@ import { SaveVenueButton } from "./SaveVenueButton";
 
 type VenueCardProps = {
   venue: Venue;
+  /** Leaves out the closing time, for a narrow card. */
+  compact?: boolean;
   /** Below the text and outside the pressable area, so it may hold controls. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 };
 
-export function VenueCard({ venue, children, style }: VenueCardProps): ReactElement {
+export function VenueCard({ venue, compact, children, style }: VenueCardProps): ReactElement {
   const { t } = useTranslation();
   const openVenue = useOpenVenue();
   const resolvePhoto = useResolvePhoto();
-  const opening = useOpeningLabels(venue);
-  const facts = [listVenueTags(venue, t)[0], venue.locationName, opening?.detail];
+  const opening = useOpeningLabels(hasListedOpeningStatus(venue) ? venue : undefined);
+  const openingDetail = compact ? undefined : opening?.detail;
+  const facts = [listVenueTags(venue, t)[0], venue.locationName, openingDetail];
   const priceLabel = venue.priceLevel
     ? t("venue.priceLevel", { level: venue.priceLevel })
     : undefined;

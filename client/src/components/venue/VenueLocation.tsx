@@ -2,7 +2,7 @@ import type { Venue } from "@meltem/api-client";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { joinFacts } from "@/domain/joinFacts";
 import { FactRow } from "@/ui/components/FactRow";
 import { spacing } from "@/ui/tokens";
@@ -13,14 +13,14 @@ export function VenueLocation({ venue }: { venue: Venue }): ReactElement {
   const level = venue.level === 0 ? undefined : t("map.level", { level: venue.level });
 
   return (
-    <>
+    <View>
       <FactRow
         icon={MapPin}
         label={t("venue.location")}
         value={joinFacts(venue.locationName, level)}
       />
       <MiniMap venue={venue} style={styles.map} />
-    </>
+    </View>
   );
 }
 

@@ -43,7 +43,7 @@ describe("among a fish restaurant and a boutique", () => {
     expect(searchTitles(query, { venues })).toEqual(["İskele Balık"]);
   });
 
-  test.each(["iskle", "iskelle", "isekle", "balk", "seafod"])(
+  test.each(["iskle", "iskelle", "isekle", "balk", "balki", "seafod"])(
     "%j finds İskele Balık despite the typo",
     query => {
       expect(searchTitles(query, { venues })).toEqual(["İskele Balık"]);
@@ -64,9 +64,12 @@ describe("among a fish restaurant and a boutique", () => {
     },
   );
 
-  test.each(["fashion", "shops", "moda"])("the category %j finds the boutique", query => {
-    expect(searchTitles(query, { venues })).toEqual(["Güneş"]);
-  });
+  test.each(["fashion", "shops", "clothes", "moda"])(
+    "the category %j finds the boutique",
+    query => {
+      expect(searchTitles(query, { venues })).toEqual(["Güneş"]);
+    },
+  );
 
   test.each(["", " ", "(*", "helicopter", "seafood fashion"])("%j finds nothing", query => {
     expect(searchTitles(query, { venues })).toEqual([]);
@@ -74,13 +77,26 @@ describe("among a fish restaurant and a boutique", () => {
 });
 
 test("events, amenities and articles are searched too", () => {
+  const venue = createVenue();
+
   const titles = searchTitles("harbour", {
-    events: [createEvent({ title: "Harbour Jazz" })],
+    venues: [venue],
+    events: [createEvent({ venueId: venue.id, title: "Harbour Jazz" })],
     amenities: [createAmenity({ title: "Harbour office" })],
     articles: [createArticle({ title: "The old harbour" })],
   });
 
   expect(titles.sort()).toEqual(["Harbour Jazz", "Harbour office", "The old harbour"]);
+});
+
+test("a compound name is found when typed as two words", () => {
+  const venues = [createVenue({ name: "Günbatımı" })];
+
+  expect(searchTitles("gün batımı", { venues })).toEqual(["Günbatımı"]);
+});
+
+test("a short word is not corrected into a different one", () => {
+  expect(searchTitles("vegan", { venues: [createVenue({ cuisine: ["aegean"] })] })).toEqual([]);
 });
 
 test("an amenity is found by a synonym", () => {

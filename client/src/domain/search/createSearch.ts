@@ -6,27 +6,40 @@ import type { SearchEntry } from "./searchEntries";
 const MIN_PREFIX_LENGTH = 3;
 const FIELD_BOOSTS = { title: 8, keywords: 4, subtitle: 1, description: 0.5 };
 
-type GetTypoLimit = (word: string) => number;
+/** In a shorter word, one edit often gives another word, as from "wine" to "fine". */
+const MIN_ONE_EDIT_LENGTH = 5;
+const MIN_TWO_EDITS_LENGTH = 7;
 
-// Typos in four-letter words wait for the second pass, since "wine" is one edit from "fine".
-function getStrictTypoLimit(word: string): number {
-  return word.length >= 5 ? 1 : 0;
-}
-
-// Two swapped letters count as two edits.
-function getLenientTypoLimit(word: string): number {
-  if (word.length >= 5) return 2;
-  return word.length >= 3 ? 1 : 0;
-}
-
-function createWordQuery(word: string, typoLimit: number): Query {
+function createStrictQuery(word: string): Query {
   const isPrefix = word.length >= MIN_PREFIX_LENGTH;
+  const fuzzy = word.length >= MIN_ONE_EDIT_LENGTH ? 1 : 0;
   return {
     combineWith: "OR",
     queries: [
-      { queries: [word], fields: ["title"], prefix: true, fuzzy: typoLimit },
-      { queries: [word], fields: ["keywords"], prefix: isPrefix, fuzzy: typoLimit },
+      { queries: [word], fields: ["title"], prefix: true, fuzzy },
+      { queries: [word], fields: ["keywords"], prefix: isPrefix, fuzzy },
       { queries: isPrefix ? [word] : [], fields: ["subtitle", "description"], prefix: true },
+    ],
+  };
+}
+
+/** `word` with each pair of adjacent letters swapped, which MiniSearch would count as two edits. */
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) =>
+      word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2),
+  );
+}
+
+function createLenientQuery(word: string): Query {
+  const fields = ["title", "keywords"];
+  return {
+    combineWith: "OR",
+    queries: [
+      createStrictQuery(word),
+      { queries: [word], fields, fuzzy: word.length >= MIN_TWO_EDITS_LENGTH ? 2 : 1 },
+      { queries: listTranspositions(word), fields },
     ],
   };
 }
@@ -41,8 +54,7 @@ export function createSearch(entries: SearchEntry[]): (query: string) => SearchE
   });
   index.addAll(entries);
 
-  function findEntries(words: string[], getTypoLimit: GetTypoLimit): SearchEntry[] {
-    const queries = words.map(word => createWordQuery(word, getTypoLimit(word)));
+  function findEntries(queries: Query[]): SearchEntry[] {
     return index
       .search({ combineWith: "AND", queries })
       .flatMap(({ id }) => entriesById.get(id) ?? []);
@@ -50,13 +62,16 @@ export function createSearch(entries: SearchEntry[]): (query: string) => SearchE
 
   return query => {
     const words = listSearchWords(query);
-    const strictMatches = findEntries(words, getStrictTypoLimit);
+    const strictMatches = findEntries(words.map(createStrictQuery));
     if (strictMatches.length > 0) return strictMatches;
 
+    // A compound name may be typed as separate words: "gün batımı" for "Günbatımı".
+    const compoundMatches =
+      words.length > 1 ? findEntries([createStrictQuery(words.join(""))]) : [];
+    if (compoundMatches.length > 0) return compoundMatches;
+
     // Without its short words, "sea v" keeps its results until it has become "sea view".
-    return findEntries(
-      words.filter(word => word.length >= MIN_PREFIX_LENGTH),
-      getLenientTypoLimit,
-    );
+    const longWords = words.filter(word => word.length >= MIN_PREFIX_LENGTH);
+    return findEntries(longWords.map(createLenientQuery));
   };
 }

@@ -1,6 +1,8 @@
 import type { Amenity, Article, Event, Photo, Venue } from "@meltem/api-client";
 import type { i18n as I18n, TFunction } from "i18next";
 import { LOCALES, type Locale } from "@/core/i18n";
+import { formatEventType } from "../events/eventLabels";
+import { createEventListings } from "../events/listings";
 import { joinFacts } from "../joinFacts";
 import { listVenueTags } from "../venueLabels";
 
@@ -29,22 +31,18 @@ function listVenueKeywords(venue: Venue, t: TFunction): string[] {
   return [
     t(`search.synonyms.venueTypes.${venue.type}`),
     ...listVenueTags(venue, t),
+    ...venue.category.map(category => t(`search.synonyms.venueCategories.${category}`)),
     ...venue.cuisine.map(cuisine => t(`search.synonyms.cuisines.${cuisine}`)),
     ...venue.features.map(feature => t(`search.synonyms.features.${feature}`)),
     ...venue.meals.map(meal => t(`catalogue.meals.${meal}`)),
   ];
 }
 
-function getEventLabel(event: Event, t: TFunction): string {
-  if (event.boat) return t(`catalogue.boatTypes.${event.boat.type}`);
-  if (event.category) return t(`catalogue.eventCategories.${event.category}`);
-  return t(`catalogue.eventKinds.${event.kind}`);
-}
-
-function listEventKeywords(event: Event, t: TFunction): string[] {
+function listEventKeywords(event: Event, venue: Venue, t: TFunction): string[] {
   return [
-    getEventLabel(event, t),
+    formatEventType(event, venue, t),
     t(`search.synonyms.eventKinds.${event.kind}`),
+    event.category ? t(`catalogue.eventCategories.${event.category}`) : "",
     event.category ? t(`search.synonyms.eventCategories.${event.category}`) : "",
   ];
 }
@@ -57,7 +55,6 @@ export function listSearchEntries(
 ): SearchEntry[] {
   const t = i18n.getFixedT(locale);
   const keywordTranslators = LOCALES.map(keywordLocale => i18n.getFixedT(keywordLocale));
-  const venueNames = new Map(catalogue.venues.map(venue => [venue.id, venue.name]));
 
   function translateKeywords(listKeywords: (translate: TFunction) => string[]): string {
     return keywordTranslators.flatMap(listKeywords).join(" ");
@@ -73,12 +70,13 @@ export function listSearchEntries(
     description: venue.description,
     photo: venue.photos[0],
   }));
-  const events = catalogue.events.map<SearchEntry>(event => ({
+  const listings = createEventListings(catalogue.events, catalogue.venues, []);
+  const events = listings.map<SearchEntry>(({ event, venue }) => ({
     kind: "event",
     id: event.id,
     title: event.title,
-    subtitle: joinFacts(event.programme ?? getEventLabel(event, t), venueNames.get(event.venueId)),
-    keywords: translateKeywords(translate => listEventKeywords(event, translate)),
+    subtitle: joinFacts(event.programme ?? formatEventType(event, venue, t), venue.name),
+    keywords: translateKeywords(translate => listEventKeywords(event, venue, translate)),
     description: event.description,
     photo: event.photos[0],
   }));

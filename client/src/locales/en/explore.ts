@@ -23,7 +23,6 @@ export const explore = {
     findTable: "Find a table",
     time: "Around",
     earliest: "Earliest",
-    week: "Week",
     showTimes: "Show free times",
     loadingTimes: "Loading free times",
     reserveSlot: "Reserve {{time}} at {{name}}",

@@ -25,7 +25,6 @@ export const explore: typeof en = {
     findTable: "Masa bul",
     time: "Yaklaşık saat",
     earliest: "En erken",
-    week: "Hafta",
     showTimes: "Boş saatleri göster",
     loadingTimes: "Boş saatler yükleniyor",
     reserveSlot: "{{name}}, {{time}} için masa ayırt",

@@ -6,7 +6,7 @@ import { layout, radii, spacing, typography } from "@/ui/tokens";
 
 type CarouselProps<Item> = { items: Item[]; renderCard(item: Item): ReactElement };
 
-const CARD_WIDTH = 256;
+const CARD_WIDTH = 272;
 const CARD_GAP = spacing.md;
 
 /** A row of equally tall cards. It scrolls from edge to edge, over its parent's gutters. */

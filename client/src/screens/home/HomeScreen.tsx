@@ -49,10 +49,7 @@ export function HomeScreen(): ReactElement {
       >
         <HomeHero bottomInset={SEARCH_OVERLAP} />
         <View style={styles.actions}>
-          <SearchButton
-            label={t("search.placeholder")}
-            onPress={() => navigation.navigate("Search")}
-          />
+          <SearchButton label={t("search.open")} onPress={() => navigation.navigate("Search")} />
           {query.data !== undefined && <StaleDataBanner query={query} />}
           <Shortcuts />
           <NextBookingCard />

@@ -10,7 +10,7 @@ import { Carousel } from "./Carousel";
 import { HomeSection } from "./HomeSection";
 
 function renderVenueCard(venue: Venue): ReactElement {
-  return <VenueCard venue={venue} style={styles.card} />;
+  return <VenueCard compact venue={venue} style={styles.card} />;
 }
 
 export function VenueCarousels(): ReactElement {

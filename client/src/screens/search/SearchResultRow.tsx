@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AMENITY_ICONS } from "@/components/poiStyles";
 import { OpeningBadge } from "@/components/venue/OpeningBadge";
-import type { OpeningSchedule } from "@/domain/openingHours";
 import type { SearchEntry } from "@/domain/search/searchEntries";
+import { hasListedOpeningStatus } from "@/domain/venueLabels";
 import { useOpeningLabels } from "@/hooks/useOpeningLabels";
 import { useResolvePhoto } from "@/hooks/useResolvePhoto";
 import { IconTile } from "@/ui/components/IconTile";
@@ -16,11 +16,11 @@ import { layout, radii, spacing } from "@/ui/tokens";
 type SearchResultRowProps = { entry: SearchEntry; onPress(): void };
 
 const THUMBNAIL_SIZE = 56;
-const NO_SCHEDULE: OpeningSchedule = { openingHours: [], openingExceptions: [] };
 
 export function SearchResultRow({ entry, onPress }: SearchResultRowProps): ReactElement {
   const resolvePhoto = useResolvePhoto();
-  const opening = useOpeningLabels(entry.kind === "venue" ? entry.venue : NO_SCHEDULE);
+  const hasStatus = entry.kind === "venue" && hasListedOpeningStatus(entry.venue);
+  const opening = useOpeningLabels(hasStatus ? entry.venue : undefined);
 
   return (
     <Touchable

@@ -47,13 +47,7 @@ export function SearchResults({ results, onOpenResult }: SearchResultsProps): Re
       .with({ kind: "venue" }, ({ venue }) => openVenue(venue))
       .with({ kind: "event" }, ({ id }) => navigation.navigate("EventDetail", { eventId: id }))
       .with({ kind: "amenity" }, ({ id }) => navigation.navigate("FocusedMap", { poiId: id }))
-      .with({ kind: "article" }, () =>
-        navigation.navigate(
-          "Tabs",
-          { screen: "Explore", params: { tab: "discover" } },
-          { pop: true },
-        ),
-      )
+      .with({ kind: "article" }, ({ id }) => navigation.navigate("Article", { articleId: id }))
       .exhaustive();
   }
 

@@ -37,6 +37,7 @@ test("search finds a venue as the visitor types, offline", async () => {
 test.each([
   ["venue", venue.name, venue.description],
   ["event", event.title, event.description],
+  ["article", article.title, article.body],
   ["amenity", amenity.title, amenity.note],
 ])("a result opens its %s", async (_kind, title, expectedText) => {
   await renderSearch();

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtom } from "jotai";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement } from "react";
-import { useDeferredValue, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -32,7 +32,8 @@ export function SearchScreen(): ReactElement {
   const [text, setText] = useState("");
   // Typing stays responsive while the results render.
   const query = useDeferredValue(text.trim());
-  const results = useCatalogueSearch(query);
+  const search = useCatalogueSearch();
+  const results = useMemo(() => search(query), [search, query]);
 
   function recordSearch(): void {
     setRecentSearches(addRecentSearch(recentSearches, text));
@@ -71,7 +72,7 @@ export function SearchScreen(): ReactElement {
               {results.length > 0 ? (
                 <SearchResults results={results} onOpenResult={recordSearch} />
               ) : (
-                <SearchSuggestions query={query} onSelect={setText} />
+                <SearchSuggestions query={query} search={search} onSelect={setText} />
               )}
             </>
           )}

@@ -3,11 +3,13 @@ import ArrowUpLeft from "lucide-react-native/icons/arrow-up-left";
 import History from "lucide-react-native/icons/history";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SECTION_ICONS } from "@/components/categoryIcons";
 import { EXPLORE_SECTIONS } from "@/domain/exploreSections";
+import type { SearchEntry } from "@/domain/search/searchEntries";
 import { useOpenExplore } from "@/hooks/useOpenExplore";
 import { recentSearchesAtom } from "@/state/recentSearches";
 import { Chip } from "@/ui/components/Chip";
@@ -21,6 +23,7 @@ import { layout, sizes, spacing } from "@/ui/tokens";
 type SearchSuggestionsProps = {
   /** A query that found nothing, or empty before the visitor has typed. */
   query: string;
+  search(query: string): SearchEntry[];
   onSelect(query: string): void;
 };
 
@@ -36,10 +39,18 @@ const SUGGESTION_KEYS = [
   "amenities.kinds.toilets",
 ] as const;
 
-export function SearchSuggestions({ query, onSelect }: SearchSuggestionsProps): ReactElement {
+export function SearchSuggestions({
+  query,
+  search,
+  onSelect,
+}: SearchSuggestionsProps): ReactElement {
   const { t } = useTranslation();
   const openExplore = useOpenExplore();
   const insets = useSafeAreaInsets();
+  const suggestions = useMemo(
+    () => SUGGESTION_KEYS.map(key => t(key)).filter(text => search(text).length > 0),
+    [search, t],
+  );
 
   return (
     <ScrollView
@@ -48,14 +59,16 @@ export function SearchSuggestions({ query, onSelect }: SearchSuggestionsProps): 
       contentContainerStyle={[layout.content, { paddingBottom: insets.bottom + spacing.lg }]}
     >
       {query === "" ? <RecentSearches onSelect={onSelect} /> : <NoResults query={query} />}
-      <View style={styles.group}>
-        <SectionHeader variant="subheading" title={t("search.suggestionsTitle")} />
-        <View style={styles.chips}>
-          {SUGGESTION_KEYS.map(key => (
-            <Chip key={key} variant="field" label={t(key)} onPress={() => onSelect(t(key))} />
-          ))}
+      {suggestions.length > 0 && (
+        <View style={styles.group}>
+          <SectionHeader variant="subheading" title={t("search.suggestionsTitle")} />
+          <View style={styles.chips}>
+            {suggestions.map(text => (
+              <Chip key={text} variant="field" label={text} onPress={() => onSelect(text)} />
+            ))}
+          </View>
         </View>
-      </View>
+      )}
       <View>
         <SectionHeader variant="subheading" title={t("search.browse")} />
         {EXPLORE_SECTIONS.map(section => (

@@ -11,8 +11,8 @@ import {
 } from "@/hooks/catalogue";
 import { useLocale } from "@/hooks/useLocale";
 
-/** Searches the cached catalogue, so it works offline. */
-export function useCatalogueSearch(query: string): SearchEntry[] {
+/** Returns a function that searches the cached catalogue, so it works offline. */
+export function useCatalogueSearch(): (query: string) => SearchEntry[] {
   const { i18n } = useTranslation();
   const locale = useLocale();
   const venues = useVenuesQuery().data;
@@ -20,7 +20,7 @@ export function useCatalogueSearch(query: string): SearchEntry[] {
   const amenities = useAmenitiesQuery().data;
   const articles = useArticlesQuery().data;
 
-  const search = useMemo(() => {
+  return useMemo(() => {
     const catalogue = {
       venues: venues ?? [],
       events: events ?? [],
@@ -29,6 +29,4 @@ export function useCatalogueSearch(query: string): SearchEntry[] {
     };
     return createSearch(listSearchEntries(catalogue, i18n, locale));
   }, [venues, events, amenities, articles, i18n, locale]);
-
-  return useMemo(() => search(query), [search, query]);
 }

@@ -1,5 +1,11 @@
 import { createEventSession, createTableSlot } from "@dev/mock-server/factories/availability";
-import { createDailyHours, createEvent, createVenue } from "@dev/mock-server/factories/catalogue";
+import {
+  createDailyHours,
+  createEvent,
+  createHotel,
+  createRoomType,
+  createVenue,
+} from "@dev/mock-server/factories/catalogue";
 import type { Venue } from "@meltem/api-client";
 import { completeSignIn, pressButton } from "@test/interactions";
 import type { LaunchOptions } from "@test/launchApp";
@@ -88,6 +94,13 @@ describe("booking", () => {
 
     expect(await screen.findByText("Walk-ins welcome")).toBeOnTheScreen();
     expect(screen.queryAllByText("Reserve a table")).toHaveLength(0);
+  });
+
+  test("a hotel lists its room types and offers to book one", async () => {
+    await renderVenue(createHotel({ roomTypes: [createRoomType({ name: "Harbour Suite" })] }));
+
+    expect(await screen.findByText("Harbour Suite")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Book a room" })).toBeEnabled();
   });
 
   test("a family venue with one activity opens it directly", async () => {

@@ -1,13 +1,16 @@
 import type { Venue } from "@meltem/api-client";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useNavigation } from "@react-navigation/native";
+import Megaphone from "lucide-react-native/icons/megaphone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
 import { DetailQueryState } from "@/components/DetailQueryState";
 import { ShareButton } from "@/components/ShareButton";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
+import { RoomTypeList } from "@/components/stay/RoomTypeList";
 import { SaveVenueButton } from "@/components/venue/SaveVenueButton";
+import { VenueLocation } from "@/components/venue/VenueLocation";
 import { sortByNextSession } from "@/domain/events/listings";
 import { joinFacts } from "@/domain/joinFacts";
 import { useVenueQuery } from "@/hooks/catalogue";
@@ -15,6 +18,7 @@ import { useEventListings } from "@/hooks/eventSchedule";
 import { useGalleryPhotos } from "@/hooks/useGalleryPhotos";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { HeroScreen } from "@/ui/components/HeroScreen";
+import { Notice } from "@/ui/components/Notice";
 import { VenueEvents } from "./VenueEvents";
 import { VenueFacts } from "./VenueFacts";
 import { VenueFooter } from "./VenueFooter";
@@ -59,7 +63,10 @@ function VenueDetail({ venue }: { venue: Venue }): ReactElement {
       <StaleDataBanner query={query} />
       <VenueSummary venue={venue} />
       <VenueFacts venue={venue} />
+      {venue.news ? <Notice icon={Megaphone} title={t("venue.news")} message={venue.news} /> : null}
+      {venue.hotel && <RoomTypeList roomTypes={venue.hotel.roomTypes} />}
       <VenueEvents venue={venue} listings={listings} />
+      <VenueLocation venue={venue} />
     </HeroScreen>
   );
 }

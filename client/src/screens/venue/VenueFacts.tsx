@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ContactRows } from "@/components/venue/ContactRows";
 import { OpeningHoursRow } from "@/components/venue/OpeningHoursRow";
-import { VenueLocation } from "@/components/venue/VenueLocation";
 import { formatAgeRange } from "@/domain/events/eventLabels";
 import { hasOpeningHours } from "@/domain/openingHours";
 import { FactRow } from "@/ui/components/FactRow";
@@ -31,7 +30,6 @@ export function VenueFacts({ venue }: { venue: Venue }): ReactElement {
       )}
       {ageRange && <FactRow icon={Baby} label={t("venue.suitableFor")} value={ageRange} />}
       <ContactRows phone={venue.phone} email={venue.email} />
-      <VenueLocation venue={venue} />
     </View>
   );
 }

@@ -41,6 +41,14 @@ export function VenueFooter({ venue, listings }: VenueFooterProps): ReactElement
       label: t("venue.reserveTable"),
       onPress: () => requireSignIn(() => navigation.navigate("TableBooking", { venueId })),
     }))
+    .with({ type: "hotel", bookable: true }, () => ({
+      label: t("venue.bookRoom"),
+      onPress: () => navigation.navigate("RoomResults", { venueId }),
+    }))
+    .with({ type: "residence" }, () => ({
+      label: t("venue.viewResidence"),
+      onPress: () => navigation.navigate("Residence", { venueId }),
+    }))
     .with({ type: "family" }, () => getActivityAction(t("venue.bookActivity")))
     .with({ type: "boat" }, () => getActivityAction(t("venue.bookBoat")))
     .with({ type: "attraction" }, () => getActivityAction(t("venue.bookEvent")))

@@ -1,6 +1,5 @@
 import type { Venue } from "@meltem/api-client";
 import DoorOpen from "lucide-react-native/icons/door-open";
-import Megaphone from "lucide-react-native/icons/megaphone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -56,7 +55,6 @@ export function VenueSummary({ venue }: { venue: Venue }): ReactElement {
           message={t("venue.walkInsHint")}
         />
       )}
-      {venue.news ? <Notice icon={Megaphone} title={t("venue.news")} message={venue.news} /> : null}
     </>
   );
 }

@@ -34,6 +34,9 @@ export function DineSection(): ReactElement {
   const diningVenues = allVenues.filter(venue => DINING_TYPES.includes(venue.type));
   const venues = filterVenues(diningVenues, filters, now);
   const tables = useFreeTables(preferences, venues, filters.meals);
+  const sortedVenues = tables?.slotsByVenueId
+    ? sortByAvailability(venues, tables.slotsByVenueId, tables.target)
+    : venues;
 
   function openTableBooking(venue: Venue, slot?: TableSlot): void {
     const choices = {
@@ -58,7 +61,7 @@ export function DineSection(): ReactElement {
       </ChipRow>
       <VenueList
         section="dine"
-        venues={tables?.slotsByVenueId ? sortByAvailability(venues, tables.slotsByVenueId) : venues}
+        venues={sortedVenues}
         filterKey={JSON.stringify([filters, preferences])}
         onReset={hasActiveFilter(filters) ? () => setFilters(EMPTY_VENUE_FILTERS) : undefined}
         relatedQueries={tables ? [tables.query] : []}

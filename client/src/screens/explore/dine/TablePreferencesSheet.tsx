@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { DateStripPicker } from "@/components/DateStripPicker";
 import type { TablePreferences } from "@/domain/tableSearch";
 import type { ClockTime, IsoDate } from "@/domain/time";
-import { addDays, getIstanbulDate } from "@/domain/time";
+import { addDays, createInstant, getIstanbulDate } from "@/domain/time";
 import { useNow } from "@/hooks/useNow";
 import { Button } from "@/ui/components/Button";
 import { ChoiceGrid } from "@/ui/components/ChoiceGrid";
@@ -45,13 +45,18 @@ export function TablePreferencesSheet({
   onClose,
 }: TablePreferencesSheetProps): ReactElement {
   const { t } = useTranslation();
-  const today = getIstanbulDate(useNow());
+  const now = useNow();
+  const today = getIstanbulDate(now);
   const maxDate = addDays(today, limits.tableSlotDaysAhead);
   const [draft, setDraft] = useState(initialPreferences);
 
   const timeOptions = [
     { value: EARLIEST, label: t("explore.dine.earliest") },
-    ...TARGET_TIMES.map(time => ({ value: time, label: time })),
+    ...TARGET_TIMES.map(time => ({
+      value: time,
+      label: time,
+      disabled: createInstant(draft.date, time) < now,
+    })),
   ];
 
   return (

@@ -11,6 +11,8 @@ import { useNow } from "@/hooks/useNow";
 export interface FreeTables {
   date: IsoDate;
   partySize: number;
+  /** The preferred time, or else now. */
+  target: Date;
   /** True if no date was chosen and today has no table left. */
   isMovedToTomorrow: boolean;
   query: UseQueryResult<TableSlot[]>;
@@ -53,5 +55,5 @@ export function useFreeTables(
   const query = tomorrowSearch ? tomorrowQuery : firstQuery;
   const target = preferences?.time ? createInstant(search.date, preferences.time) : now;
   const slotsByVenueId = query.data && groupNearestSlots(query.data.filter(matchesFilters), target);
-  return { ...search, isMovedToTomorrow, query, slotsByVenueId };
+  return { ...search, target, isMovedToTomorrow, query, slotsByVenueId };
 }
