@@ -112,6 +112,20 @@ describe("booking", () => {
     expect(await screen.findByText("About Pottery")).toBeOnTheScreen();
   });
 
+  test("activities that failed to load can be retried", async () => {
+    const venue = createVenue({ type: "family" });
+    const fault = { code: "internal_error", route: "GET /event-sessions" } as const;
+    const { server } = await renderVenue(venue, {
+      state: { ...createScheduledEvents(venue, ["Pottery"]), fault },
+    });
+    await screen.findByRole("heading", { name: "This didn’t load" });
+
+    server.state.fault = null;
+    await pressButton("Try again");
+
+    expect(await screen.findByRole("button", { name: "Book an activity" })).toBeOnTheScreen();
+  });
+
   test("a pier with several boats asks which to book", async () => {
     const venue = createVenue({ type: "boat" });
     await renderVenue(venue, { state: createScheduledEvents(venue, ["Sea Taxi", "Gulet"]) });

@@ -1,13 +1,11 @@
 import type { Venue } from "@meltem/api-client";
 import type { StaticScreenProps } from "@react-navigation/native";
-import { useNavigation } from "@react-navigation/native";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RefreshControl } from "react-native";
 import { DetailQueryState } from "@/components/DetailQueryState";
+import { DetailScreen } from "@/components/DetailScreen";
 import { ShareButton } from "@/components/ShareButton";
-import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { RoomTypeList } from "@/components/stay/RoomTypeList";
 import { SaveVenueButton } from "@/components/venue/SaveVenueButton";
 import { VenueLocation } from "@/components/venue/VenueLocation";
@@ -15,9 +13,6 @@ import { sortByNextSession } from "@/domain/events/listings";
 import { joinFacts } from "@/domain/joinFacts";
 import { useVenueQuery } from "@/hooks/catalogue";
 import { useEventListings } from "@/hooks/eventSchedule";
-import { useGalleryPhotos } from "@/hooks/useGalleryPhotos";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
-import { HeroScreen } from "@/ui/components/HeroScreen";
 import { Notice } from "@/ui/components/Notice";
 import { VenueEvents } from "./VenueEvents";
 import { VenueFacts } from "./VenueFacts";
@@ -34,19 +29,15 @@ export function VenueDetailScreen({ route }: StaticScreenProps<{ venueId: string
 
 function VenueDetail({ venue }: { venue: Venue }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const photos = useGalleryPhotos(venue.photos, venue.name);
   const { listings: allListings, query } = useEventListings();
-  const pullToRefresh = usePullToRefresh(query);
   const listings = sortByNextSession(
     allListings.filter(listing => listing.venue.id === venue.id && listing.sessions.length > 0),
   );
 
   return (
-    <HeroScreen
+    <DetailScreen
+      query={query}
       title={venue.name}
-      backLabel={t("common.back")}
-      onBack={navigation.goBack}
       actions={
         <>
           <ShareButton
@@ -56,17 +47,15 @@ function VenueDetail({ venue }: { venue: Venue }): ReactElement {
           <SaveVenueButton venue={venue} />
         </>
       }
-      photos={photos}
-      refreshControl={<RefreshControl {...pullToRefresh} />}
+      photos={venue.photos}
       footer={<VenueFooter venue={venue} listings={listings} />}
     >
-      <StaleDataBanner query={query} />
       <VenueSummary venue={venue} />
       <VenueFacts venue={venue} />
       {venue.news ? <Notice icon={Megaphone} title={t("venue.news")} message={venue.news} /> : null}
       {venue.hotel && <RoomTypeList roomTypes={venue.hotel.roomTypes} />}
-      <VenueEvents venue={venue} listings={listings} />
+      <VenueEvents query={query} venue={venue} listings={listings} />
       <VenueLocation venue={venue} />
-    </HeroScreen>
+    </DetailScreen>
   );
 }

@@ -1,17 +1,24 @@
-import type { Venue } from "@meltem/api-client";
+import type { Venue, VenueType } from "@meltem/api-client";
+import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { EventRow } from "@/components/event/EventRow";
+import { QueryState } from "@/components/QueryState";
 import type { EventListing } from "@/domain/events/listings";
 import { SectionHeader } from "@/ui/components/SectionHeader";
+import { SkeletonList } from "@/ui/components/SkeletonList";
 import { spacing } from "@/ui/tokens";
 
-type VenueEventsProps = { venue: Venue; listings: EventListing[] };
+type VenueEventsProps = { venue: Venue; listings: EventListing[]; query: UseQueryResult };
 
-export function VenueEvents({ venue, listings }: VenueEventsProps): ReactElement | null {
+/** At these venues the events are what a visitor books, so a failure to load them is shown. */
+const ACTIVITY_VENUE_TYPES: VenueType[] = ["family", "boat", "attraction"];
+
+export function VenueEvents({ venue, listings, query }: VenueEventsProps): ReactElement | null {
   const { t } = useTranslation();
-  if (listings.length === 0) return null;
+  const isAwaitingListings = query.data === undefined && ACTIVITY_VENUE_TYPES.includes(venue.type);
+  if (listings.length === 0 && !isAwaitingListings) return null;
 
   function getTitle(): string {
     if (venue.type === "family") return t("venue.activities");
@@ -22,9 +29,12 @@ export function VenueEvents({ venue, listings }: VenueEventsProps): ReactElement
   return (
     <View style={styles.list}>
       <SectionHeader title={getTitle()} />
-      {listings.map(listing => (
-        <EventRow key={listing.id} listing={listing} />
-      ))}
+      <QueryState
+        query={query}
+        skeleton={<SkeletonList variant="thumbnail" count={2} aria-label={t("common.loading")} />}
+      >
+        {() => listings.map(listing => <EventRow key={listing.id} listing={listing} />)}
+      </QueryState>
     </View>
   );
 }
