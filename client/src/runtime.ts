@@ -7,12 +7,12 @@ import { createQueryClient } from "./core/queryClient";
 import { persistQueries, removeUserQueries, restoreQueries } from "./core/queryPersistence";
 import { logStorageError } from "./core/storage";
 import { configureApiClient } from "./services/configureApiClient";
+import { logNotificationError } from "./services/NotificationCenter";
 import type { Services } from "./services/Services";
 import type { TokenStorage } from "./services/TokenStorage";
-import { childAgesAtom } from "./state/childAges";
 import { localeAtom } from "./state/locale";
-import { restorePersistedAtoms, type Store } from "./state/persistedAtom";
-import { createSession, sessionAtom } from "./state/session";
+import { resetPersonalAtoms, restorePersistedAtoms, type Store } from "./state/persistedAtom";
+import { createSession, sessionAtom, signOutCountAtom } from "./state/session";
 import { showToast } from "./ui/showToast";
 
 /** The state of one app launch. */
@@ -29,7 +29,8 @@ async function restoreSession(store: Store, tokenStorage: TokenStorage): Promise
 }
 
 /** Restores what the phone has stored and connects the parts. It makes no network request. */
-export async function startRuntime({ apiUrl, tokenStorage }: Services): Promise<Runtime> {
+export async function startRuntime(services: Services): Promise<Runtime> {
+  const { apiUrl, tokenStorage, notificationCenter } = services;
   const store = createStore();
   const queryClient = createQueryClient();
   const unsubscribeFromDeviceStatus = subscribeToDeviceStatus();
@@ -39,8 +40,14 @@ export async function startRuntime({ apiUrl, tokenStorage }: Services): Promise<
     restorePersistedAtoms(store).catch(logStorageError),
     restoreQueries(queryClient).catch(logStorageError),
   ]);
+
+  function removeAccountData(): void {
+    removeUserQueries(queryClient).catch(logStorageError);
+    notificationCenter.clearNotifications().catch(logNotificationError);
+  }
+
   // The app may have been closed in the middle of a sign-out.
-  if (!store.get(sessionAtom)) removeUserQueries(queryClient).catch(logStorageError);
+  if (!store.get(sessionAtom)) removeAccountData();
 
   const i18n = createI18n(store.get(localeAtom));
 
@@ -60,8 +67,9 @@ export async function startRuntime({ apiUrl, tokenStorage }: Services): Promise<
       tokenStorage.setToken(session.token).catch(logStorageError);
     } else {
       tokenStorage.deleteToken().catch(logStorageError);
-      removeUserQueries(queryClient).catch(logStorageError);
-      store.set(childAgesAtom, []);
+      resetPersonalAtoms(store).catch(logStorageError);
+      removeAccountData();
+      store.set(signOutCountAtom, count => count + 1);
     }
   }
 

@@ -14,6 +14,7 @@ import {
   setNow,
 } from "./device";
 import { type LocationOptions, setLocation } from "./location";
+import { type NotificationOptions, resetNotifications } from "./notifications";
 
 /** A Thursday. */
 const DEFAULT_NOW = createInstant("2027-06-10", "12:00");
@@ -32,6 +33,7 @@ export interface LaunchOptions extends RestartOptions {
   deviceLanguages?: string[];
   now?: Instant;
   location?: LocationOptions;
+  notifications?: NotificationOptions;
   services?: Partial<Services>;
 }
 
@@ -60,6 +62,7 @@ export async function launchApp(
   setNow(options.now ?? DEFAULT_NOW);
   setDeviceLanguages(options.deviceLanguages ?? ["en"]);
   setLocation(options.location);
+  resetNotifications(options.notifications);
 
   server = await startMockServer({ ...createMockState(), ...options.state });
   const services = { ...nativeServices, apiUrl: server.url, ...options.services };

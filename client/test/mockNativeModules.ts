@@ -54,3 +54,8 @@ jest.mock("expo-location", () => ({
   watchPositionAsync: jest.fn(),
   geocodeAsync: jest.fn(),
 }));
+jest.mock("expo-notifications", () => require("./expoNotifications"));
+jest.mock("expo-calendar/legacy", () => ({
+  createEventInCalendarAsync: jest.fn(async () => ({ action: "saved" })),
+  requestCalendarPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));

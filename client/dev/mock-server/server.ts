@@ -12,6 +12,7 @@ import { createEnquiriesRouter } from "./routes/enquiries";
 import { createMapRouter } from "./routes/map";
 import { createNotificationsRouter } from "./routes/notifications";
 import { createPlanRouter } from "./routes/plan";
+import { createWaitlistRouter } from "./routes/waitlist";
 import type { MockState } from "./state";
 
 type RecordedRequest = Pick<Request, "method" | "path" | "query" | "headers" | "body">;
@@ -36,6 +37,7 @@ const ROUTER_FACTORIES = [
   createMapRouter,
   createNotificationsRouter,
   createPlanRouter,
+  createWaitlistRouter,
 ];
 
 /** By default it listens on a free loopback port. */

@@ -8,6 +8,7 @@ import { createEnquiriesState, type EnquiriesState } from "./routes/enquiries";
 import { createMapState, type MapState } from "./routes/map";
 import { createNotificationsState, type NotificationsState } from "./routes/notifications";
 import { createPlanState, type PlanState } from "./routes/plan";
+import { createWaitlistState, type WaitlistState } from "./routes/waitlist";
 
 export type MockState = FaultState &
   AuthState &
@@ -18,7 +19,8 @@ export type MockState = FaultState &
   EnquiriesState &
   MapState &
   NotificationsState &
-  PlanState;
+  PlanState &
+  WaitlistState;
 
 export function createMockState(): MockState {
   return {
@@ -32,5 +34,6 @@ export function createMockState(): MockState {
     ...createMapState(),
     ...createNotificationsState(),
     ...createPlanState(),
+    ...createWaitlistState(),
   };
 }

@@ -3,8 +3,10 @@ import { useWindowDimensions } from "react-native";
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { App } from "@/App";
 import type { Services } from "@/services/Services";
+import { createFakePushGateway } from "../createFakePushGateway";
 import { getDevApiUrl } from "../getDevApiUrl";
 import { browserTokenStorage } from "./browserTokenStorage";
+import { previewNotificationCenter } from "./previewNotificationCenter";
 import { SvgMapCanvas } from "./SvgMapCanvas";
 
 const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
@@ -12,6 +14,8 @@ const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const services: Services = {
   apiUrl: getDevApiUrl(),
   tokenStorage: browserTokenStorage,
+  pushGateway: createFakePushGateway(),
+  notificationCenter: previewNotificationCenter,
   MapCanvas: SvgMapCanvas,
 };
 

@@ -1,8 +1,9 @@
 import { createStaticNavigation, DefaultTheme, type Theme } from "@react-navigation/native";
-import { createURL, getInitialURL } from "expo-linking";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
+import { useServices } from "@/hooks/useServices";
 import { colors } from "@/ui/tokens";
+import { createLinking } from "./createLinking";
 import { RootStack } from "./RootStack";
 
 const StaticNavigation = createStaticNavigation(RootStack);
@@ -12,15 +13,9 @@ const theme: Theme = {
   colors: { ...DefaultTheme.colors, background: colors.page },
 };
 
-const linking = {
-  // The second prefix is Expo Go's.
-  prefixes: ["meltem://", createURL("/")],
-  // A linked screen opens above the tabs, so that it has a screen to go back to.
-  config: { initialRouteName: "Tabs" },
-  // The default ignores the launch link if reading it takes more than 150 ms.
-  getInitialURL,
-};
-
 export function Navigation(): ReactElement {
+  const { notificationCenter } = useServices();
+  const linking = useMemo(() => createLinking(notificationCenter), [notificationCenter]);
+
   return <StaticNavigation theme={theme} linking={linking} onReady={hideSplashScreen} />;
 }

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
+import { useAccountLocaleSync } from "@/hooks/account";
 import { useUpcomingBookingsQuery } from "@/hooks/bookings";
 import { useCatalogueSync } from "@/hooks/catalogue";
 import { useEventScheduleQuery } from "@/hooks/eventSchedule";
+import { useNotificationSync } from "@/hooks/useNotificationSync";
 import { SheetProvider } from "@/ui/components/SheetProvider";
 
 /** Wraps every screen. It is inside the navigation container, so sheets can navigate. */
@@ -16,6 +18,8 @@ export function RootLayout({ children }: { children: ReactNode }): ReactElement 
 
 /** Runs the hooks that must be active whichever screen is open. */
 function BackgroundTasks(): null {
+  useAccountLocaleSync();
+  useNotificationSync();
   useCatalogueSync();
   useEventScheduleQuery();
   useUpcomingBookingsQuery();

@@ -5,6 +5,7 @@ import {
 } from "@react-navigation/stack";
 import { signInReasonSchema } from "@/domain/signInReason";
 import { SignInScreen } from "@/screens/signIn/SignInScreen";
+import { ResetOnSignOut } from "./ResetOnSignOut";
 import { RootLayout } from "./RootLayout";
 import { accountScreens } from "./screens/account";
 import { bookingsScreens } from "./screens/bookings";
@@ -20,6 +21,7 @@ import { Tabs } from "./Tabs";
 
 export const RootStack = createStackNavigator({
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
+  screenLayout: ({ children }) => <ResetOnSignOut>{children}</ResetOnSignOut>,
   // Screens draw their own headers, and scroll inside a card of the window's height.
   screenOptions: { headerShown: false, cardStyle: { flex: 1 } },
   screens: {

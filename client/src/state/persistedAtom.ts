@@ -6,12 +6,22 @@ import { logStorageError, readStorageRows } from "@/core/storage";
 export type Store = ReturnType<typeof createStore>;
 
 const KEY_PREFIX = "preference-";
+/** These describe the phone. Every other persisted atom is personal, and is reset on sign-out. */
+const DEVICE_KEYS = ["locale", "stepFree", "isPushRegistered"].map(name => KEY_PREFIX + name);
 
 const storedJsonAtom = atom<Record<string, string>>({});
 
 /** Runs before the first render, so that persisted atoms are synchronous and never suspend. */
 export async function restorePersistedAtoms(store: Store): Promise<void> {
   store.set(storedJsonAtom, Object.fromEntries(await readStorageRows(KEY_PREFIX)));
+}
+
+export async function resetPersonalAtoms(store: Store): Promise<void> {
+  const rows = Object.entries(store.get(storedJsonAtom));
+  const deviceRows = rows.filter(([key]) => DEVICE_KEYS.includes(key));
+  const personalRows = rows.filter(([key]) => !DEVICE_KEYS.includes(key));
+  store.set(storedJsonAtom, Object.fromEntries(deviceRows));
+  await Promise.all(personalRows.map(([key]) => AsyncStorage.removeItem(key)));
 }
 
 /** An atom kept on the phone. A stored value that fails `schema` reads as `defaultValue`. */

@@ -1,7 +1,9 @@
 import type { Account } from "@meltem/api-client";
 import { zUpdateAccountRequest } from "@meltem/api-client/zod";
 import { type Response, Router } from "express";
+import { isUpcoming } from "@/domain/bookings";
 import { createAccount } from "../factories/account";
+import { ProblemError } from "../problems";
 import type { MockState } from "../state";
 import { requireAccount } from "./auth";
 
@@ -27,6 +29,12 @@ export function createAccountRouter(state: MockState): Router {
 
   router.delete("/account", (request, response) => {
     const { id } = requireAccount(state, request);
+    const now = new Date();
+    const hasFutureBooking = state.bookings.some(
+      booking =>
+        booking.userId === id && isUpcoming(booking, now) && new Date(booking.startAt) > now,
+    );
+    if (hasFutureBooking) throw new ProblemError("account_has_future_bookings");
     state.accounts = state.accounts.filter(account => account.id !== id);
     response.sendStatus(204);
   });

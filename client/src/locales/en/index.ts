@@ -16,6 +16,7 @@ import { living } from "./living";
 import { map } from "./map";
 import { notifications } from "./notifications";
 import { plan } from "./plan";
+import { privacy } from "./privacy";
 import { search } from "./search";
 import { signIn } from "./signIn";
 import { stay } from "./stay";
@@ -42,6 +43,7 @@ export const en = {
   map,
   notifications,
   plan,
+  privacy,
   search,
   signIn,
   stay,

@@ -7,6 +7,7 @@ export const signIn = {
     bookings: "Sign in to see your bookings",
     plan: "Sign in to plan your day",
     enquiry: "Sign in to send your enquiry",
+    notifications: "Sign in to be notified",
     general: "Sign in to book and plan",
   },
   explanation: "We’ll email you a six-digit code. There is no password to remember.",

@@ -17,6 +17,7 @@ import { living } from "./living";
 import { map } from "./map";
 import { notifications } from "./notifications";
 import { plan } from "./plan";
+import { privacy } from "./privacy";
 import { search } from "./search";
 import { signIn } from "./signIn";
 import { stay } from "./stay";
@@ -43,6 +44,7 @@ export const tr: typeof en = {
   map,
   notifications,
   plan,
+  privacy,
   search,
   signIn,
   stay,

@@ -9,6 +9,7 @@ export const signIn: typeof en = {
     bookings: "Rezervasyonlarınızı görmek için giriş yapın",
     plan: "Gününüzü planlamak için giriş yapın",
     enquiry: "Talebinizi göndermek için giriş yapın",
+    notifications: "Haber almak için giriş yapın",
     general: "Rezervasyon ve plan için giriş yapın",
   },
   explanation: "E-postanıza altı haneli bir kod göndereceğiz. Şifre hatırlamanıza gerek yok.",

@@ -15,6 +15,7 @@ import { Screen } from "@/ui/components/Screen";
 import { Scrim } from "@/ui/components/Scrim";
 import { Text } from "@/ui/components/Text";
 import { colors, illustrations, radii, spacing } from "@/ui/tokens";
+import { PrivacyLink } from "./PrivacyLink";
 import { SignInForm } from "./SignInForm";
 
 type SignInScreenProps = StaticScreenProps<{ reason?: SignInReason } | undefined>;
@@ -37,7 +38,7 @@ export function SignInScreen({ route }: SignInScreenProps): ReactElement {
         <Picture source={illustrations.signIn} style={styles.picture}>
           <Scrim edge="top" height={insets.top + spacing.xxl} />
         </Picture>
-        <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }]}>
+        <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.xs }]}>
           <View style={styles.introduction}>
             <Text variant="titleSmall" color="accent">
               {t("common.appName")}
@@ -49,6 +50,7 @@ export function SignInScreen({ route }: SignInScreenProps): ReactElement {
           </View>
           <SignInForm />
           <Button variant="link" label={t("signIn.keepBrowsing")} onPress={navigation.goBack} />
+          <PrivacyLink />
         </View>
       </FormScrollView>
       <IconButton
