@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
+import { typedPhoneSchema } from "@/domain/phone";
 import { useAccountQuery, useUpdateAccountMutation } from "@/hooks/account";
 import { useIsOffline } from "@/hooks/useIsOffline";
-import { ApiError } from "@/services/ApiError";
 import { Button } from "@/ui/components/Button";
 import { TextField } from "@/ui/components/TextField";
 import { MutationNotice } from "./MutationNotice";
@@ -15,13 +15,11 @@ type ProfileFormProps = { submitLabel: string; onSaved(): void };
 
 const formSchema = z.object({
   name: z.string().trim().pipe(zUpdateAccountRequest.shape.name.unwrap()),
-  phone: z.string().trim(),
+  phone: z
+    .string()
+    .transform(text => text.trim() || null)
+    .pipe(typedPhoneSchema.nullable()),
 });
-
-function isPhoneError(error: Error | null): boolean {
-  const fieldErrors = error instanceof ApiError ? error.problem?.errors : undefined;
-  return fieldErrors?.some(({ path }) => path === "phone") ?? false;
-}
 
 /** Saves the visitor's name and optional phone number. Its parent sets the gap between fields. */
 export function ProfileForm({ submitLabel, onSaved }: ProfileFormProps): ReactElement {
@@ -29,23 +27,14 @@ export function ProfileForm({ submitLabel, onSaved }: ProfileFormProps): ReactEl
   const isOffline = useIsOffline();
   const account = useAccountQuery().data;
   const mutation = useUpdateAccountMutation();
-  const { control, handleSubmit, setError, setFocus } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: account?.name ?? "", phone: account?.phone ?? "" },
   });
   const name = useController({ control, name: "name" });
   const phone = useController({ control, name: "phone" });
 
-  function showPhoneError(error: Error): void {
-    if (isPhoneError(error)) setError("phone", { type: "server" }, { shouldFocus: true });
-  }
-
-  const submitForm = handleSubmit(values =>
-    mutation.mutate(
-      { name: values.name, phone: values.phone || null },
-      { onSuccess: onSaved, onError: showPhoneError },
-    ),
-  );
+  const submitForm = handleSubmit(profile => mutation.mutate(profile, { onSuccess: onSaved }));
 
   return (
     <>
@@ -72,10 +61,7 @@ export function ProfileForm({ submitLabel, onSaved }: ProfileFormProps): ReactEl
         autoComplete="tel"
         onChangeText={phone.field.onChange}
       />
-      <MutationNotice
-        error={isPhoneError(mutation.error) ? null : mutation.error}
-        onRetry={submitForm}
-      />
+      <MutationNotice error={mutation.error} onRetry={submitForm} />
       <Button
         label={submitLabel}
         loading={mutation.isPending}

@@ -30,3 +30,7 @@ export function hasDeadlinePassed(deadline: Instant, now: Date): boolean {
 export function isNoteValid(note: string | null | undefined): boolean {
   return zUpdateBookingRequest.shape.note.safeParse(note).success;
 }
+
+export function isNoteEditable(booking: Booking, now: Date): boolean {
+  return isUpcoming(booking, now) && now < new Date(booking.startAt);
+}

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { type BookingCategory, getBookingCategory } from "@/domain/bookingFormatters";
+import { joinFacts } from "@/domain/joinFacts";
 import { getIstanbulTime } from "@/domain/time";
 import { useBookingFormatters } from "@/hooks/useBookingFormatters";
 import { useFormatters } from "@/hooks/useFormatters";
@@ -37,18 +38,26 @@ export function BookingCard({ booking, hideDate = false }: BookingCardProps): Re
   const navigation = useNavigation();
   const resolvePhoto = useResolvePhoto();
   const { formatPrice } = useFormatters();
-  const { formatParty, formatSchedule } = useBookingFormatters();
+  const { formatOvernight, formatParty, formatSchedule } = useBookingFormatters();
 
   const category = getBookingCategory(booking);
   const categoryLabel = t(`bookings.categories.${category}`);
   const statusLabel = t(`bookings.statuses.${booking.status}`);
+  const overnight = formatOvernight(booking.serviceDate, booking.startAt);
   const showsTimeOnly = hideDate && booking.kind !== "room";
   const schedule = showsTimeOnly ? getIstanbulTime(booking.startAt) : formatSchedule(booking);
   const detail = booking.totalPrice ? formatPrice(booking.totalPrice) : formatParty(booking);
 
   return (
     <Card
-      aria-label={joinLabels(booking.title, categoryLabel, schedule, detail, statusLabel)}
+      aria-label={joinLabels(
+        booking.title,
+        categoryLabel,
+        schedule,
+        overnight,
+        detail,
+        statusLabel,
+      )}
       onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
       style={styles.card}
     >
@@ -64,7 +73,7 @@ export function BookingCard({ booking, hideDate = false }: BookingCardProps): Re
           {booking.title}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {`${schedule} · ${detail}`}
+          {joinFacts(schedule, overnight, detail)}
         </Text>
       </View>
     </Card>

@@ -26,6 +26,13 @@ function getSignInReason(kind: BookingKind | undefined): SignInReason {
   return kind === "table" || kind === "room" ? kind : "event";
 }
 
+/** Ignores the party and the price, which a refresh can change without the visitor's doing. */
+function isSameInventory(first: CreateBookingRequest, second: CreateBookingRequest): boolean {
+  if (first.refId !== second.refId) return false;
+  if (first.kind !== "room" || second.kind !== "room") return true;
+  return first.checkIn === second.checkIn && first.checkOut === second.checkOut;
+}
+
 /** The last child of every booking screen. It books or changes, then opens the booking. */
 export function BookingFooter({
   request,
@@ -64,7 +71,8 @@ export function BookingFooter({
     onSuccess: bookingId ? returnToChangedBooking : openNewBooking,
     onError,
   });
-  const hasPickedAnother = request !== null && request.refId !== flow.submittedBody?.refId;
+  const { submittedBody } = flow;
+  const hasPickedAnother = request && submittedBody && !isSameInventory(request, submittedBody);
 
   return (
     <ConfirmFooter

@@ -22,16 +22,9 @@ export function BookingTicket({ booking }: { booking: Booking }): ReactElement {
       <Picture {...resolvePhoto(booking.photo ?? undefined)} style={styles.picture}>
         <Scrim edge="bottom" height="100%" />
         <View style={styles.caption}>
-          <View style={styles.titles}>
-            <Text role="heading" variant="title" color="textInverse">
-              {booking.title}
-            </Text>
-            {booking.kind !== "table" && (
-              <Text variant="labelSmall" color="textInverse">
-                {booking.venueName}
-              </Text>
-            )}
-          </View>
+          <Text role="heading" variant="title" color="textInverse" style={styles.title}>
+            {booking.title}
+          </Text>
           <BookingStatusBadge status={booking.status} />
         </View>
       </Picture>
@@ -66,10 +59,11 @@ const styles = StyleSheet.create({
   picture: { minHeight: 124, justifyContent: "flex-end" },
   caption: {
     ...layout.wrap,
-    alignItems: "flex-end",
+    // Beside a long title the badge wraps upwards, so the title stays on the darkest part.
+    flexWrap: "wrap-reverse",
     paddingHorizontal: spacing.lg,
     paddingTop: 2 * spacing.xl,
     paddingBottom: spacing.md,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,41 +2,68 @@ import type { Booking } from "@meltem/api-client";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import type { Formatters } from "@/domain/formatters";
 import { getIstanbulDate, getIstanbulTime } from "@/domain/time";
 import { useBookingFormatters } from "@/hooks/useBookingFormatters";
 import { useFormatters } from "@/hooks/useFormatters";
 import { Text } from "@/ui/components/Text";
+import { joinLabels } from "@/ui/joinLabels";
 import { spacing } from "@/ui/tokens";
+
+interface TicketFact {
+  name: "date" | "time" | "boarding" | "departure" | "checkIn" | "checkOut" | "guests" | "children";
+  value: string;
+}
+
+function listScheduleFacts(
+  { kind, startAt, endAt, boardingAt }: Booking,
+  { formatDate, formatTimeRange }: Formatters,
+): TicketFact[] {
+  const startDate = formatDate(getIstanbulDate(startAt));
+  if (kind === "room") {
+    return [
+      { name: "checkIn", value: startDate },
+      { name: "checkOut", value: formatDate(getIstanbulDate(endAt)) },
+    ];
+  }
+  if (boardingAt) {
+    return [
+      { name: "date", value: startDate },
+      { name: "boarding", value: getIstanbulTime(boardingAt) },
+      { name: "departure", value: getIstanbulTime(startAt) },
+    ];
+  }
+  const time = kind === "table" ? getIstanbulTime(startAt) : formatTimeRange(startAt, endAt);
+  return [
+    { name: "date", value: startDate },
+    { name: "time", value: time },
+  ];
+}
 
 export function TicketFacts({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatTimeRange } = useFormatters();
+  const formatters = useFormatters();
   const { formatOvernight } = useBookingFormatters();
-  const { kind, startAt, endAt, guests, children } = booking;
-  const startDate = formatDate(getIstanbulDate(startAt));
-  const hasEndTime = kind === "event" || kind === "package";
-  const overnight = formatOvernight(booking.serviceDate, startAt);
+  const { serviceDate, startAt, guests, children } = booking;
+  const overnight = formatOvernight(serviceDate, startAt);
+  const facts: TicketFact[] = [
+    ...listScheduleFacts(booking, formatters),
+    { name: children === guests ? "children" : "guests", value: String(guests) },
+  ];
 
   return (
     <View style={styles.facts}>
-      {kind === "room" ? (
-        <>
-          <Fact label={t("bookings.ticket.checkIn")} value={startDate} />
-          <Fact label={t("bookings.ticket.checkOut")} value={formatDate(getIstanbulDate(endAt))} />
-        </>
-      ) : (
-        <>
-          <Fact label={t("bookings.ticket.date")} value={startDate} />
-          <Fact
-            label={t(kind === "boat" ? "bookings.ticket.departure" : "bookings.ticket.time")}
-            value={hasEndTime ? formatTimeRange(startAt, endAt) : getIstanbulTime(startAt)}
-          />
-        </>
-      )}
-      <Fact
-        label={t(children === guests ? "bookings.ticket.children" : "bookings.ticket.guests")}
-        value={String(guests)}
-      />
+      {facts.map(({ name, value }) => {
+        const label = t(`bookings.ticket.${name}`);
+        return (
+          <View key={name} accessible aria-label={joinLabels(label, value)} style={styles.fact}>
+            <Text variant="caption" color="textSecondary">
+              {label}
+            </Text>
+            <Text variant="label">{value}</Text>
+          </View>
+        );
+      })}
       {overnight && (
         <Text variant="caption" color="accent" style={styles.overnight}>
           {overnight}
@@ -46,22 +73,11 @@ export function TicketFacts({ booking }: { booking: Booking }): ReactElement {
   );
 }
 
-function Fact({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <View accessible style={styles.fact}>
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-      <Text variant="label">{value}</Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   facts: {
     flexDirection: "row",
     flexWrap: "wrap",
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
     rowGap: spacing.xs,
     padding: spacing.lg,
     paddingBottom: spacing.sm,

@@ -7,6 +7,8 @@ export const tables: typeof en = {
   maxGuests: "En fazla {{max}}",
   addGuest: "Kişi ekle",
   removeGuest: "Kişi çıkar",
+  // Shorter than the catalogue's names, so that four fit on a small phone.
+  mealTabs: { breakfast: "Kahvaltı", brunch: "Brunch", lunch: "Öğle", dinner: "Akşam" },
   pickTime: "Saat seçin",
   pickAnotherTime: "Başka bir saat seçin",
   summary: "{{meal}}, {{guests}} kişi",

@@ -1,38 +1,41 @@
+import type { Booking } from "@meltem/api-client";
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
 import { BookingQueryState } from "@/components/booking/BookingQueryState";
-import { BookingTicket } from "@/components/booking/BookingTicket";
+import { getBookingCategory } from "@/domain/bookingFormatters";
+import { joinFacts } from "@/domain/joinFacts";
+import { useBookingQuery } from "@/hooks/bookings";
 import { BackHeader } from "@/ui/components/BackHeader";
 import { Screen } from "@/ui/components/Screen";
-import { SkeletonList } from "@/ui/components/SkeletonList";
-import { layout } from "@/ui/tokens";
+import { BookingDetails } from "./BookingDetails";
+import { BookingDetailsSkeleton } from "./BookingDetailsSkeleton";
+import { ShareBookingButton } from "./ShareBookingButton";
 
 type BookingDetailScreenProps = StaticScreenProps<{ bookingId: string }>;
 
 export function BookingDetailScreen({ route }: BookingDetailScreenProps): ReactElement {
+  const { bookingId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const query = useBookingQuery(bookingId);
+
+  function formatSubtitle(booking: Booking): string {
+    const category = t(`bookings.categories.${getBookingCategory(booking)}`);
+    return booking.kind === "table" ? category : joinFacts(category, booking.venueName);
+  }
 
   return (
     <Screen>
       <BackHeader
         title={t("bookings.detail.title")}
+        subtitle={query.data && formatSubtitle(query.data)}
         backLabel={t("common.back")}
         onBack={navigation.goBack}
+        actions={query.data && <ShareBookingButton booking={query.data} />}
       />
-      <BookingQueryState
-        bookingId={route.params.bookingId}
-        skeleton={
-          <SkeletonList aria-label={t("common.loading")} count={1} style={layout.content} />
-        }
-      >
-        {booking => (
-          <ScrollView contentContainerStyle={layout.content}>
-            <BookingTicket booking={booking} />
-          </ScrollView>
-        )}
+      <BookingQueryState bookingId={bookingId} skeleton={<BookingDetailsSkeleton />}>
+        {booking => <BookingDetails booking={booking} query={query} />}
       </BookingQueryState>
     </Screen>
   );

@@ -1,12 +1,13 @@
 import type { Venue } from "@meltem/api-client";
-import { openURL } from "expo-linking";
 import Utensils from "lucide-react-native/icons/utensils";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { EmptyState } from "@/ui/components/EmptyState";
 
 export function NoTableService({ venue }: { venue: Venue }): ReactElement {
   const { t } = useTranslation();
+  const openUrl = useOpenUrl();
 
   return (
     <EmptyState
@@ -14,7 +15,7 @@ export function NoTableService({ venue }: { venue: Venue }): ReactElement {
       iconColor="dine"
       title={t("tables.noService.title")}
       message={t("tables.noService.message", { venue: venue.name })}
-      action={{ label: t("tables.noService.call"), onPress: () => openURL(`tel:${venue.phone}`) }}
+      action={{ label: t("tables.noService.call"), onPress: () => openUrl(`tel:${venue.phone}`) }}
     />
   );
 }

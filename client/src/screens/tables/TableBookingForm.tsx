@@ -66,7 +66,7 @@ export function TableBookingForm({ booking, ...options }: TableBookingFormProps)
         />
         {meals.length > 1 ? (
           <SegmentedControl
-            options={meals.map(value => ({ value, label: t(`catalogue.meals.${value}`) }))}
+            options={meals.map(value => ({ value, label: t(`tables.mealTabs.${value}`) }))}
             value={meal}
             onChange={value => updateChoices({ meal: value, slotId: undefined })}
           />
@@ -76,8 +76,8 @@ export function TableBookingForm({ booking, ...options }: TableBookingFormProps)
           </Text>
         )}
         <SlotPicker selection={selection} />
-        <NoteField kind="table" value={note} onChange={setNote} />
         {slot && <DeadlineNotice kind="table" startAt={slot.startsAt} />}
+        <NoteField kind="table" value={note} onChange={setNote} />
       </FormScrollView>
       <BookingFooter
         request={createRequest()}
