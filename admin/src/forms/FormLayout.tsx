@@ -1,7 +1,9 @@
 import { Button, Fieldset, Group, Stack } from "@mantine/core";
+import { useIsMutating } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/Notice";
+import { PHOTO_UPLOAD_MUTATION_KEY } from "./photos/photoFiles";
 import { StaleVersionNotice } from "./StaleVersionNotice";
 import type { FormStatus } from "./useApiForm";
 
@@ -10,6 +12,7 @@ export interface FormProps {
   /** Defaults to "Save". */
   submitLabel?: string;
   isDestructive?: boolean;
+  isSubmitDisabled?: boolean;
   children: ReactNode;
 }
 
@@ -24,12 +27,15 @@ export function FormLayout({
   form,
   submitLabel,
   isDestructive,
+  isSubmitDisabled,
   children,
   footerClassName,
   footerContent,
 }: FormLayoutProps): ReactElement {
   const { t } = useTranslation();
   const isReadOnly = form.staleReview?.visibleVersion === "latest";
+  // A save during an upload would leave that photo out.
+  const isUploading = useIsMutating({ mutationKey: PHOTO_UPLOAD_MUTATION_KEY }) > 0;
   return (
     <form noValidate onSubmit={form.handleSubmit}>
       <Fieldset variant="unstyled" disabled={isReadOnly} miw={0}>
@@ -44,7 +50,7 @@ export function FormLayout({
             type="submit"
             color={isDestructive ? "red" : undefined}
             loading={form.isSubmitting}
-            disabled={isReadOnly}
+            disabled={isReadOnly || isUploading || isSubmitDisabled}
           >
             {submitLabel ?? t("common.save")}
           </Button>

@@ -1,13 +1,13 @@
 import { SimpleGrid, Text, Textarea, TextInput } from "@mantine/core";
-import type { GetInputPropsReturnType } from "@mantine/form";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LOCALES } from "@/core/i18n";
+import type { FormFields } from "./FormFields";
 
 const MAX_VISIBLE_ROW_COUNT = 20;
 
 interface LocalizedTextInputProps {
-  form: { getInputProps: (path: string) => GetInputPropsReturnType };
+  form: Pick<FormFields, "getInputProps">;
   /** The path of a `{ tr, en }` value. */
   path: string;
   label: string;

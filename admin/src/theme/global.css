@@ -189,3 +189,8 @@ h1 {
 :is(.mantine-Card-root, .mantine-Modal-body, .mantine-Drawer-body) .mantine-Card-root {
   box-shadow: none;
 }
+
+.mantine-ActionIcon-root[data-variant="subtle"]:disabled {
+  background: none;
+  opacity: 0.35;
+}

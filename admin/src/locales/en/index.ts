@@ -2,13 +2,17 @@ import { amenities } from "./amenities";
 import { articles } from "./articles";
 import { audit } from "./audit";
 import { bookings } from "./bookings";
+import { catalogue } from "./catalogue";
 import { checkIn } from "./checkIn";
 import { common } from "./common";
+import { content } from "./content";
 import { destination } from "./destination";
 import { enquiries } from "./enquiries";
 import { errors } from "./errors";
 import { events } from "./events";
 import { forms } from "./forms";
+import { location } from "./location";
+import { photos } from "./photos";
 import { programmes } from "./programmes";
 import { rooms } from "./rooms";
 import { sessions } from "./sessions";
@@ -25,13 +29,17 @@ export const en = {
   articles,
   audit,
   bookings,
+  catalogue,
   checkIn,
   common,
+  content,
   destination,
   enquiries,
   errors,
   events,
   forms,
+  location,
+  photos,
   programmes,
   rooms,
   sessions,

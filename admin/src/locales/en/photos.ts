@@ -1,0 +1,21 @@
+export const photos = {
+  title: "Photos",
+  description: "The first photo is the cover. Drag the photos or use the arrows to reorder them.",
+  add: "Add photos",
+  hint: "or drop them here. JPEG, PNG or WebP, up to {{megabytes}} MB each.",
+  cover: "Cover",
+  photo: "Photo {{number}}",
+  moveEarlier: "Move photo {{number}} earlier",
+  moveLater: "Move photo {{number}} later",
+  remove: "Remove photo {{number}}",
+  uploading: "Uploading {{name}}",
+  progress: "{{percent}}% uploaded",
+  processing: "Preparing the photo…",
+  failed: "{{name}} wasn’t added",
+  dismiss: "Dismiss",
+  rejections: {
+    tooLarge: "It’s larger than {{megabytes}} MB. Choose a smaller copy.",
+    tooMany: "There’s room for {{maxCount}} photos. Remove one to add another.",
+    heic: "HEIC photos can’t be used. Export it as a JPEG first.",
+  },
+};

@@ -1,0 +1,51 @@
+import type { content as en } from "../en/content";
+
+export const content: typeof en = {
+  search: "Ada göre ara",
+  noMatches: "Başka bir sözcük deneyin veya filtreleri sıfırlayın.",
+  details: "Bilgiler",
+  detailsDescription: "Ziyaretçiler bunları uygulamada seçtikleri dilde okur.",
+  name: "Ad",
+  title: "Başlık",
+  description: "Açıklama",
+  type: "Tür",
+  allTypes: "Tüm türler",
+  status: "Durum",
+  anyStatus: "Tüm durumlar",
+  statuses: { published: "Yayında", archived: "Arşivde" },
+  created: "Uygulamaya eklendi",
+  phone: "Telefon",
+  phoneHint: "Örneğin 0252 123 45 67 veya + ve ülke koduyla.",
+  ageMin: "En küçük yaş",
+  ageMax: "En büyük yaş",
+  noAgeLimit: "Sınır yok",
+  ageOrder: "En küçük yaştan düşük olamaz.",
+  edit: "Düzenle: {{name}}",
+  list: {
+    moveUp: "Yukarı taşı: {{name}}",
+    moveDown: "Aşağı taşı: {{name}}",
+    remove: "Kaldır: {{name}}",
+  },
+  missing: { title: "Kayıt bulunamadı", action: "Listeye dön" },
+  archive: {
+    action: "Arşivle",
+    title: "{{name}} arşivlensin mi?",
+    description:
+      "Ziyaretçiler artık göremez ve rezervasyon yapamaz. Mevcut rezervasyonlar olduğu gibi kalır; dilediğiniz zaman arşivden çıkarabilirsiniz.",
+    success: "{{name}} arşivlendi",
+    notice: "Arşivde olduğu için ziyaretçilere gösterilmiyor.",
+  },
+  restore: { action: "Arşivden çıkar", success: "{{name}} arşivden çıkarıldı" },
+  delete: {
+    action: "Sil",
+    title: "{{name}} silinsin mi?",
+    irreversible: "Bu işlem geri alınamaz.",
+    success: "{{name}} silindi",
+    refusedTitle: "{{name}} silinemiyor",
+    refusals: {
+      has_bookings: "Saklanması gereken rezervasyonları var.",
+      in_use: "Saklanması gereken bilgi talepleri var.",
+    },
+    archiveInstead: "Bunun yerine arşivleyerek ziyaretçilerden gizleyebilirsiniz.",
+  },
+};
