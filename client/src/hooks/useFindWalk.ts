@@ -7,10 +7,11 @@ import { useMapGraphQuery } from "./map";
 import { useRoutingGraph } from "./useRoutingGraph";
 
 /** Walks honour the saved step-free preference, and the closures in force at `departsAt`. */
-export function useFindWalk(): FindWalk {
+export function useFindWalk(overrides: { stepFree?: boolean } = {}): FindWalk {
   const graph = useRoutingGraph();
   const closures = useMapGraphQuery().data?.closures;
-  const stepFree = useAtomValue(stepFreeAtom);
+  const savedStepFree = useAtomValue(stepFreeAtom);
+  const stepFree = overrides.stepFree ?? savedStepFree;
 
   return useCallback<FindWalk>(
     (from, to, departsAt) => {

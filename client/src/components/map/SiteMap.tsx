@@ -29,6 +29,7 @@ import { useMarkers } from "./useMarkers";
 const CLOSE_UP_METERS_PER_POINT = 0.42;
 /** Room for a pin and its label at each edge. */
 export const PIN_PADDING: Padding = { top: 44, bottom: 44, horizontal: 52 };
+const MIN_PIN_EDGE_DISTANCE = 42;
 const NO_LINES: MapLine[] = [];
 
 export interface MapFocus {
@@ -142,8 +143,7 @@ function useBasePolygons(fixedCamera: Camera | null, size: Size): MapPolygon[] {
 function isPinInView(pin: MapPin, camera: Camera, size: Size): boolean {
   if (PIN_VARIANTS[pin.variant].isRequired) return true;
   const { x, y } = getScreenPoint(pin.position, camera, size);
-  const { top, bottom, horizontal } = PIN_PADDING;
-  return x > horizontal && x < size.width - horizontal && y > top && y < size.height - bottom;
+  return Math.min(x, y, size.width - x, size.height - y) >= MIN_PIN_EDGE_DISTANCE;
 }
 
 const styles = StyleSheet.create({

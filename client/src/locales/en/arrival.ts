@@ -16,7 +16,7 @@ export const arrival = {
     fromLocation: "From your location",
     fromAddress: "From {{name}}",
     duration: "About {{duration}}",
-    roadDistance: "About {{distance}} by road, in light traffic",
+    roadDistance: "About {{distance}} by road. Traffic isn’t included.",
     straightLine: "{{distance}} in a straight line",
     noDuration: "We can’t estimate the drive from there. Maps will show the full route.",
     arrived: "You’re already here",

@@ -10,7 +10,7 @@ export const directions = {
   showMap: "Show the map",
   stepNumber: "Step {{number}} of {{total}}",
   callDesk: "Call information desk",
-  offline: "You’re offline. Closures were last checked {{age}} ago.",
+  offline: "You’re offline. The closure list is {{age}} old.",
   dayCount_one: "{{count}} day",
   dayCount_other: "{{count}} days",
   start: {

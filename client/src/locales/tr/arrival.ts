@@ -18,7 +18,7 @@ export const arrival: typeof en = {
     fromLocation: "Konumunuzdan",
     fromAddress: "Başlangıç: {{name}}",
     duration: "Yaklaşık {{duration}}",
-    roadDistance: "Kara yoluyla yaklaşık {{distance}}, akıcı trafikte",
+    roadDistance: "Kara yoluyla yaklaşık {{distance}}. Trafik dahil değildir.",
     straightLine: "Kuş uçuşu {{distance}}",
     noDuration: "Oradan sürüş süresini tahmin edemiyoruz. Tam rotayı Haritalar’da görebilirsiniz.",
     arrived: "Zaten buradasınız",

@@ -16,7 +16,7 @@ import { Screen } from "@/ui/components/Screen";
 import { SkeletonList } from "@/ui/components/SkeletonList";
 import { layout, spacing } from "@/ui/tokens";
 import { AddressCard } from "./AddressCard";
-import { ArrivalOptionCard } from "./ArrivalOptionCard";
+import { ArrivalCard } from "./ArrivalCard";
 import { DrivingCard } from "./DrivingCard";
 
 export function GettingHereScreen(): ReactElement {
@@ -46,6 +46,7 @@ function ArrivalGuide({ destination }: { destination: Destination }): ReactEleme
   const query = useDestinationQuery();
   const pullToRefresh = usePullToRefresh(query, useAmenitiesQuery());
   const { lat, lon, origins, arrivalOptions } = destination;
+  const kinds = [...new Set(arrivalOptions.map(option => option.kind))];
   const position = lat === null || lon === null ? null : { lat, lon };
 
   return (
@@ -63,8 +64,12 @@ function ArrivalGuide({ destination }: { destination: Destination }): ReactEleme
           <DrivingCard destination={position} origins={origins} />
         </>
       )}
-      {arrivalOptions.map(option => (
-        <ArrivalOptionCard key={option.kind + option.title} option={option} />
+      {kinds.map(kind => (
+        <ArrivalCard
+          key={kind}
+          kind={kind}
+          options={arrivalOptions.filter(option => option.kind === kind)}
+        />
       ))}
       {!position && arrivalOptions.length === 0 && (
         <EmptyState

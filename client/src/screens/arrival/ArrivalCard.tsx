@@ -1,32 +1,43 @@
-import type { ArrivalOption } from "@meltem/api-client";
+import type { ArrivalKind, ArrivalOption } from "@meltem/api-client";
 import { useNavigation } from "@react-navigation/native";
 import MapPin from "lucide-react-native/icons/map-pin";
-import type { ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAmenitiesQuery } from "@/hooks/catalogue";
 import { Card } from "@/ui/components/Card";
 import { Chip } from "@/ui/components/Chip";
+import { Divider } from "@/ui/components/Divider";
 import { IconTile } from "@/ui/components/IconTile";
 import { Text } from "@/ui/components/Text";
 import { layout, spacing } from "@/ui/tokens";
 import { ARRIVAL_KINDS } from "./arrivalKinds";
 
-export function ArrivalOptionCard({ option }: { option: ArrivalOption }): ReactElement {
+type ArrivalCardProps = { kind: ArrivalKind; options: ArrivalOption[] };
+
+/** The options of one kind, with links to where they end on the map. */
+export function ArrivalCard({ kind, options }: ArrivalCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { icon, amenityKind } = ARRIVAL_KINDS[option.kind];
+  const { icon, amenityKind } = ARRIVAL_KINDS[kind];
   const amenities = useAmenitiesQuery().data?.filter(amenity => amenity.kind === amenityKind) ?? [];
 
   return (
     <Card style={styles.card}>
-      <View style={layout.row}>
-        <IconTile icon={icon} />
-        <Text role="heading" variant="subheading" style={layout.fill}>
-          {option.title}
-        </Text>
-      </View>
-      <Text color="textSecondary">{option.text}</Text>
+      {options.map(({ title, text }, index) => (
+        <Fragment key={title}>
+          {index > 0 && <Divider />}
+          <View style={styles.option}>
+            <View style={layout.row}>
+              <IconTile icon={icon} />
+              <Text role="heading" variant="subheading" style={layout.fill}>
+                {title}
+              </Text>
+            </View>
+            <Text color="textSecondary">{text}</Text>
+          </View>
+        </Fragment>
+      ))}
       {amenities.length > 0 && (
         <View style={layout.wrap}>
           {amenities.map(({ id, title }) => (
@@ -47,5 +58,6 @@ export function ArrivalOptionCard({ option }: { option: ArrivalOption }): ReactE
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { gap: spacing.md },
+  option: { gap: spacing.sm },
 });

@@ -1,0 +1,24 @@
+import { createVenue } from "@dev/mock-server/factories/catalogue";
+import { createPoiSearch } from "./poiSearch";
+
+const searchPois = createPoiSearch(
+  ["Zeytin Konak", "İskele Balık", "Çınaraltı"].map(name => createVenue({ name })),
+  () => "",
+);
+
+describe("createPoiSearch", () => {
+  it.each(["iskele", "ISKELE", "balik", " BALIK isk", "iskela"])(
+    'finds İskele Balık for "%s"',
+    query => {
+      expect(searchPois(query).map(poi => poi.name)).toEqual(["İskele Balık"]);
+    },
+  );
+
+  it("lists everything alphabetically for a blank query", () => {
+    expect(searchPois(" ").map(poi => poi.name)).toEqual([
+      "Çınaraltı",
+      "İskele Balık",
+      "Zeytin Konak",
+    ]);
+  });
+});
