@@ -1,3 +1,4 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { createTerraceSite, loadMap } from "@test/map";
 import { renderWithProviders } from "@test/renderWithProviders";
 import { screen, waitFor } from "@testing-library/react-native";
@@ -6,7 +7,12 @@ import { StopsMap } from "./StopsMap";
 
 async function renderStops(venues, state) {
   const stops = venues.map(venue => ({ venue, departsAt: "2027-06-10T09:00:00Z" }));
-  await renderWithProviders(<StopsMap stops={stops} />, { state });
+  await renderWithProviders(
+    <NavigationContainer>
+      <StopsMap stops={stops} />
+    </NavigationContainer>,
+    { state },
+  );
   await loadMap();
 }
 

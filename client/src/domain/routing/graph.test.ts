@@ -17,9 +17,15 @@ describe("findNearestNode", () => {
     ).toBe("landing");
   });
 
-  it("skips a node on stairs for a step-free route", () => {
+  it("prefers a step-free node within GPS error for a step-free route", () => {
     expect(
-      findNearestNode(graph, createPosition(5, 5), { stepFree: true, closedEdgeIds })?.id,
+      findNearestNode(graph, createPosition(8, 0), { stepFree: true, closedEdgeIds })?.id,
     ).toBe("quay");
+  });
+
+  it("does not skip stairs that lie between the position and the step-free paths", () => {
+    expect(
+      findNearestNode(graph, createPosition(0, 0), { stepFree: true, closedEdgeIds })?.id,
+    ).toBe("landing");
   });
 });

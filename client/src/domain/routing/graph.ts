@@ -4,6 +4,7 @@ import createGraph, { type Graph, type Link } from "ngraph.graph";
 import type { Coordinates } from "../map/coordinates";
 
 const DISTANCE_ACCURACY_METERS = 0.01;
+const GPS_TOLERANCE_METERS = 10;
 
 export type RoutingGraph = Graph<MapNode, MapEdge>;
 
@@ -36,7 +37,10 @@ export function listLinks(graph: RoutingGraph, nodeId: string): Link<MapEdge>[] 
   return [...(graph.getLinks(nodeId) ?? [])];
 }
 
-/** The nearest node that has a usable edge, on any level: a GPS position has no level. */
+/**
+ * Searches every level, since a GPS position has none. A node with a usable edge is preferred, but
+ * only within GPS error: any further, and the route would skip stairs that the visitor must take.
+ */
 export function findNearestNode(
   graph: RoutingGraph,
   position: Coordinates,
@@ -47,9 +51,11 @@ export function findNearestNode(
   graph.forEachNode(({ data: node }) => {
     const meters = getDistance(position, node, DISTANCE_ACCURACY_METERS);
     if (meters >= minMeters) return;
-    if (!listLinks(graph, node.id).some(link => isEdgeUsable(link.data, constraints))) return;
+    const isUsable = listLinks(graph, node.id).some(link => isEdgeUsable(link.data, constraints));
+    const weightedMeters = isUsable ? meters : meters + GPS_TOLERANCE_METERS;
+    if (weightedMeters >= minMeters) return;
     nearestNode = node;
-    minMeters = meters;
+    minMeters = weightedMeters;
   });
   return nearestNode;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
@@ -6,11 +7,11 @@ import { useMapGraphQuery } from "@/hooks/map";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useNow } from "@/hooks/useNow";
 
-/** Keeps the closures current while it is mounted, and gives their age when offline. */
+/** Keeps the closures current while its screen is focused, and gives their age when offline. */
 export function ClosureAgeBanner(): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const query = useMapGraphQuery({ isPolling: true });
+  const query = useMapGraphQuery({ isPolling: useIsFocused() });
   const minuteCount = Math.max(
     1,
     Math.floor(getMinutesBetween(new Date(query.dataUpdatedAt), useNow())),

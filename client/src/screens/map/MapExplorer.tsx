@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PoiPickerSheet } from "@/components/map/PoiPickerSheet";
-import { SiteMap } from "@/components/map/SiteMap";
+import { PIN_PADDING, SiteMap } from "@/components/map/SiteMap";
 import { useLocationProblem } from "@/components/map/useLocationProblem";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { useSiteLocation } from "@/hooks/location";
@@ -45,7 +45,7 @@ export function MapExplorer({ params, onBack }: MapExplorerProps): ReactElement 
   const padding = {
     top: insets.top + TOOLBAR_CLEARANCE,
     bottom: bottomInset + (hasSheet ? SHEET_CLEARANCE : CONTROLS_CLEARANCE),
-    horizontal: spacing.xxl,
+    horizontal: PIN_PADDING.horizontal,
   };
 
   function clearSelection(): void {

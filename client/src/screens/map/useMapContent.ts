@@ -11,7 +11,7 @@ import type { MapLine } from "@/services/MapCanvas";
 import type { CameraTarget, LabelledPoint, MapSelection } from "./useMapSelection";
 
 /** The map opens on its busiest part, since outlying pins would shrink the rest to dots. */
-const CENTRAL_PIN_FRACTION = 0.6;
+const CENTRAL_PIN_FRACTION = 0.5;
 
 interface MapContent {
   pins: MapPin[];

@@ -29,7 +29,7 @@ export type SheetDialogProps = {
 
 const TRANSITION_DURATION_MS = 280;
 /** Points of movement before a drag moves the sheet, so that scroll views inside activate first. */
-const DRAG_THRESHOLD: [number, number] = [-16, 16];
+export const DRAG_THRESHOLD: [number, number] = [-16, 16];
 
 /** The mounted part of `Sheet`. */
 export function SheetDialog({
