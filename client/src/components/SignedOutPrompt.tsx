@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import type { SignInReason } from "@/domain/signInReason";
+import type { Action } from "@/ui/components/Button";
 import { EmptyState } from "@/ui/components/EmptyState";
 import { illustrations } from "@/ui/tokens";
 
@@ -13,6 +14,7 @@ type SignedOutPromptProps = {
   message: string;
   /** One of `illustrations`. */
   picture?: number;
+  secondaryAction?: Action;
 };
 
 export function SignedOutPrompt({
@@ -20,6 +22,7 @@ export function SignedOutPrompt({
   title,
   message,
   picture = illustrations.signIn,
+  secondaryAction,
 }: SignedOutPromptProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,6 +37,7 @@ export function SignedOutPrompt({
           label: t("signIn.action"),
           onPress: () => navigation.navigate("SignIn", { reason }),
         }}
+        secondaryAction={secondaryAction}
       />
     </ScrollView>
   );

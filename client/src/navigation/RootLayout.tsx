@@ -3,6 +3,7 @@ import { useAccountLocaleSync } from "@/hooks/account";
 import { useUpcomingBookingsQuery } from "@/hooks/bookings";
 import { useCatalogueSync } from "@/hooks/catalogue";
 import { useEventScheduleQuery } from "@/hooks/eventSchedule";
+import { usePlanQuery } from "@/hooks/plan";
 import { useNotificationSync } from "@/hooks/useNotificationSync";
 import { SheetProvider } from "@/ui/components/SheetProvider";
 
@@ -23,5 +24,6 @@ function BackgroundTasks(): null {
   useCatalogueSync();
   useEventScheduleQuery();
   useUpcomingBookingsQuery();
+  usePlanQuery();
   return null;
 }

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { Route } from "@react-navigation/native";
 import type { ParseKeys } from "i18next";
+import { useAtomValue } from "jotai";
 import type { LucideIcon } from "lucide-react-native";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Compass from "lucide-react-native/icons/compass";
@@ -10,6 +11,7 @@ import Ticket from "lucide-react-native/icons/ticket";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { tabLeaveGuardAtom } from "@/state/tabLeaveGuard";
 import { Icon } from "@/ui/components/Icon";
 import { Text } from "@/ui/components/Text";
 import { Touchable } from "@/ui/components/Touchable";
@@ -26,11 +28,20 @@ const TAB_ITEMS: Record<string, { icon: LucideIcon; labelKey: ParseKeys }> = {
 /** Unlike the library's tab bar, it has no fixed height, so it grows with the font scale. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const leaveGuard = useAtomValue(tabLeaveGuardAtom);
 
   function selectTab({ key, name, params }: Route<string>): void {
     // useScrollToTop listens for this event.
     navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
     navigation.navigate(name, params);
+  }
+
+  function handlePress(route: Route<string>, isSelected: boolean): void {
+    if (leaveGuard && !isSelected) {
+      leaveGuard.confirmLeave(() => selectTab(route));
+    } else {
+      selectTab(route);
+    }
   }
 
   return (
@@ -47,7 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-label={t(item.labelKey)}
             aria-selected={isSelected}
-            onPress={() => selectTab(route)}
+            onPress={() => handlePress(route, isSelected)}
             style={styles.tab}
           >
             <Icon icon={item.icon} size={sizes.iconLarge} color={color} />

@@ -2,12 +2,23 @@ import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
 import type { Action } from "./components/Button";
 
-type ToastOptions = { message: string; type?: "success" | "error"; action?: Action };
+type ToastOptions = {
+  message: string;
+  type?: "success" | "error";
+  action?: Action;
+  /** `top` keeps the toast off controls that the visitor needs next. */
+  position?: "bottom" | "top";
+};
 
 const TOAST_DURATION_MS = 4000;
 const TOAST_WITH_ACTION_DURATION_MS = 8000;
 
-export function showToast({ message, type = "success", action }: ToastOptions): void {
+export function showToast({
+  message,
+  type = "success",
+  action,
+  position = "bottom",
+}: ToastOptions): void {
   function runAction(): void {
     Toast.hide();
     action?.onPress();
@@ -15,6 +26,7 @@ export function showToast({ message, type = "success", action }: ToastOptions): 
 
   Toast.show({
     type,
+    position,
     text1: message,
     visibilityTime: action ? TOAST_WITH_ACTION_DURATION_MS : TOAST_DURATION_MS,
     props: { action: action && { label: action.label, onPress: runAction } },

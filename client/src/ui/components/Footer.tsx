@@ -16,12 +16,20 @@ type FooterProps = {
   hint?: string;
   /** A `Notice` above the buttons, such as the error of a failed submission. */
   notice?: ReactNode;
+  /** For a tab's root screen, where the tab bar already covers the bottom inset. */
+  aboveTabBar?: boolean;
 };
 
 /** Render it after the scroll view. It stays above the home bar and the keyboard. */
-export function Footer({ children, summary, hint, notice }: FooterProps): ReactElement {
+export function Footer({
+  children,
+  summary,
+  hint,
+  notice,
+  aboveTabBar = false,
+}: FooterProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const paddingBottom = Math.max(insets.bottom + spacing.xs, spacing.md);
+  const paddingBottom = aboveTabBar ? spacing.md : Math.max(insets.bottom + spacing.xs, spacing.md);
 
   return (
     <KeyboardStickyView offset={{ opened: paddingBottom - spacing.md }}>

@@ -37,7 +37,7 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       config={toastConfig}
-      position="bottom"
+      topOffset={insets.top + spacing.xs}
       bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
       keyboardOffset={BOTTOM_BAR_CLEARANCE}
     />

@@ -1,0 +1,54 @@
+import type { LucideIcon } from "lucide-react-native";
+import ListCheck from "lucide-react-native/icons/list-check";
+import ListPlus from "lucide-react-native/icons/list-plus";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { getPlanDay } from "@/domain/plan/dates";
+import { getTargetDate, isTargetPlanned, type PlanTarget } from "@/domain/plan/target";
+import { usePlanQuery } from "@/hooks/plan";
+import { useIsSignedIn } from "@/hooks/session";
+import { useOpenPlan } from "@/hooks/useOpenPlan";
+import { useRequireSignIn } from "@/hooks/useRequireSignIn";
+import type { Action } from "@/ui/components/Button";
+import { AddToPlanSheet } from "./AddToPlanSheet";
+
+type PlanAction = Action & { icon: LucideIcon };
+
+type AddToPlanProps = {
+  target: PlanTarget;
+  /** Renders the control, such as an `ActionTile` or a `Button`. */
+  children(action: PlanAction): ReactNode;
+};
+
+/** "Add to plan", or "View in plan" for a booking or a session that is in it already. */
+export function AddToPlan({ target, children }: AddToPlanProps): ReactElement {
+  const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
+  const requireSignIn = useRequireSignIn("plan");
+  const openPlan = useOpenPlan();
+  const days = usePlanQuery().data ?? [];
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function getAction(): PlanAction {
+    if (!("venue" in target)) {
+      const { date, items } = getPlanDay(days, getTargetDate(target));
+      if (isTargetPlanned(target, items)) {
+        return { label: t("plan.viewInPlan"), icon: ListCheck, onPress: () => openPlan(date) };
+      }
+    }
+    return {
+      label: t("plan.addToPlan"),
+      icon: ListPlus,
+      onPress: () => requireSignIn(() => setIsSheetOpen(true)),
+    };
+  }
+
+  return (
+    <>
+      {children(getAction())}
+      {isSheetOpen && isSignedIn && (
+        <AddToPlanSheet target={target} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { type ComponentProps, type ReactElement, useRef } from "react";
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from "react-native";
+import { ChoiceTile } from "@/ui/components/ChoiceTile";
+import { sizes, spacing } from "@/ui/tokens";
+
+type TimeOption = Omit<ComponentProps<typeof ChoiceTile>, "onPress"> & { value: number };
+
+type TimeStripProps = {
+  "aria-label": string;
+  options: TimeOption[];
+  value: number;
+  onChange(value: number): void;
+};
+
+const TILE_GAP = spacing.sm;
+
+/** One scrolling row of hours or minutes. It opens with `value` in the middle. */
+export function TimeStrip({ options, value, onChange, ...props }: TimeStripProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const tileWidth = sizes.field * Math.max(1, useWindowDimensions().fontScale);
+
+  function centerValue({ nativeEvent }: LayoutChangeEvent): void {
+    const index = options.findIndex(option => option.value === value);
+    const x = index * (tileWidth + TILE_GAP) - (nativeEvent.layout.width - tileWidth) / 2;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, x), animated: false });
+  }
+
+  return (
+    <ScrollView
+      {...props}
+      ref={scrollViewRef}
+      role="radiogroup"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onLayout={centerValue}
+      contentContainerStyle={{ gap: TILE_GAP }}
+    >
+      {options.map(({ value: optionValue, ...tileProps }) => (
+        <View key={optionValue} style={{ width: tileWidth }}>
+          <ChoiceTile
+            {...tileProps}
+            selected={optionValue === value}
+            onPress={() => onChange(optionValue)}
+          />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}

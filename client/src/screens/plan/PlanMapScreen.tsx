@@ -1,0 +1,91 @@
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MapDataState } from "@/components/map/MapDataState";
+import { StopSummary } from "@/components/plan/StopSummary";
+import { TimelineMap } from "@/components/plan/TimelineMap";
+import { useDescribeStop } from "@/components/plan/useDescribeStop";
+import { useOpenStop } from "@/components/plan/useOpenStop";
+import { buildTimeline, listMappedStops, type TimelineStop } from "@/domain/plan/timeline";
+import type { IsoDate } from "@/domain/time";
+import { useFormatters } from "@/hooks/useFormatters";
+import { usePlanDraft } from "@/hooks/usePlanDraft";
+import { usePlanFormatters } from "@/hooks/usePlanFormatters";
+import { useTimelineSources } from "@/hooks/useTimelineSources";
+import { BackHeader } from "@/ui/components/BackHeader";
+import { Screen } from "@/ui/components/Screen";
+import { Touchable } from "@/ui/components/Touchable";
+import { joinLabels } from "@/ui/joinLabels";
+import { colors, radii, spacing } from "@/ui/tokens";
+import { usePlanDate } from "./usePlanDate";
+
+const STOP_WIDTH = 272;
+
+/** Shows the day as it is on the Plan tab, with any unsaved edits. */
+export function PlanMapScreen({
+  route,
+}: StaticScreenProps<{ date?: IsoDate } | undefined>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { formatLongDate } = useFormatters();
+  const { formatSummary, formatTimes } = usePlanFormatters();
+  const describeStop = useDescribeStop();
+  const openStop = useOpenStop();
+  const sources = useTimelineSources();
+  const date = usePlanDate(route.params?.date).value;
+  const { items } = usePlanDraft(date);
+  const stops = useMemo(() => buildTimeline(date, items, sources), [date, items, sources]);
+
+  function renderStop(stop: TimelineStop, index: number): ReactElement {
+    const summary = describeStop(stop);
+    const title = `${index + 1}. ${summary.title}`;
+    const times = formatTimes(stop.item);
+    return (
+      <Touchable
+        key={stop.item.id}
+        aria-label={joinLabels(title, times)}
+        onPress={() => openStop(stop)}
+        style={styles.stop}
+      >
+        <StopSummary {...summary} title={title} overline={times} />
+      </Touchable>
+    );
+  }
+
+  return (
+    <Screen background="surface">
+      <BackHeader
+        title={formatLongDate(date)}
+        subtitle={formatSummary(stops)}
+        backLabel={t("common.back")}
+        onBack={navigation.goBack}
+      />
+      <MapDataState header={null}>
+        <TimelineMap interactive stops={stops} />
+      </MapDataState>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={[styles.stops, { marginBottom: insets.bottom }]}
+        contentContainerStyle={styles.stopsContent}
+      >
+        {listMappedStops(stops).map(renderStop)}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stops: { flexGrow: 0, flexShrink: 0 },
+  stopsContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  stop: {
+    width: STOP_WIDTH,
+    justifyContent: "center",
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.field,
+  },
+});
