@@ -24,3 +24,7 @@ export async function selectTab(name: string) {
 export function findQrCode() {
   return screen.findByRole("img", { name: "QR code" });
 }
+
+export async function toggleCheckbox(name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole("checkbox", { name }));
+}

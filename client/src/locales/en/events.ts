@@ -33,6 +33,7 @@ export const events = {
     omittedAges_one: "{{range}} only, so your child aged {{ages}} isn’t included.",
     omittedAges_other: "{{range}} only, so your children aged {{ages}} aren’t included.",
   },
+  finalBooking: "Starts soon: no changes or cancelling in the app",
   changingBooking: "You’re changing your booking",
   reserveCount_one: "Reserve {{count}} place",
   reserveCount_other: "Reserve {{count}} places",

@@ -36,6 +36,7 @@ export const events: typeof en = {
     omittedAges_other:
       "Yalnızca {{range}} için olduğundan {{ages}} yaşındaki çocuklarınız eklenmedi.",
   },
+  finalBooking: "Uygulamadan değiştirilemez ve iptal edilemez",
   changingBooking: "Rezervasyonunuzu değiştiriyorsunuz",
   reserveCount_one: "{{count}} kişilik yer ayırt",
   reserveCount_other: "{{count}} kişilik yer ayırt",

@@ -1,5 +1,4 @@
 import type { Booking, BookingLimits, Event, Venue } from "@meltem/api-client";
-import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,11 +7,10 @@ import { NoteField } from "@/components/booking/NoteField";
 import { DetailScreen } from "@/components/DetailScreen";
 import { DiscardGuard } from "@/components/DiscardGuard";
 import { ShareButton } from "@/components/ShareButton";
-import { countGuests, createInitialParty, getBookedParty } from "@/domain/events/party";
+import { countGuests } from "@/domain/events/party";
 import { isSoldOut } from "@/domain/events/sessions";
 import { joinFacts } from "@/domain/joinFacts";
 import { useBookingFormatters } from "@/hooks/useBookingFormatters";
-import { childAgesAtom } from "@/state/childAges";
 import { CheckList } from "@/ui/components/CheckList";
 import { Divider } from "@/ui/components/Divider";
 import { Notice } from "@/ui/components/Notice";
@@ -26,13 +24,14 @@ import { PartyFields } from "./PartyFields";
 import { ProgrammeLink } from "./ProgrammeLink";
 import { ReserveFooter } from "./ReserveFooter";
 import { SessionPicker } from "./SessionPicker";
+import { useParty } from "./useParty";
 import { useSessionSelection } from "./useSessionSelection";
 
 type EventDetailProps = {
   event: Event;
   venue: Venue;
   limits: BookingLimits;
-  initialSessionId: string | undefined;
+  routeParams: { sessionId?: string };
   /** The booking that is being changed. */
   booking: Booking | undefined;
 };
@@ -41,22 +40,17 @@ export function EventDetail({
   event,
   venue,
   limits,
-  initialSessionId,
+  routeParams,
   booking,
 }: EventDetailProps): ReactElement {
   const { t } = useTranslation();
   const { formatParty, formatSchedule } = useBookingFormatters();
-  const savedAges = useAtomValue(childAgesAtom);
-  const [party, setParty] = useState(() =>
-    booking
-      ? getBookedParty(booking)
-      : createInitialParty(event, savedAges, limits.maxSessionGuests),
-  );
+  const [party, setParty] = useParty(event, limits, booking);
   const [note, setNote] = useState(booking?.note ?? "");
   const guestCount = countGuests(party);
   const selection = useSessionSelection({
     eventId: event.id,
-    initialSessionId,
+    routeParams,
     guestCount,
     booking,
   });
@@ -72,6 +66,7 @@ export function EventDetail({
       }
       footer={
         <ReserveFooter
+          limits={limits}
           event={event}
           selection={selection}
           party={party}
@@ -93,7 +88,12 @@ export function EventDetail({
       {event.boat && (
         <BoatFacts boat={event.boat} pier={venue} session={session ?? sessions?.[0]} />
       )}
-      <SessionPicker event={event} selection={selection} bookedSessionId={booking?.refId} />
+      <SessionPicker
+        event={event}
+        selection={selection}
+        guestCount={guestCount}
+        bookedSessionId={booking?.refId}
+      />
       {sessions?.length !== 0 && (
         <>
           <PartyFields

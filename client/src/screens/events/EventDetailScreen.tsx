@@ -16,7 +16,7 @@ type EventDetailParams = { eventId: string; sessionId?: string; bookingId?: stri
 
 /** Shows and books an event, a workshop, a play session, a package or a boat. */
 export function EventDetailScreen({ route }: StaticScreenProps<EventDetailParams>): ReactElement {
-  const { eventId, sessionId, bookingId } = route.params;
+  const { eventId, bookingId } = route.params;
   const isSignedIn = useIsSignedIn();
   const eventQuery = useEventQuery(eventId);
   const venueQuery = useVenueQuery(eventQuery.data?.venueId ?? "");
@@ -42,13 +42,11 @@ export function EventDetailScreen({ route }: StaticScreenProps<EventDetailParams
         event &&
         venue &&
         limits && (
-          // The key resets the form when a link names another session.
           <EventDetail
-            key={sessionId}
             event={event}
             venue={venue}
             limits={limits}
-            initialSessionId={sessionId ?? booking?.refId}
+            routeParams={route.params}
             booking={booking}
           />
         )

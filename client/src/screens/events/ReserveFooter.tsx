@@ -1,8 +1,9 @@
-import type { Event } from "@meltem/api-client";
+import type { BookingLimits, Event } from "@meltem/api-client";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { match } from "ts-pattern";
 import { BookingFooter } from "@/components/booking/BookingFooter";
+import { getChangeDeadline, hasDeadlinePassed } from "@/domain/bookings";
 import { formatAgeRange } from "@/domain/events/eventLabels";
 import {
   countGuests,
@@ -14,10 +15,12 @@ import { joinFacts } from "@/domain/joinFacts";
 import { useBookingFormatters } from "@/hooks/useBookingFormatters";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useIsOffline } from "@/hooks/useIsOffline";
+import { useNow } from "@/hooks/useNow";
 import type { SessionSelection } from "./useSessionSelection";
 
 type ReserveFooterProps = {
   event: Event;
+  limits: BookingLimits;
   selection: SessionSelection;
   party: Party;
   note: string;
@@ -27,6 +30,7 @@ type ReserveFooterProps = {
 /** Above the button is the selection, or the reason why it cannot be booked. */
 export function ReserveFooter({
   event,
+  limits,
   selection: { session, sessions },
   party,
   note,
@@ -36,14 +40,24 @@ export function ReserveFooter({
   const { formatDateTime } = useFormatters();
   const { formatParty } = useBookingFormatters();
   const isOffline = useIsOffline();
+  const now = useNow();
   const guests = countGuests(party);
   const problem = findSelectionProblem(event, session, party);
   const startLabel = session && formatDateTime(session.startsAt);
 
+  // The deadline notice may be scrolled out of view, so a final booking is flagged here too.
+  function formatSelection(): string {
+    const summary = joinFacts(
+      startLabel,
+      formatParty({ guests, children: party.childAges.length }),
+    );
+    const isFinal =
+      session && hasDeadlinePassed(getChangeDeadline(event.kind, session.startsAt, limits), now);
+    return isFinal ? `${summary}\n${t("events.finalBooking")}` : summary;
+  }
+
   const hint = match(problem)
-    .with(undefined, () =>
-      joinFacts(startLabel, formatParty({ guests, children: party.childAges.length })),
-    )
+    .with(undefined, formatSelection)
     .with("noSession", () =>
       t(sessions?.length === 0 ? "events.problems.notScheduled" : "events.problems.noSession"),
     )

@@ -17,6 +17,7 @@ import type { SessionSelection } from "./useSessionSelection";
 type SessionPickerProps = {
   event: Event;
   selection: SessionSelection;
+  guestCount: number;
   bookedSessionId: string | undefined;
 };
 
@@ -27,6 +28,7 @@ const SKELETON_ROW_HEIGHT = 60;
 export function SessionPicker({
   event,
   selection,
+  guestCount,
   bookedSessionId,
 }: SessionPickerProps): ReactElement {
   const { t } = useTranslation();
@@ -74,6 +76,7 @@ export function SessionPicker({
               key={session.id}
               event={event}
               session={session}
+              guestCount={guestCount}
               showsDate={date === undefined}
               isBooked={session.id === bookedSessionId}
               selected={session.id === selection.session?.id}

@@ -2,6 +2,7 @@ import type { Event } from "@meltem/api-client";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CapacityBadge } from "@/components/event/CapacityBadge";
+import { NotifyMeButton } from "@/components/notifications/NotifyMeButton";
 import { formatCapacity } from "@/domain/events/eventLabels";
 import { isSoldOut, type ScheduledSession } from "@/domain/events/sessions";
 import { joinFacts } from "@/domain/joinFacts";
@@ -13,6 +14,7 @@ import { joinLabels } from "@/ui/joinLabels";
 type SessionRowProps = {
   event: Event;
   session: ScheduledSession;
+  guestCount: number;
   showsDate: boolean;
   /** The booking that is being changed is in this session. */
   isBooked: boolean;
@@ -23,6 +25,7 @@ type SessionRowProps = {
 export function SessionRow({
   event: { boat },
   session,
+  guestCount,
   showsDate,
   isBooked,
   selected,
@@ -44,6 +47,14 @@ export function SessionRow({
       subtitle={joinFacts(showsDate ? times : undefined, ...details)}
       aria-label={joinLabels(date, times, ...details, formatCapacity(session.remainingCapacity, t))}
       trailing={<CapacityBadge remainingCapacity={session.remainingCapacity} />}
+      action={
+        isSoldOut(session) && (
+          <NotifyMeButton
+            request={{ kind: "session", sessionId: session.id, quantity: guestCount }}
+            subject={joinLabels(date, times)}
+          />
+        )
+      }
       selected={selected}
       disabled={isSoldOut(session)}
       onPress={onPress}

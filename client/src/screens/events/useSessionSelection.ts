@@ -1,6 +1,6 @@
 import type { Booking, EventSession } from "@meltem/api-client";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import {
   findDefaultSession,
   listUpcomingSessions,
@@ -20,7 +20,7 @@ const SESSION_DAYS_AHEAD = 366;
 
 interface SessionSelectionOptions {
   eventId: string;
-  initialSessionId: string | undefined;
+  routeParams: { sessionId?: string };
   guestCount: number;
   /** The booking that is being changed. */
   booking: Booking | undefined;
@@ -69,15 +69,23 @@ function useUpcomingSessions(
 
 export function useSessionSelection({
   eventId,
-  initialSessionId,
+  routeParams,
   guestCount,
   booking,
 }: SessionSelectionOptions): SessionSelection {
   const { query, sessions } = useUpcomingSessions(eventId, booking);
   const [choice, setChoice] = useState<{ sessionId?: string; date?: IsoDate }>({
-    sessionId: initialSessionId,
+    sessionId: routeParams.sessionId ?? booking?.refId,
   });
   const session = sessions?.find(({ id }) => id === choice.sessionId);
+
+  // A link can name a session while the screen is open, such as an alert that places are free.
+  const { refetch } = query;
+  useEffect(() => {
+    if (!routeParams.sessionId) return;
+    setChoice({ sessionId: routeParams.sessionId });
+    refetch({ cancelRefetch: false });
+  }, [routeParams, refetch]);
 
   function selectSession({ id, date }: ScheduledSession): void {
     setChoice({ sessionId: id, date });
