@@ -217,6 +217,7 @@ CREATE TABLE "photos" (
 	"thumbhash" text NOT NULL,
 	"list_image" "bytea" NOT NULL,
 	"full_image" "bytea" NOT NULL,
+	"unused_since" timestamp with time zone,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint

@@ -39,8 +39,8 @@ interface SessionTarget extends SeatTarget, AdmissionRules {
 const isVenueBookable = sql<boolean>`${venues.bookable} and ${venues.archivedAt} is null`;
 
 /**
- * These reads lock no capacity. Their key share lock, which the booking's foreign keys take anyway,
- * only keeps the venue or room type from being deleted before the booking is stored.
+ * These reads lock no capacity. Their key share lock only keeps the venue, room type or event from
+ * being deleted, and an event from changing its kind or venue, before the booking is stored.
  */
 @Injectable()
 export class BookingTargetsRepository {
@@ -109,7 +109,7 @@ export class BookingTargetsRepository {
       .innerJoin(events, eq(events.id, eventSessions.eventId))
       .innerJoin(venues, eq(venues.id, events.venueId))
       .where(eq(eventSessions.id, id))
-      .for("key share", { of: venues });
+      .for("key share", { of: [venues, events] });
     return session;
   }
 }

@@ -1,4 +1,5 @@
-import { Module } from "@nestjs/common";
+import { Module, type OnModuleInit } from "@nestjs/common";
+import { JobWorker } from "../jobs/job-worker.js";
 import { PhotosController } from "./photos.controller.js";
 import { PhotosRepository } from "./photos.repository.js";
 import { PhotosService } from "./photos.service.js";
@@ -9,4 +10,15 @@ import { StaffPhotosController } from "./staff-photos.controller.js";
   providers: [PhotosRepository, PhotosService],
   exports: [PhotosService],
 })
-export class PhotosModule {}
+export class PhotosModule implements OnModuleInit {
+  constructor(
+    private readonly jobWorker: JobWorker,
+    private readonly photosService: PhotosService,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobWorker.registerSchedule("purge-unused-photos", "37 * * * *", () =>
+      this.photosService.purgeUnusedPhotos(new Date()),
+    );
+  }
+}

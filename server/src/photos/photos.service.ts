@@ -1,4 +1,5 @@
 import { Inject, Injectable } from "@nestjs/common";
+import { subHours } from "date-fns/subHours";
 import type { Staff } from "../access/principals.js";
 import { recordAuditEntry } from "../audit/record-audit-entry.js";
 import { ProblemException } from "../common/problem.js";
@@ -9,6 +10,9 @@ import { encodePhoto } from "./encode-photo.js";
 import { toStaffPhoto } from "./photo.mapper.js";
 import { PhotosRepository } from "./photos.repository.js";
 import type { PhotoSize, StaffPhoto } from "./photos.schemas.js";
+
+/** Covers an editor left open after an upload, and catalogues that phones have cached. */
+const UNUSED_PHOTO_RETENTION_HOURS = 24;
 
 @Injectable()
 export class PhotosService {
@@ -33,7 +37,7 @@ export class PhotosService {
 
   /** The value for a `photos` column, in the order of `photoIds`. */
   async resolveReferences(executor: Executor, photoIds: string[]): Promise<PhotoReference[]> {
-    const references = await this.repository.listReferences(executor, photoIds);
+    const references = await this.repository.markAsUsed(executor, photoIds);
     return photoIds.map(photoId => {
       const reference = references.find(({ id }) => id === photoId);
       if (!reference) {
@@ -41,6 +45,11 @@ export class PhotosService {
       }
       return reference;
     });
+  }
+
+  async purgeUnusedPhotos(now: Date): Promise<void> {
+    await this.repository.refreshUnusedSince(now);
+    await this.repository.deletePhotosUnusedSince(subHours(now, UNUSED_PHOTO_RETENTION_HOURS));
   }
 
   async getImage(id: string, size: PhotoSize): Promise<Buffer> {

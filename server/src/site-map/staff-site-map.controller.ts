@@ -26,6 +26,8 @@ import {
 } from "./import/import.schemas.js";
 import { MapImportService } from "./import/map-import.service.js";
 import { readUploadedSiteMap } from "./import/read-uploaded-site-map.js";
+import { type MapGraph, mapGraphSchema } from "./site-map.schemas.js";
+import { SiteMapService } from "./site-map.service.js";
 
 @StaffOnly("administrator")
 @Controller("staff/map")
@@ -33,7 +35,15 @@ export class StaffSiteMapController {
   constructor(
     private readonly closuresService: ClosuresService,
     private readonly mapImportService: MapImportService,
+    private readonly siteMapService: SiteMapService,
   ) {}
+
+  /** Unlike `GET /map/graph` it is not cached, so an import shows in the next response. */
+  @Get()
+  @Responds(mapGraphSchema)
+  getStaffMapGraph(@RequestLocale() locale: Locale): Promise<MapGraph> {
+    return this.siteMapService.getMapGraph(locale);
+  }
 
   /** Returns what importing the file would produce, and stores nothing. */
   @Post("preview")

@@ -1,5 +1,6 @@
 import { daysInWeek } from "date-fns/constants";
 import { z } from "zod";
+import { areUnique } from "../common/are-unique.js";
 import { weekdaySchema } from "../common/date-range.js";
 import { dateSchema, idSchema, timeSchema, versionSchema } from "../common/field.schemas.js";
 import { mealSchema } from "../venues/meal.schemas.js";
@@ -81,7 +82,3 @@ export type SaveTableScheduleRequest = z.infer<typeof saveTableScheduleRequestSc
 export type StaffTableSchedule = z.infer<typeof staffTableScheduleSchema>;
 export type StaffTableSlotsQuery = z.infer<typeof staffTableSlotsQuerySchema>;
 export type StaffTableSlot = z.infer<typeof staffTableSlotSchema>;
-
-function areUnique(keys: string[]): boolean {
-  return new Set(keys).size === keys.length;
-}

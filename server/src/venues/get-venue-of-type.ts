@@ -3,13 +3,20 @@ import { ProblemException } from "../common/problem.js";
 import type { Executor } from "../database/database.js";
 import { type VenueRow, venues } from "../database/schema/venues.js";
 
-/** Only hotels have rooms, and only restaurants have table slots. */
+/**
+ * Only hotels have rooms, and only restaurants have table slots. In a transaction, the lock keeps
+ * the type from changing until the commit.
+ */
 export async function getVenueOfType(
   executor: Executor,
   venueId: string,
   expectedType: VenueRow["type"],
 ): Promise<VenueRow> {
-  const [venue] = await executor.select().from(venues).where(eq(venues.id, venueId));
+  const [venue] = await executor
+    .select()
+    .from(venues)
+    .where(eq(venues.id, venueId))
+    .for("key share");
   if (!venue) {
     throw new ProblemException("not_found", `Venue ${venueId} does not exist`);
   }

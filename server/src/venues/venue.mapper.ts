@@ -10,6 +10,7 @@ interface VenueWithRelations extends VenueRow {
   meals: Meal[];
   /** In ascending order of `nightlyRate`. */
   roomTypes: RoomTypeRow[];
+  lowestRate: string | null;
 }
 
 export function toVenue(row: VenueWithRelations, locale: Locale): Venue {
@@ -53,7 +54,7 @@ function toHotelDetails(row: VenueWithRelations, locale: Locale): HotelDetails {
   return {
     checkInTime: row.checkInTime,
     checkOutTime: row.checkOutTime,
-    lowestRate: row.roomTypes[0]?.nightlyRate ?? null,
+    lowestRate: row.lowestRate,
     roomTypes: row.roomTypes.map(roomType => toRoomType(roomType, locale)),
   };
 }

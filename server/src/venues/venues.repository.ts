@@ -1,8 +1,10 @@
 import { Inject, Injectable } from "@nestjs/common";
-import { isNull } from "drizzle-orm";
+import { and, between, eq, isNull, lt, sql } from "drizzle-orm";
+import { MAX_CHECK_IN_DAYS_AHEAD } from "../bookings/booking-limits.js";
+import { addDaysToDate } from "../common/istanbul-time.js";
 import type { Database } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
-import { type RoomTypeRow, roomTypes } from "../database/schema/rooms.js";
+import { roomNights, type RoomTypeRow, roomTypes } from "../database/schema/rooms.js";
 import { type Meal, tableSchedules } from "../database/schema/tables.js";
 import { type VenueRow, venues } from "../database/schema/venues.js";
 
@@ -24,6 +26,27 @@ export class VenuesRepository {
       .from(roomTypes)
       .where(isNull(roomTypes.archivedAt))
       .orderBy(roomTypes.nightlyRate, roomTypes.id);
+  }
+
+  /** Each hotel's lowest rate among the nights on which a visitor can still check in. */
+  listLowestRates(today: string): Promise<{ venueId: string; rate: string }[]> {
+    return this.database
+      .select({
+        venueId: roomTypes.venueId,
+        rate: sql<string>`min(coalesce(${roomNights.rate}, ${roomTypes.nightlyRate}))`,
+      })
+      .from(roomNights)
+      .innerJoin(roomTypes, eq(roomTypes.id, roomNights.roomTypeId))
+      .innerJoin(venues, eq(venues.id, roomTypes.venueId))
+      .where(
+        and(
+          eq(venues.bookable, true),
+          isNull(roomTypes.archivedAt),
+          between(roomNights.date, today, addDaysToDate(today, MAX_CHECK_IN_DAYS_AHEAD)),
+          lt(roomNights.bookedCount, roomNights.capacity),
+        ),
+      )
+      .groupBy(roomTypes.venueId);
   }
 
   /** Sorted as the enum is declared: from breakfast to dinner. */

@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { weekdaySchema } from "../common/date-range.js";
 import { dateSchema, moneySchema, timeSchema } from "../common/field.schemas.js";
 import {
   CUISINES,
@@ -11,6 +10,7 @@ import { photoSchema } from "../photos/photos.schemas.js";
 import { roomTypeSchema } from "../rooms/room-type.schemas.js";
 import { locationFields } from "./location.schemas.js";
 import { mealSchema } from "./meal.schemas.js";
+import { openingHourSchema, openingPeriodSchema } from "./opening-hours.schemas.js";
 
 export const venueTypeSchema = z.enum(venueTypeEnum.enumValues).meta({ id: "VenueType" });
 
@@ -19,14 +19,6 @@ export const venueCategorySchema = z.enum(VENUE_CATEGORIES).meta({ id: "VenueCat
 export const cuisineSchema = z.enum(CUISINES).meta({ id: "Cuisine" });
 
 export const venueFeatureSchema = z.enum(VENUE_FEATURES).meta({ id: "VenueFeature" });
-
-const openingPeriodSchema = z
-  .object({ opens: timeSchema, closes: timeSchema, closesNextDay: z.boolean() })
-  .meta({ id: "OpeningPeriod" });
-
-const openingHourSchema = openingPeriodSchema
-  .extend({ weekday: weekdaySchema })
-  .meta({ id: "OpeningHour" });
 
 const openingExceptionSchema = z
   .object({
@@ -42,7 +34,9 @@ const hotelDetailsSchema = z
   .object({
     checkInTime: timeSchema,
     checkOutTime: timeSchema,
-    lowestRate: moneySchema.nullable().describe("The lowest nightlyRate; null without room types"),
+    lowestRate: moneySchema
+      .nullable()
+      .describe("The lowest rate of a night that can be booked now; null if there is none"),
     roomTypes: z.array(roomTypeSchema).describe("In ascending order of nightlyRate"),
   })
   .meta({ id: "HotelDetails" });

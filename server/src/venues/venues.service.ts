@@ -1,4 +1,5 @@
 import { Injectable } from "@nestjs/common";
+import { toIstanbulDate } from "../common/istanbul-time.js";
 import type { Locale } from "../database/schema/columns.js";
 import { toVenue } from "./venue.mapper.js";
 import { VenuesRepository } from "./venues.repository.js";
@@ -9,15 +10,17 @@ export class VenuesService {
   constructor(private readonly repository: VenuesRepository) {}
 
   async listVenues(locale: Locale): Promise<Venue[]> {
-    const [venueRows, roomTypeRows, mealRows] = await Promise.all([
+    const [venueRows, roomTypeRows, mealRows, rateRows] = await Promise.all([
       this.repository.listActiveVenues(),
       this.repository.listActiveRoomTypes(),
       this.repository.listScheduledMeals(),
+      this.repository.listLowestRates(toIstanbulDate(new Date())),
     ]);
     return venueRows.map(venue => {
       const roomTypes = roomTypeRows.filter(row => row.venueId === venue.id);
       const meals = mealRows.filter(row => row.venueId === venue.id).map(row => row.meal);
-      return toVenue({ ...venue, roomTypes, meals }, locale);
+      const lowestRate = rateRows.find(row => row.venueId === venue.id)?.rate ?? null;
+      return toVenue({ ...venue, roomTypes, meals, lowestRate }, locale);
     });
   }
 }

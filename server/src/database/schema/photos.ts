@@ -1,4 +1,4 @@
-import { customType, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { customType, pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
 import { createdAtColumn } from "./columns.js";
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });
@@ -10,5 +10,7 @@ export const photos = pgTable("photos", {
   /** WebP, as is `fullImage`. */
   listImage: bytea().notNull(),
   fullImage: bytea().notNull(),
+  /** When the purge first found that no content references the photo. */
+  unusedSince: timestamp({ withTimezone: true }),
   createdAt: createdAtColumn,
 });

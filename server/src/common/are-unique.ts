@@ -1,0 +1,3 @@
+export function areUnique(keys: string[]): boolean {
+  return new Set(keys).size === keys.length;
+}
