@@ -1,4 +1,4 @@
-import { atom } from "jotai";
+import { createVisitorAtom } from "./visitorAtom";
 
 /** The bedroom counts that Living shows. Empty means all. */
-export const bedroomFilterAtom = atom<number[]>([]);
+export const bedroomFilterAtom = createVisitorAtom<number[]>([]);

@@ -1,5 +1,5 @@
-import { atom } from "jotai";
 import type { StayCriteria } from "@/domain/stay";
+import { createVisitorAtom } from "./visitorAtom";
 
 /** The latest dates and party, so that the visitor enters them once for every hotel and room. */
-export const stayCriteriaAtom = atom<StayCriteria>({});
+export const stayCriteriaAtom = createVisitorAtom<StayCriteria>({});

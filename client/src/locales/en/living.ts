@@ -16,7 +16,8 @@ export const living = {
     nameInvalid: "Enter your name, in up to {{max}} characters",
     phone: "Phone",
     phoneHint: "Outside Türkiye? Start with + and your country code.",
-    phoneInvalid: "Enter a phone number, such as 0532 000 00 00 or +44 20 7946 0000",
+    phoneInvalid:
+      "Enter a phone number, such as 0532 000 00 00. Outside Türkiye, start with + and your country code.",
     message: "Message",
     messagePlaceholder: "Ask about prices, floor plans or a viewing",
     messageInvalid: "Write between {{min}} and {{max}} characters",

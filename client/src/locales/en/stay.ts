@@ -63,6 +63,7 @@ export const stay = {
     searchAllHotels: "Search all hotels",
   },
   room: {
+    kind: "Type",
     size: "Size",
     view: "View",
     upTo: "Up to {{max}}",

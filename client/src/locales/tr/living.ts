@@ -18,7 +18,8 @@ export const living: typeof en = {
     nameInvalid: "Adınızı en fazla {{max}} karakterle yazın",
     phone: "Telefon",
     phoneHint: "Yurt dışı numaralarını + ve ülke koduyla yazın.",
-    phoneInvalid: "0532 000 00 00 ya da +44 20 7946 0000 gibi bir telefon numarası girin",
+    phoneInvalid:
+      "0532 000 00 00 gibi bir numara girin. Yurt dışı numaralarını + ve ülke koduyla yazın.",
     message: "Mesaj",
     messagePlaceholder: "Fiyatları, kat planlarını sorun ya da randevu isteyin",
     messageInvalid: "En az {{min}}, en fazla {{max}} karakter yazın",

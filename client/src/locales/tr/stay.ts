@@ -67,6 +67,7 @@ export const stay: typeof en = {
     searchAllHotels: "Tüm otellerde ara",
   },
   room: {
+    kind: "Oda tipi",
     size: "Büyüklük",
     view: "Manzara",
     upTo: "En fazla {{max}}",

@@ -28,5 +28,7 @@ export const stayScreens = {
   RoomConfirm: createStackScreen({
     screen: RoomConfirmScreen,
     linking: { path: "room-types/:roomTypeId/confirm", parse },
+    // The typed note belongs to one booking.
+    getId: ({ params }) => params.bookingId,
   }),
 };

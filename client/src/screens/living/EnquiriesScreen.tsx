@@ -1,52 +1,40 @@
-import { useNavigation } from "@react-navigation/native";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CardList } from "@/components/CardList";
 import { QueryState } from "@/components/QueryState";
-import { SignedOutPrompt } from "@/components/SignedOutPrompt";
+import { SignedInScreen } from "@/components/SignedInScreen";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { useEnquiriesQuery } from "@/hooks/enquiries";
-import { useIsSignedIn } from "@/hooks/session";
 import { useOpenExplore } from "@/hooks/useOpenExplore";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { EmptyState } from "@/ui/components/EmptyState";
-import { Screen } from "@/ui/components/Screen";
 import { SkeletonList } from "@/ui/components/SkeletonList";
+import { useBottomPadding } from "@/ui/hooks/useBottomPadding";
 import { layout, spacing } from "@/ui/tokens";
 import { EnquiryCard } from "./EnquiryCard";
 
 export function EnquiriesScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isSignedIn = useIsSignedIn();
 
   return (
-    <Screen>
-      <BackHeader
-        title={t("living.enquiries.title")}
-        backLabel={t("common.back")}
-        onBack={navigation.goBack}
-      />
-      {isSignedIn ? (
-        <EnquiryList />
-      ) : (
-        <SignedOutPrompt
-          reason="general"
-          title={t("living.enquiries.signedOutTitle")}
-          message={t("living.enquiries.signedOutMessage")}
-        />
-      )}
-    </Screen>
+    <SignedInScreen
+      title={t("living.enquiries.title")}
+      prompt={{
+        reason: "general",
+        title: t("living.enquiries.signedOutTitle"),
+        message: t("living.enquiries.signedOutMessage"),
+      }}
+    >
+      <EnquiryList />
+    </SignedInScreen>
   );
 }
 
 function EnquiryList(): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
   const openExplore = useOpenExplore();
   const query = useEnquiriesQuery();
   const pullToRefresh = usePullToRefresh(query);
@@ -76,10 +64,7 @@ function EnquiryList(): ReactElement {
                 }}
               />
             }
-            contentContainerStyle={{
-              paddingTop: spacing.sm,
-              paddingBottom: spacing.lg + insets.bottom,
-            }}
+            contentContainerStyle={{ paddingTop: spacing.sm, ...bottomPadding }}
           />
         </>
       )}

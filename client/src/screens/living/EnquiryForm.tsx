@@ -19,6 +19,9 @@ import { enquiryFormSchema, MESSAGE_LIMITS, NAME_LIMITS } from "./enquiryFormSch
 
 type EnquiryFormProps = { venueId: string; account: Account };
 
+/** Points between the caret and the keyboard: the rest of the message box, its error and the footer. */
+const KEYBOARD_CLEARANCE = 200;
+
 export function EnquiryForm({ venueId, account }: EnquiryFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -42,7 +45,7 @@ export function EnquiryForm({ venueId, account }: EnquiryFormProps): ReactElemen
 
   return (
     <>
-      <FormScrollView>
+      <FormScrollView bottomOffset={KEYBOARD_CLEARANCE}>
         <EnquiryField
           control={control}
           name="name"

@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from "@react-navigation/native";
+import BedDouble from "lucide-react-native/icons/bed-double";
 import Clock from "lucide-react-native/icons/clock";
 import Hotel from "lucide-react-native/icons/hotel";
 import Scaling from "lucide-react-native/icons/scaling";
-import Sunset from "lucide-react-native/icons/sunset";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,13 +16,12 @@ import type { HotelRoomType } from "@/domain/roomTypes";
 import type { StayParams } from "@/domain/stay";
 import { useRoomTypeQuery } from "@/hooks/catalogue";
 import { useOpenVenue } from "@/hooks/useOpenVenue";
-import { Badge } from "@/ui/components/Badge";
 import { CheckList } from "@/ui/components/CheckList";
 import { FactRow } from "@/ui/components/FactRow";
 import { SectionHeader } from "@/ui/components/SectionHeader";
 import { StatRow } from "@/ui/components/StatRow";
 import { Text } from "@/ui/components/Text";
-import { layout, spacing } from "@/ui/tokens";
+import { layout } from "@/ui/tokens";
 import { RoomDetailFooter } from "./RoomDetailFooter";
 import { RoomsLeftBadge } from "./RoomsLeftBadge";
 import { StayFields } from "./StayFields";
@@ -49,16 +48,16 @@ export function RoomDetailScreen({ route }: RoomDetailScreenProps): ReactElement
           venue.bookable && <RoomDetailFooter roomType={roomType} room={room} search={search} />
         }
       >
-        <View style={styles.header}>
-          <View style={layout.wrap}>
-            <Badge tone="info" label={t(`catalogue.roomKinds.${roomType.kind}`)} />
+        <View>
+          <View style={styles.titleRow}>
+            <Text role="heading" variant="title" style={styles.title}>
+              {roomType.name}
+            </Text>
             {room && <RoomsLeftBadge count={room.availableCount} />}
           </View>
-          <Text role="heading" variant="title">
-            {roomType.name}
-          </Text>
-          <Text>{roomType.description}</Text>
+          <Text color="textSecondary">{roomType.view}</Text>
         </View>
+        <Text>{roomType.description}</Text>
         <RoomFacts roomType={roomType} venue={venue} hotel={hotel} />
         {venue.bookable && (
           <>
@@ -77,21 +76,20 @@ export function RoomDetailScreen({ route }: RoomDetailScreenProps): ReactElement
 function RoomFacts({ roomType, venue, hotel }: HotelRoomType): ReactElement {
   const { t } = useTranslation();
   const openVenue = useOpenVenue();
-  const { sizeM2, maxGuests, view, amenities } = roomType;
+  const { kind, sizeM2, maxGuests, amenities } = roomType;
   const { checkInTime, checkOutTime } = hotel;
 
   return (
     <>
       <StatRow
-        iconColor="stay"
         stats={[
+          { icon: BedDouble, label: t("stay.room.kind"), value: t(`catalogue.roomKinds.${kind}`) },
           { icon: Scaling, label: t("stay.room.size"), value: t("common.area", { size: sizeM2 }) },
           {
             icon: Users,
             label: t("stay.guests.label"),
             value: t("stay.room.upTo", { max: maxGuests }),
           },
-          { icon: Sunset, label: t("stay.room.view"), value: view },
         ]}
       />
       <View>
@@ -121,5 +119,6 @@ function RoomFacts({ roomType, venue, hotel }: HotelRoomType): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm },
+  titleRow: { ...layout.wrap, justifyContent: "space-between" },
+  title: { flexShrink: 1 },
 });

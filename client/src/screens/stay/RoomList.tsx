@@ -4,7 +4,6 @@ import Columns3 from "lucide-react-native/icons/columns-3";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CardList } from "@/components/CardList";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { MAX_COMPARED_ROOMS, MIN_COMPARED_ROOMS } from "@/domain/roomTypes";
@@ -12,7 +11,9 @@ import type { StayParams } from "@/domain/stay";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { Button } from "@/ui/components/Button";
 import { Footer } from "@/ui/components/Footer";
+import { useBottomPadding } from "@/ui/hooks/useBottomPadding";
 import { showToast } from "@/ui/showToast";
+import { toggleItem } from "@/ui/toggleItem";
 import { spacing } from "@/ui/tokens";
 import { ChangeDatesPrompt } from "./ChangeDatesPrompt";
 import { RoomCard } from "./RoomCard";
@@ -29,7 +30,7 @@ type RoomListProps = {
 export function RoomList({ rooms, search, bookedRoomTypeId }: RoomListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
   const { params, query } = search;
   const pullToRefresh = usePullToRefresh(query);
   const chooseRoom = useChooseRoom(params);
@@ -39,10 +40,9 @@ export function RoomList({ rooms, search, bookedRoomTypeId }: RoomListProps): Re
   const comparedIds = items.map(item => item.id).filter(id => selectedIds.includes(id));
 
   function toggleCompared(id: string): void {
-    if (comparedIds.includes(id)) {
-      setSelectedIds(comparedIds.filter(comparedId => comparedId !== id));
-    } else if (comparedIds.length < MAX_COMPARED_ROOMS) {
-      setSelectedIds([...comparedIds, id]);
+    const nextIds = toggleItem(comparedIds, id);
+    if (nextIds.length <= MAX_COMPARED_ROOMS) {
+      setSelectedIds(nextIds);
     } else {
       showToast({ type: "error", message: t("stay.compare.limit", { max: MAX_COMPARED_ROOMS }) });
     }
@@ -66,10 +66,7 @@ export function RoomList({ rooms, search, bookedRoomTypeId }: RoomListProps): Re
           />
         )}
         ListEmptyComponent={<NoRooms search={search} />}
-        contentContainerStyle={{
-          paddingTop: spacing.md,
-          paddingBottom: spacing.lg + insets.bottom,
-        }}
+        contentContainerStyle={{ paddingTop: spacing.md, ...bottomPadding }}
       />
       {comparedIds.length > 0 && <CompareFooter comparedIds={comparedIds} params={params} />}
     </>

@@ -6,7 +6,7 @@ import { layout } from "../tokens";
 /** Points between the caret and the keyboard: room for a `Footer` and the field's error. */
 const KEYBOARD_CLEARANCE = 140;
 
-export function FormScrollView(props: ScrollViewProps): ReactElement {
+export function FormScrollView(props: ScrollViewProps & { bottomOffset?: number }): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}

@@ -5,6 +5,7 @@ import { useVenuesQuery } from "@/hooks/catalogue";
 import { bedroomFilterAtom } from "@/state/bedroomFilter";
 import { Chip } from "@/ui/components/Chip";
 import { ChipRow } from "@/ui/components/ChipRow";
+import { toggleItem } from "@/ui/toggleItem";
 import { VenueList } from "../VenueList";
 import { EnquiriesLink } from "./EnquiriesLink";
 import { ResidenceFacts } from "./ResidenceFacts";
@@ -20,14 +21,6 @@ export function LivingSection(): ReactElement {
     ({ residence }) => residence && (!isFiltered || selectedCounts.includes(residence.bedrooms)),
   );
 
-  function toggleCount(count: number): void {
-    setSelectedCounts(
-      selectedCounts.includes(count)
-        ? selectedCounts.filter(other => other !== count)
-        : [...selectedCounts, count],
-    );
-  }
-
   return (
     <>
       <ChipRow>
@@ -36,7 +29,7 @@ export function LivingSection(): ReactElement {
             key={count}
             label={t("living.bedroomCount", { count })}
             selected={selectedCounts.includes(count)}
-            onPress={() => toggleCount(count)}
+            onPress={() => setSelectedCounts(toggleItem(selectedCounts, count))}
           />
         ))}
       </ChipRow>

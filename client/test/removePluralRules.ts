@@ -1,0 +1,2 @@
+// Hermes has no Intl.PluralRules. Import this module before the app's, to load them without it.
+Reflect.deleteProperty(Intl, "PluralRules");
