@@ -22,7 +22,7 @@ export const venue = {
   suitableFor: "Suitable for",
   location: "Location",
   walkIns: "Walk-ins welcome",
-  walkInsHint: "There’s no need to book. Just come in and take a seat.",
+  walkInsHint: "No need to book: just come in and take a seat.",
   checkTimes: "Check-in and check-out",
   checkTimesValue: "From {{checkIn}}, until {{checkOut}}",
   reserveTable: "Reserve a table",
@@ -38,7 +38,7 @@ export const venue = {
   saved: {
     title: "Saved places",
     empty: "No saved places yet",
-    emptyHint: "Tap the heart on any place to keep it here, even offline.",
+    emptyHint: "Tap the heart on any place to keep it here.",
     explore: "Explore places",
   },
 };

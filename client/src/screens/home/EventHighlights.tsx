@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { Carousel } from "@/components/Carousel";
 import { EventCard } from "@/components/event/EventCard";
 import { ProgrammeCard } from "@/components/event/ProgrammeCard";
 import type { EventListing } from "@/domain/events/listings";
@@ -9,7 +10,6 @@ import { getIstanbulDate } from "@/domain/time";
 import { useProgrammesQuery } from "@/hooks/catalogue";
 import { useNow } from "@/hooks/useNow";
 import { useOpenExplore } from "@/hooks/useOpenExplore";
-import { Carousel } from "./Carousel";
 import { HomeSection } from "./HomeSection";
 
 export function EventHighlights({ listings }: { listings: EventListing[] }): ReactElement {

@@ -1,12 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
+import User from "lucide-react-native/icons/user";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { InboxButton } from "@/components/notifications/InboxButton";
 import { getDayPeriod } from "@/domain/home/dayPeriod";
 import { getIstanbulDate } from "@/domain/time";
 import { useAccountQuery } from "@/hooks/account";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useNow } from "@/hooks/useNow";
+import { IconButton } from "@/ui/components/IconButton";
 import { Picture } from "@/ui/components/Picture";
 import { Scrim } from "@/ui/components/Scrim";
 import { Text } from "@/ui/components/Text";
@@ -19,6 +23,7 @@ const HEIGHT_RATIO = 0.26;
 export function HomeHero({ bottomInset }: { bottomInset: number }): ReactElement {
   const { t } = useTranslation();
   const { formatLongDate } = useFormatters();
+  const navigation = useNavigation();
   const now = useNow();
   const insets = useSafeAreaInsets();
   const minHeight = insets.top + useWindowDimensions().height * HEIGHT_RATIO;
@@ -38,6 +43,13 @@ export function HomeHero({ bottomInset }: { bottomInset: number }): ReactElement
         <Text variant="title" color="textInverse" style={layout.fill}>
           {t("common.appName")}
         </Text>
+        <InboxButton />
+        <IconButton
+          icon={User}
+          variant="surface"
+          aria-label={t("account.title")}
+          onPress={() => navigation.navigate("Account")}
+        />
       </View>
       <View>
         <Text variant="labelSmall" color="textInverse">

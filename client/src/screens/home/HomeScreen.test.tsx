@@ -65,6 +65,19 @@ test("the running programme is shown rather than a past or later one", async () 
   expect(await screen.findByText(/ Fair$/)).toHaveTextContent("Summer Fair");
 });
 
+test.each([
+  ["Account", "Account"],
+  ["Notifications", "Notifications"],
+  ["Plan your day", "Suggest a day"],
+  ["Getting here", "Getting here"],
+])("the button %j opens the screen %j", async (buttonText, expectedTitle) => {
+  await renderApp();
+
+  await pressButton(new RegExp(buttonText));
+
+  expect(await screen.findByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
+});
+
 test("a featured venue opens its detail", async () => {
   await renderApp({ state: createState() });
 

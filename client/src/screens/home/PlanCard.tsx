@@ -16,7 +16,7 @@ export function PlanCard(): ReactElement {
   return (
     <Card
       aria-label={joinLabels(t("home.planTitle"), t("home.planMessage"))}
-      onPress={() => navigation.navigate("Tabs", { screen: "Plan" })}
+      onPress={() => navigation.navigate("SuggestDay")}
       style={styles.card}
     >
       <View style={layout.fill}>

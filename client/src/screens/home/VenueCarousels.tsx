@@ -3,10 +3,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { Carousel } from "@/components/Carousel";
 import { VenueCard } from "@/components/venue/VenueCard";
 import { useVenuesQuery } from "@/hooks/catalogue";
 import { useSavedVenues } from "@/hooks/useSavedVenues";
-import { Carousel } from "./Carousel";
 import { HomeSection } from "./HomeSection";
 
 function renderVenueCard(venue: Venue): ReactElement {

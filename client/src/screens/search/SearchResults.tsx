@@ -3,36 +3,41 @@ import type { ReactElement } from "react";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Keyboard } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { match } from "ts-pattern";
 import { joinFacts } from "@/domain/joinFacts";
 import type { SearchEntry } from "@/domain/search/searchEntries";
 import { useOpenVenue } from "@/hooks/useOpenVenue";
 import { Chip } from "@/ui/components/Chip";
 import { ChipRow } from "@/ui/components/ChipRow";
-import { spacing } from "@/ui/tokens";
+import { useBottomPadding } from "@/ui/hooks/useBottomPadding";
 import { SearchResultRow } from "./SearchResultRow";
 
 type SearchResultsProps = { results: SearchEntry[]; onOpenResult(): void };
 
-const SCOPES = ["all", "venue", "event", "amenity", "article"] as const;
+const KINDS: SearchEntry["kind"][] = ["venue", "event", "amenity", "article"];
 
-type Scope = (typeof SCOPES)[number];
+type Scope = "all" | SearchEntry["kind"];
 
 function filterByScope(results: SearchEntry[], scope: Scope): SearchEntry[] {
   return scope === "all" ? results : results.filter(entry => entry.kind === scope);
+}
+
+/** The scopes that have results. "all" is offered only when there are several kinds. */
+function listScopes(results: SearchEntry[]): Scope[] {
+  const kinds = KINDS.filter(kind => results.some(entry => entry.kind === kind));
+  return kinds.length > 1 ? ["all", ...kinds] : kinds;
 }
 
 export function SearchResults({ results, onOpenResult }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openVenue = useOpenVenue();
-  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
   const listRef = useRef<FlatList<SearchEntry>>(null);
   const [chosenScope, setChosenScope] = useState<Scope>("all");
 
-  const scopes = SCOPES.filter(scope => filterByScope(results, scope).length > 0);
-  const activeScope = scopes.includes(chosenScope) ? chosenScope : "all";
+  const scopes = listScopes(results);
+  const activeScope = scopes.find(scope => scope === chosenScope) ?? scopes[0] ?? "all";
   const entries = filterByScope(results, activeScope);
   const bestEntry = entries[0];
 
@@ -75,7 +80,7 @@ export function SearchResults({ results, onOpenResult }: SearchResultsProps): Re
         windowSize={5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+        contentContainerStyle={bottomPadding}
       />
     </>
   );

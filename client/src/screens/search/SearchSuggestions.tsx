@@ -6,7 +6,6 @@ import type { ReactElement } from "react";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SECTION_ICONS } from "@/components/categoryIcons";
 import { EXPLORE_SECTIONS } from "@/domain/exploreSections";
 import type { SearchEntry } from "@/domain/search/searchEntries";
@@ -18,6 +17,7 @@ import { IconTile } from "@/ui/components/IconTile";
 import { ListRow } from "@/ui/components/ListRow";
 import { SectionHeader } from "@/ui/components/SectionHeader";
 import { TextPair } from "@/ui/components/TextPair";
+import { useBottomPadding } from "@/ui/hooks/useBottomPadding";
 import { layout, sizes, spacing } from "@/ui/tokens";
 
 type SearchSuggestionsProps = {
@@ -46,7 +46,7 @@ export function SearchSuggestions({
 }: SearchSuggestionsProps): ReactElement {
   const { t } = useTranslation();
   const openExplore = useOpenExplore();
-  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
   const suggestions = useMemo(
     () => SUGGESTION_KEYS.map(key => t(key)).filter(text => search(text).length > 0),
     [search, t],
@@ -56,7 +56,7 @@ export function SearchSuggestions({
     <ScrollView
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layout.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      contentContainerStyle={[layout.content, bottomPadding]}
     >
       {query === "" ? <RecentSearches onSelect={onSelect} /> : <NoResults query={query} />}
       {suggestions.length > 0 && (

@@ -160,6 +160,14 @@ test.each([
   expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
 });
 
+test.each(["Directions", "Add to plan"])("the button %j opens its own view", async name => {
+  await renderVenue(createVenue(), { signedIn: true });
+
+  await pressButton(name);
+
+  expect(await screen.findByRole("heading", { name })).toBeOnTheScreen();
+});
+
 test("sharing sends the venue's name and deep link", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
   const venue = createVenue({ name: "İskele Balık" });

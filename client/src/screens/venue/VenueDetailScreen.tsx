@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DetailQueryState } from "@/components/DetailQueryState";
 import { DetailScreen } from "@/components/DetailScreen";
+import { AddToPlan } from "@/components/plan/AddToPlan";
 import { ShareButton } from "@/components/ShareButton";
 import { RoomTypeList } from "@/components/stay/RoomTypeList";
 import { SaveVenueButton } from "@/components/venue/SaveVenueButton";
@@ -13,6 +14,7 @@ import { sortByNextSession } from "@/domain/events/listings";
 import { joinFacts } from "@/domain/joinFacts";
 import { useVenueQuery } from "@/hooks/catalogue";
 import { useEventListings } from "@/hooks/eventSchedule";
+import { Button } from "@/ui/components/Button";
 import { Notice } from "@/ui/components/Notice";
 import { VenueEvents } from "./VenueEvents";
 import { VenueFacts } from "./VenueFacts";
@@ -52,6 +54,9 @@ function VenueDetail({ venue }: { venue: Venue }): ReactElement {
     >
       <VenueSummary venue={venue} />
       <VenueFacts venue={venue} />
+      <AddToPlan target={{ venue }}>
+        {action => <Button {...action} compact variant="secondary" />}
+      </AddToPlan>
       {venue.news ? <Notice icon={Megaphone} title={t("venue.news")} message={venue.news} /> : null}
       {venue.hotel && <RoomTypeList roomTypes={venue.hotel.roomTypes} />}
       <VenueEvents query={query} venue={venue} listings={listings} />

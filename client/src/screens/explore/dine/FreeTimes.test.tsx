@@ -98,6 +98,17 @@ test("a chosen date and party size replace the times", async () => {
   expect(await findButton(/^Reserve /)).toHaveTextContent("21:00");
 });
 
+test("a later date is chosen in the calendar above the sheet", async () => {
+  await findTable([createSlot("19:30"), createSlot("21:00", { date: "2027-06-28" })]);
+
+  await pressButton(/^Date and guests/);
+  await pressButton("Calendar");
+  await pressButton("28 June 2027");
+  await pressButton("Show free times");
+
+  expect(await findButton("Reserve 21:00 at İskele")).toBeOnTheScreen();
+});
+
 test("the meal filter also filters the times", async () => {
   await findTable([createSlot("13:00", { meal: "lunch" }), createSlot("19:30")]);
 
