@@ -32,7 +32,7 @@ export const PIN_PADDING: Padding = { top: 44, bottom: 44, horizontal: 52 };
 const MIN_PIN_EDGE_DISTANCE = 42;
 const NO_LINES: MapLine[] = [];
 
-export interface MapFocus {
+interface MapFocus {
   /** The camera moves only when this changes, so that a data refresh never undoes a pan. */
   key: string;
   /** If empty, the camera stays where it is. */

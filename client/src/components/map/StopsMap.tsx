@@ -10,7 +10,7 @@ import type { MapPin } from "./pins";
 import { createRouteLines } from "./routeLines";
 import { SiteMap } from "./SiteMap";
 
-export interface MapStop {
+interface MapStop {
   venue: Venue;
   /** When the visitor leaves for the next stop, which decides the closures on the way. */
   departsAt: Instant;

@@ -2,7 +2,7 @@ import type { MapEdge } from "@meltem/api-client";
 import type { RouteConstraints, RoutingGraph } from "./graph";
 import { findRoute, getWalkingMinutes, type Route } from "./route";
 
-export interface Detour {
+interface Detour {
   meters: number;
   minutes: number;
 }

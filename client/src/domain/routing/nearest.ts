@@ -2,7 +2,7 @@ import type { Amenity } from "@meltem/api-client";
 import type { RouteConstraints, RoutingGraph } from "./graph";
 import { findRoute } from "./route";
 
-export interface AmenityDistance {
+interface AmenityDistance {
   amenity: Amenity;
   /** Null if there is no route. */
   meters: number | null;

@@ -5,7 +5,7 @@ import { getHeading, getTurn, type Heading, type Turn } from "./turns";
 
 const MAX_LANDMARK_METERS = 18;
 
-export type StepKind = "walk" | "stairs" | "ramp" | "lift";
+type StepKind = "walk" | "stairs" | "ramp" | "lift";
 
 interface Landmark extends Coordinates {
   name: string;

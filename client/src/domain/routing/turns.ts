@@ -19,7 +19,7 @@ const MIN_SHARP_TURN_DEGREES = 135;
 const MIN_SIDE_OFFSET_METERS = 3;
 
 export type Heading = (typeof HEADINGS)[number];
-export type Side = "left" | "right";
+type Side = "left" | "right";
 export type Turn = Side | "straight" | "slightLeft" | "slightRight" | "sharpLeft" | "sharpRight";
 
 function getBearing({ from, to }: RouteSegment): number {

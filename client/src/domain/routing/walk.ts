@@ -3,7 +3,7 @@ import type { RouteConstraints, RoutingGraph } from "./graph";
 import { findRoute, getWalkingMinutes, type Route } from "./route";
 
 /** A venue or an amenity. */
-export interface WalkEndpoint {
+interface WalkEndpoint {
   mapNodeId: string | null;
 }
 

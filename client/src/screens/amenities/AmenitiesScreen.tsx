@@ -4,7 +4,6 @@ import Info from "lucide-react-native/icons/info";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { QueryState } from "@/components/QueryState";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { useAmenitiesQuery } from "@/hooks/catalogue";
@@ -15,6 +14,7 @@ import { BackHeader } from "@/ui/components/BackHeader";
 import { EmptyState } from "@/ui/components/EmptyState";
 import { Screen } from "@/ui/components/Screen";
 import { SkeletonList } from "@/ui/components/SkeletonList";
+import { useBottomPadding } from "@/ui/hooks/useBottomPadding";
 import { layout, spacing } from "@/ui/tokens";
 import { AmenityCard } from "./AmenityCard";
 import { AmenityChips } from "./AmenityChips";
@@ -54,7 +54,7 @@ function AmenityList({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
   const amenitiesQuery = useAmenitiesQuery();
   const mapQuery = useMapGraphQuery();
   const pullToRefresh = usePullToRefresh(amenitiesQuery, mapQuery);
@@ -95,7 +95,7 @@ function AmenityList({
         data={items}
         keyExtractor={item => item.amenity.id}
         renderItem={({ item }) => <AmenityCard {...item} fromId={from?.poi?.id} />}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        contentContainerStyle={[styles.content, bottomPadding]}
         ListHeaderComponent={
           <View style={styles.header}>
             <StaleDataBanner query={amenitiesQuery} />

@@ -4,7 +4,6 @@ import CarFront from "lucide-react-native/icons/car-front";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { QueryState } from "@/components/QueryState";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { useAmenitiesQuery, useDestinationQuery } from "@/hooks/catalogue";
@@ -14,6 +13,7 @@ import { EmptyState } from "@/ui/components/EmptyState";
 import { FormScrollView } from "@/ui/components/FormScrollView";
 import { Screen } from "@/ui/components/Screen";
 import { SkeletonList } from "@/ui/components/SkeletonList";
+import { useBottomPadding } from "@/ui/hooks/useBottomPadding";
 import { layout, spacing } from "@/ui/tokens";
 import { AddressCard } from "./AddressCard";
 import { ArrivalCard } from "./ArrivalCard";
@@ -42,7 +42,7 @@ export function GettingHereScreen(): ReactElement {
 
 function ArrivalGuide({ destination }: { destination: Destination }): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
   const query = useDestinationQuery();
   const pullToRefresh = usePullToRefresh(query, useAmenitiesQuery());
   const { lat, lon, origins, arrivalOptions } = destination;
@@ -52,10 +52,7 @@ function ArrivalGuide({ destination }: { destination: Destination }): ReactEleme
   return (
     <FormScrollView
       refreshControl={<RefreshControl {...pullToRefresh} />}
-      contentContainerStyle={[
-        layout.content,
-        { gap: spacing.md, paddingBottom: insets.bottom + spacing.lg },
-      ]}
+      contentContainerStyle={[layout.content, { gap: spacing.md }, bottomPadding]}
     >
       <StaleDataBanner query={query} />
       {position && (
