@@ -7,6 +7,7 @@ import { createQueryClient } from "./core/queryClient";
 import { persistQueries, removeUserQueries, restoreQueries } from "./core/queryPersistence";
 import { logStorageError } from "./core/storage";
 import { configureApiClient } from "./services/configureApiClient";
+import { recordFailedRequest } from "./services/crashReporting";
 import { logNotificationError } from "./services/NotificationCenter";
 import type { Services } from "./services/Services";
 import type { TokenStorage } from "./services/TokenStorage";
@@ -55,6 +56,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     apiUrl,
     getLocale: () => store.get(localeAtom),
     getToken: () => store.get(sessionAtom)?.token,
+    onRequestFailed: recordFailedRequest,
     onUnauthorized: () => {
       store.set(sessionAtom, null);
       showToast({ type: "error", message: i18n.t("errors.unauthenticated") });

@@ -73,6 +73,12 @@ async function followSignInRedirect(url: string) {
   return { type: "success" as const, url: response.headers.location };
 }
 
+/** Every row of AsyncStorage and of the keychain. */
+export async function readDeviceStorage() {
+  const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  return [...rows, ...keychain];
+}
+
 export async function resetDevice() {
   jest.clearAllMocks();
   keychain.clear();

@@ -1,5 +1,5 @@
 import { createAccount } from "@dev/mock-server/factories/account";
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import { readDeviceStorage } from "@test/device";
 import { pressButton } from "@test/interactions";
 import { keychain } from "@test/keychain";
 import { renderWithProviders } from "@test/renderWithProviders";
@@ -34,11 +34,6 @@ async function renderProfile() {
   const app = await renderWithProviders(<Profile />, { signedIn: true, state });
   await screen.findByText("Ada Yılmaz");
   return app;
-}
-
-async function readDeviceStorage() {
-  const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  return [...rows, ...keychain];
 }
 
 test("private data shows after an offline restart", async () => {

@@ -10,7 +10,8 @@ export function useResolvePhoto(): ResolvePhoto {
 
   return (photo, size = "list") => {
     if (!photo) return { source: undefined };
-    const path = size === "list" ? photo.listUrl : photo.url;
-    return { source: apiUrl + path, thumbhash: photo.thumbhash };
+    const { url, listUrl, thumbhash } = photo;
+    if (size === "list") return { source: apiUrl + listUrl, thumbhash };
+    return { source: apiUrl + url, fallbackSource: apiUrl + listUrl, thumbhash };
   };
 }

@@ -4,6 +4,7 @@ import { useUpcomingBookingsQuery } from "@/hooks/bookings";
 import { useCatalogueSync } from "@/hooks/catalogue";
 import { useEventScheduleQuery } from "@/hooks/eventSchedule";
 import { usePlanQuery } from "@/hooks/plan";
+import { useCoverPrefetch } from "@/hooks/useCoverPrefetch";
 import { useNotificationSync } from "@/hooks/useNotificationSync";
 import { SheetProvider } from "@/ui/components/SheetProvider";
 
@@ -22,6 +23,7 @@ function BackgroundTasks(): null {
   useAccountLocaleSync();
   useNotificationSync();
   useCatalogueSync();
+  useCoverPrefetch();
   useEventScheduleQuery();
   useUpcomingBookingsQuery();
   usePlanQuery();

@@ -19,6 +19,7 @@ beforeEach(async () => {
     getLocale: () => "tr",
     getToken: () => token,
     onUnauthorized,
+    onRequestFailed: jest.fn(),
   });
 });
 

@@ -1,8 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import Mail from "lucide-react-native/icons/mail";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { CardSkeletons } from "@/components/CardSkeletons";
 import { ProfileForm } from "@/components/ProfileForm";
 import { QueryState } from "@/components/QueryState";
@@ -18,13 +17,12 @@ import { layout, spacing } from "@/ui/tokens";
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const query = useAccountQuery();
   const bottomPadding = useBottomPadding();
 
   function handleSaved(): void {
+    Keyboard.dismiss();
     showToast({ message: t("account.profile.saved") });
-    navigation.goBack();
   }
 
   return (
@@ -46,7 +44,7 @@ export function ProfileScreen(): ReactElement {
               </Text>
             </Card>
             <Card style={styles.form}>
-              <ProfileForm submitLabel={t("common.save")} onSaved={handleSaved} />
+              <ProfileForm guardsChanges submitLabel={t("common.save")} onSaved={handleSaved} />
             </Card>
           </FormScrollView>
         )}

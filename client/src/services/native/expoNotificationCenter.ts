@@ -1,9 +1,11 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import { NOTIFICATION_CHANNEL_ID } from "@/core/notificationChannel";
 import type { Reminder } from "@/domain/reminders";
 import type { NotificationCenter, NotificationPermission } from "../NotificationCenter";
 import { getNotificationUrl } from "./getNotificationUrl";
+
+/** Also `defaultChannel` in app.config.ts, which puts push messages in the same channel. */
+const NOTIFICATION_CHANNEL_ID = "bookings";
 
 let lastReplacement = Promise.resolve();
 

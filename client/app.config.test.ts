@@ -1,0 +1,68 @@
+import { execFileSync, spawnSync } from "node:child_process";
+import config from "./app.config";
+
+const EXPO_CLI = require.resolve("expo/bin/cli");
+const environment = {
+  ...process.env,
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  EXPO_NO_DOTENV: "1",
+};
+
+describe("the native projects", () => {
+  let ios: { infoPlist: object };
+  let android: { manifest: object };
+
+  beforeAll(() => {
+    const output = execFileSync(
+      process.execPath,
+      [EXPO_CLI, "config", "--type", "introspect", "--json"],
+      { cwd: __dirname, env: environment, encoding: "utf8" },
+    );
+    ({ ios, android } = JSON.parse(output)._internal.modResults);
+  });
+
+  function listIosPermissions() {
+    return Object.keys(ios.infoPlist)
+      .filter(key => key.endsWith("UsageDescription"))
+      .sort();
+  }
+
+  test("iOS declares only the calendar and location while in use", () => {
+    expect(listIosPermissions()).toEqual([
+      "NSCalendarsUsageDescription",
+      "NSLocationWhenInUseUsageDescription",
+    ]);
+  });
+
+  test.each(["en", "tr"])("each iOS permission has a text in %s", locale => {
+    expect(Object.keys(config.locales[locale].ios).sort()).toEqual(listIosPermissions());
+  });
+
+  test("the app's Android manifest declares only location, the network and vibration", () => {
+    const permissions = android.manifest.manifest["uses-permission"]
+      .filter(({ $ }) => $["tools:node"] !== "remove")
+      .map(({ $ }) => $["android:name"]);
+
+    expect(permissions.sort()).toEqual([
+      "android.permission.ACCESS_COARSE_LOCATION",
+      "android.permission.ACCESS_FINE_LOCATION",
+      "android.permission.INTERNET",
+      "android.permission.VIBRATE",
+    ]);
+  });
+});
+
+test.each(["http://api.example.com", undefined])(
+  "a production build with the API address %j fails before bundling",
+  url => {
+    const { status, stderr } = spawnSync(process.execPath, ["metro.config.js"], {
+      cwd: __dirname,
+      env: { ...environment, EXPO_PUBLIC_API_URL: url },
+      encoding: "utf8",
+    });
+
+    expect(status).toBe(1);
+    expect(stderr).toMatch(/Expected an https URL.*EXPO_PUBLIC_API_URL/s);
+  },
+);

@@ -1,0 +1,99 @@
+import { createBooking } from "@dev/mock-server/factories/bookings";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { signOut } from "@test/account";
+import { openLink, readDeviceStorage, setNetwork } from "@test/device";
+import { notificationState } from "@test/expoNotifications";
+import { pressButton, selectTab } from "@test/interactions";
+import { deliverNotification, listScheduledTitles } from "@test/notifications";
+import { renderApp } from "@test/renderApp";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+
+const PERSONAL_ROWS = [
+  ["preference-childAges", "[4,7]"],
+  ["preference-recentSearches", '["prayer room"]'],
+  ["preference-savedVenueIds", '["venue-1"]'],
+];
+const DEVICE_ROWS = [
+  ["preference-locale", '"en"'],
+  ["preference-stepFree", "true"],
+];
+
+async function expireSession(server) {
+  server.state.accountIdsByToken.clear();
+  setNetwork("offline");
+  setNetwork("online");
+  await screen.findByText(/You’ve been signed out/);
+}
+
+async function deleteAccount() {
+  await pressButton("Delete my account");
+  await pressButton("Delete account");
+  await pressButton("Delete for good");
+}
+
+describe.each([
+  ["signing out", signOut],
+  ["a 401", expireSession],
+  ["account deletion", deleteAccount],
+])("%s", (_name, endSession) => {
+  test("leaves only the phone's own settings in storage", async () => {
+    const { server, restartApp } = await renderApp({ path: "/account", signedIn: true });
+    await screen.findByText("Deniz Aksoy");
+    await AsyncStorage.multiSet([...PERSONAL_ROWS, ...DEVICE_ROWS]);
+    await restartApp();
+
+    await endSession(server);
+
+    await waitFor(async () => {
+      const rows = await readDeviceStorage();
+      expect(rows.filter(([key]) => !key.includes("catalogue"))).toEqual(DEVICE_ROWS);
+    });
+  });
+
+  test("dismisses delivered notifications", async () => {
+    const { server } = await renderApp({ path: "/account", signedIn: true });
+    deliverNotification({ url: "meltem://enquiries" });
+
+    await endSession(server);
+
+    await waitFor(() => expect(notificationState.delivered).toEqual([]));
+  });
+});
+
+test.each([
+  ["signing out", signOut],
+  ["a 401", expireSession],
+])("%s cancels reminders", async (_name, endSession) => {
+  const { server } = await renderApp({
+    path: "/account",
+    signedIn: true,
+    state: { bookings: [createBooking()] },
+    notifications: { permission: "granted" },
+  });
+  await waitFor(() => expect(listScheduledTitles()).toHaveLength(2));
+
+  await endSession(server);
+
+  await waitFor(() => expect(listScheduledTitles()).toEqual([]));
+});
+
+test("signing out discards text typed on a screen that is still open", async () => {
+  await renderApp({ path: "/search", signedIn: true });
+  await fireEventAsync.changeText(await screen.findByRole("searchbox"), "prayer room");
+  openLink("/account");
+
+  await signOut();
+  await pressButton("Back");
+
+  expect(await screen.findByRole("searchbox")).toHaveDisplayValue("");
+});
+
+test("a 401 keeps the visitor on their tab", async () => {
+  const { server } = await renderApp({ signedIn: true });
+  await selectTab("Bookings");
+
+  await expireSession(server);
+
+  await screen.findByRole("button", { name: "Sign in" });
+  expect(screen.getByRole("tab", { name: "Bookings" })).toBeSelected();
+});
