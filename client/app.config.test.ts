@@ -1,5 +1,5 @@
 import { execFileSync, spawnSync } from "node:child_process";
-import config from "./app.config";
+import type { ExpoConfig } from "expo/config";
 
 const EXPO_CLI = require.resolve("expo/bin/cli");
 const environment = {
@@ -10,8 +10,7 @@ const environment = {
 };
 
 describe("the native projects", () => {
-  let ios: { infoPlist: object };
-  let android: { manifest: object };
+  let config: ExpoConfig;
 
   beforeAll(() => {
     const output = execFileSync(
@@ -19,11 +18,11 @@ describe("the native projects", () => {
       [EXPO_CLI, "config", "--type", "introspect", "--json"],
       { cwd: __dirname, env: environment, encoding: "utf8" },
     );
-    ({ ios, android } = JSON.parse(output)._internal.modResults);
+    config = JSON.parse(output);
   });
 
   function listIosPermissions() {
-    return Object.keys(ios.infoPlist)
+    return Object.keys(config.ios.infoPlist)
       .filter(key => key.endsWith("UsageDescription"))
       .sort();
   }
@@ -40,7 +39,8 @@ describe("the native projects", () => {
   });
 
   test("the app's Android manifest declares only location, the network and vibration", () => {
-    const permissions = android.manifest.manifest["uses-permission"]
+    const { manifest } = config._internal.modResults.android.manifest;
+    const permissions = manifest["uses-permission"]
       .filter(({ $ }) => $["tools:node"] !== "remove")
       .map(({ $ }) => $["android:name"]);
 

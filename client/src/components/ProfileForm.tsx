@@ -1,17 +1,24 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import type { Account } from "@meltem/api-client";
 import { zUpdateAccountRequest } from "@meltem/api-client/zod";
 import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { typedPhoneSchema } from "@/domain/phone";
+import { formatPhoneNumber, typedPhoneSchema } from "@/domain/phone";
 import { useAccountQuery, useUpdateAccountMutation } from "@/hooks/account";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { Button } from "@/ui/components/Button";
 import { TextField } from "@/ui/components/TextField";
+import { DiscardGuard } from "./DiscardGuard";
 import { MutationNotice } from "./MutationNotice";
 
-type ProfileFormProps = { submitLabel: string; onSaved(): void };
+type ProfileFormProps = {
+  submitLabel: string;
+  /** Asks before going back with unsaved changes. */
+  guardsChanges?: boolean;
+  onSaved(): void;
+};
 
 const formSchema = z.object({
   name: z.string().trim().pipe(zUpdateAccountRequest.shape.name.unwrap()),
@@ -21,20 +28,35 @@ const formSchema = z.object({
     .pipe(typedPhoneSchema.nullable()),
 });
 
+function toFormValues(account: Account | undefined): z.input<typeof formSchema> {
+  return { name: account?.name ?? "", phone: formatPhoneNumber(account?.phone ?? "") };
+}
+
 /** Saves the visitor's name and optional phone number. Its parent sets the gap between fields. */
-export function ProfileForm({ submitLabel, onSaved }: ProfileFormProps): ReactElement {
+export function ProfileForm({
+  submitLabel,
+  guardsChanges,
+  onSaved,
+}: ProfileFormProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const account = useAccountQuery().data;
   const mutation = useUpdateAccountMutation();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, formState, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { name: account?.name ?? "", phone: account?.phone ?? "" },
+    defaultValues: toFormValues(account),
   });
   const name = useController({ control, name: "name" });
   const phone = useController({ control, name: "phone" });
 
-  const submitForm = handleSubmit(profile => mutation.mutate(profile, { onSuccess: onSaved }));
+  function handleSuccess(savedAccount: Account): void {
+    reset(toFormValues(savedAccount));
+    onSaved();
+  }
+
+  const submitForm = handleSubmit(profile =>
+    mutation.mutate(profile, { onSuccess: handleSuccess }),
+  );
 
   return (
     <>
@@ -68,6 +90,7 @@ export function ProfileForm({ submitLabel, onSaved }: ProfileFormProps): ReactEl
         disabled={isOffline}
         onPress={submitForm}
       />
+      {guardsChanges && <DiscardGuard hasUnsentText={formState.isDirty} />}
     </>
   );
 }

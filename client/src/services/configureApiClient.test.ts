@@ -9,6 +9,7 @@ import { configureApiClient } from "./configureApiClient";
 let server: MockServer;
 let token: string;
 const onUnauthorized = jest.fn();
+const onRequestFailed = jest.fn();
 
 beforeEach(async () => {
   server = await startMockServer(createMockState());
@@ -19,7 +20,7 @@ beforeEach(async () => {
     getLocale: () => "tr",
     getToken: () => token,
     onUnauthorized,
-    onRequestFailed: jest.fn(),
+    onRequestFailed,
   });
 });
 
@@ -73,7 +74,7 @@ test("a 401 for the current token is reported", async () => {
 
 test("a 401 for an earlier session's token is not reported", async () => {
   const getToken = jest.fn().mockReturnValueOnce("revoked").mockReturnValue(token);
-  configureApiClient({ apiUrl: server.url, getLocale: () => "tr", getToken, onUnauthorized });
+  configureApiClient({ apiUrl: server.url, getLocale: () => "tr", getToken, onUnauthorized, onRequestFailed });
 
   await expect(getAccount()).rejects.toMatchObject({ code: "unauthenticated" });
 

@@ -21,6 +21,7 @@ jest.mock("@sentry/react-native", () => {
       contexts: { device: { name: "Deniz’s phone", model: "Pixel 9" } },
       breadcrumbs: [{ category: "http", data: { url: "https://maps.example.com/37.03441" } }],
     }),
+    disableNativeFramesTracking: jest.fn(),
     addBreadcrumb: jest.fn(),
     clearBreadcrumbs: jest.fn(),
     setContext: jest.fn(),
@@ -39,6 +40,10 @@ const PRIVATE_VALUES = {
 };
 
 const { RNSentry } = NativeModules;
+
+function BrokenScreen() {
+  throw new RangeError("Invalid time value");
+}
 
 /** Starts as a release build does. In development the SDK sends each stack trace to Metro. */
 function startReleaseReporting() {
@@ -84,9 +89,6 @@ describe("with a DSN", () => {
 
   test("a render error is reported", async () => {
     const consoleError = jest.spyOn(console, "error").mockImplementation();
-    function BrokenScreen() {
-      throw new RangeError("Invalid time value");
-    }
 
     await renderWithProviders(
       <CrashBoundary>
