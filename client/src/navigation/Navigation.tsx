@@ -2,6 +2,7 @@ import { createStaticNavigation, DefaultTheme, type Theme } from "@react-navigat
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactElement, useMemo } from "react";
 import { useServices } from "@/hooks/useServices";
+import { CrashBoundary } from "@/screens/crash/CrashBoundary";
 import { colors } from "@/ui/tokens";
 import { createLinking } from "./createLinking";
 import { RootStack } from "./RootStack";
@@ -17,5 +18,9 @@ export function Navigation(): ReactElement {
   const { notificationCenter } = useServices();
   const linking = useMemo(() => createLinking(notificationCenter), [notificationCenter]);
 
-  return <StaticNavigation theme={theme} linking={linking} onReady={hideSplashScreen} />;
+  return (
+    <CrashBoundary>
+      <StaticNavigation theme={theme} linking={linking} onReady={hideSplashScreen} />
+    </CrashBoundary>
+  );
 }

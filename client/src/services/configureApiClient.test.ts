@@ -74,7 +74,13 @@ test("a 401 for the current token is reported", async () => {
 
 test("a 401 for an earlier session's token is not reported", async () => {
   const getToken = jest.fn().mockReturnValueOnce("revoked").mockReturnValue(token);
-  configureApiClient({ apiUrl: server.url, getLocale: () => "tr", getToken, onUnauthorized, onRequestFailed });
+  configureApiClient({
+    apiUrl: server.url,
+    getLocale: () => "tr",
+    getToken,
+    onUnauthorized,
+    onRequestFailed,
+  });
 
   await expect(getAccount()).rejects.toMatchObject({ code: "unauthenticated" });
 

@@ -40,13 +40,18 @@ const PRIVATE_VALUES = {
 };
 
 const { RNSentry } = NativeModules;
+const rejectionTracker = {};
 
 function BrokenScreen() {
   throw new RangeError("Invalid time value");
 }
 
-/** Starts as a release build does. In development the SDK sends each stack trace to Metro. */
+/** Starts as a release build on Hermes does. In development the SDK sends each stack trace to Metro. */
 function startReleaseReporting() {
+  globalThis.HermesInternal = {
+    hasPromise: () => true,
+    enablePromiseRejectionTracker: tracker => Object.assign(rejectionTracker, tracker),
+  };
   globalThis.__DEV__ = false;
   startCrashReporting(DSN);
   globalThis.__DEV__ = true;
@@ -85,6 +90,12 @@ describe("with a DSN", () => {
     const [exception] = (await readSentEvent()).exception.values;
     expect(exception.value).toBe("Cannot read property 'name' of null");
     expect(exception.stacktrace.frames).not.toHaveLength(0);
+  });
+
+  test("an unhandled promise rejection is reported", async () => {
+    rejectionTracker.onUnhandled(1, new SyntaxError("Unexpected token"));
+
+    expect((await readSentEvent()).exception.values[0].type).toBe("SyntaxError");
   });
 
   test("a render error is reported", async () => {

@@ -4,7 +4,7 @@ import { launchApp } from "@test/launchApp";
 import { render, screen } from "@testing-library/react-native";
 import { App } from "@/App";
 
-beforeEach(() => jest.spyOn(console, "error").mockImplementation((...a)=>process.stdout.write(a.map(x=>x?.stack??x).join(" ").slice(0,600)+"\n")));
+beforeEach(() => jest.spyOn(console, "error").mockImplementation());
 
 /** Launches into a venue whose malformed response throws during render. */
 async function launchIntoCrash() {
