@@ -1,12 +1,13 @@
 import { createBooking } from "@dev/mock-server/factories/bookings";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { signOut } from "@test/account";
-import { openLink, readDeviceStorage, setNetwork } from "@test/device";
+import { openLink, readDeviceStorage, setNow } from "@test/device";
 import { notificationState } from "@test/expoNotifications";
 import { pressButton, selectTab } from "@test/interactions";
 import { deliverNotification, listScheduledTitles } from "@test/notifications";
 import { renderApp } from "@test/renderApp";
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { addMinutes } from "./domain/time";
 
 const PERSONAL_ROWS = [
   ["preference-childAges", "[4,7]"],
@@ -20,8 +21,8 @@ const DEVICE_ROWS = [
 
 async function expireSession(server) {
   server.state.accountIdsByToken.clear();
-  setNetwork("offline");
-  setNetwork("online");
+  // Returning to the foreground a minute later refetches the stale queries.
+  setNow(addMinutes(new Date(), 1));
   await screen.findByText(/You’ve been signed out/);
 }
 
@@ -71,6 +72,7 @@ test.each([
     notifications: { permission: "granted" },
   });
   await waitFor(() => expect(listScheduledTitles()).toHaveLength(2));
+  await waitFor(() => expect(server.getRequests("PUT /notifications/device")).toHaveLength(1));
 
   await endSession(server);
 
@@ -90,10 +92,10 @@ test("signing out discards text typed on a screen that is still open", async () 
 
 test("a 401 keeps the visitor on their tab", async () => {
   const { server } = await renderApp({ signedIn: true });
-  await selectTab("Bookings");
+  await selectTab("Plan");
 
   await expireSession(server);
 
   await screen.findByRole("button", { name: "Sign in" });
-  expect(screen.getByRole("tab", { name: "Bookings" })).toBeSelected();
+  expect(screen.getByRole("tab", { name: "Plan" })).toBeSelected();
 });
