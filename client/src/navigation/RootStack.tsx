@@ -21,7 +21,9 @@ import { Tabs } from "./Tabs";
 
 export const RootStack = createStackNavigator({
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
-  screenLayout: ({ children }) => <ResetOnSignOut>{children}</ResetOnSignOut>,
+  // The tabs reset their own screens, since a remounted navigator would lose its selected tab.
+  screenLayout: ({ route, children }) =>
+    route.name === "Tabs" ? children : <ResetOnSignOut>{children}</ResetOnSignOut>,
   // Screens draw their own headers, and scroll inside a card of the window's height.
   screenOptions: { headerShown: false, cardStyle: { flex: 1 } },
   screens: {

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { ResetOnSignOut } from "./ResetOnSignOut";
 import { bookingsTab } from "./screens/bookings";
 import { exploreTab, homeTab } from "./screens/directory";
 import { mapTab } from "./screens/map";
@@ -7,6 +8,7 @@ import { TabBar } from "./TabBar";
 
 export const Tabs = createBottomTabNavigator({
   tabBar: props => <TabBar {...props} />,
+  screenLayout: ({ children }) => <ResetOnSignOut>{children}</ResetOnSignOut>,
   screenOptions: { headerShown: false },
   screens: {
     Home: homeTab,
