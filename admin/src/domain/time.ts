@@ -7,6 +7,9 @@ dayjs.extend(utc);
 const UTC_OFFSET_HOURS = 3;
 const DATE_FORMAT = "YYYY-MM-DD";
 
+/** In calendar order, from Monday. 0 is Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+
 export function getIstanbulDate(instant: string | Date): string {
   return dayjs.utc(instant).add(UTC_OFFSET_HOURS, "hour").format(DATE_FORMAT);
 }

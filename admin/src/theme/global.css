@@ -194,3 +194,8 @@ h1 {
   background: none;
   opacity: 0.35;
 }
+
+.mantine-Chip-root {
+  --chip-size-sm: 2.25rem;
+  --chip-padding-sm: 1rem;
+}

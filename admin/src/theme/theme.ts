@@ -101,6 +101,7 @@ function createComponentDefaults(t: TFunction): MantineThemeComponents {
     Badge: { defaultProps: { variant: "light", size: "lg" } },
     Card: { defaultProps: { radius: "lg", shadow: "sm", padding: "lg" } },
     Checkbox: { defaultProps: { radius: 6 } },
+    Chip: { defaultProps: { variant: "light" } },
     DateInput: { defaultProps: dateProps },
     DatePickerInput: { defaultProps: dateProps },
     Drawer: { defaultProps: dialogProps },

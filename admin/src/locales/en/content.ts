@@ -11,6 +11,7 @@ export const content = {
   status: "Status",
   anyStatus: "Any status",
   statuses: { published: "In the app", archived: "Archived" },
+  chooseDate: "Choose a date",
   created: "Added to the app",
   phone: "Phone",
   phoneHint: "Such as 0252 123 45 67, or with + and a country code.",

@@ -1,1 +1,44 @@
-export const events = {};
+export const events = {
+  description: "Events, family packages and boats. Their dates and times are under Sessions.",
+  add: "Add an event",
+  "new": "New event",
+  empty: {
+    title: "No events yet",
+    description: "Add a concert, a workshop, a family package or a boat trip.",
+  },
+  needsVenue: "Every event is held at a venue, so you need a venue first.",
+  nextSession: "Next session",
+  noSessions: "None planned",
+  venueArchived: "Its venue is archived, so visitors can’t see this.",
+  locked: "Can’t change once there are bookings.",
+  category: "Category",
+  chooseCategory: "Choose a category",
+  kidsHint: "Only children can be booked in this category.",
+  programme: "Programme",
+  noProgramme: "Not part of a programme",
+  deleteWarning: "Its sessions are deleted with it, and it leaves visitors’ day plans.",
+  nextStep: {
+    title: "Next, add its sessions",
+    description: "It has no upcoming session, so visitors can’t book it.",
+    action: "Add sessions",
+  },
+  price: {
+    title: "Price",
+    description: "The app takes no payment, so say what it costs and that it’s paid at the venue.",
+    note: "Price note",
+    item: "Included item",
+    addItem: "Add what’s included",
+  },
+  ages: {
+    title: "Children’s ages",
+    description: "With a limit, the app asks for each child’s age and checks it.",
+  },
+  boat: {
+    title: "Boarding",
+    type: "Service",
+    pier: "Departure pier",
+    boardingMinutes: "Boarding time (minutes)",
+    boardingHint: "How long before departure boarding starts.",
+    stepFreeBoarding: "Step-free boarding",
+  },
+};

@@ -8,7 +8,7 @@ export const location = {
   level: "Level",
   levelHint: "0 is the ground level.",
   levelName: "Level {{level}}",
-  pickerLabel: "Map. Click to place the pin, or type its latitude and longitude below.",
+  pickerLabel: "Map. Click to place the pin, or type its latitude and longitude.",
   pickerHint: "Click the map to place the pin",
   noMap:
     "No map has been uploaded yet. Type the coordinates, or paste both from a maps app into either field.",

@@ -13,6 +13,7 @@ export const content: typeof en = {
   status: "Durum",
   anyStatus: "Tüm durumlar",
   statuses: { published: "Yayında", archived: "Arşivde" },
+  chooseDate: "Tarih seçin",
   created: "Uygulamaya eklendi",
   phone: "Telefon",
   phoneHint: "Örneğin 0252 123 45 67 veya + ve ülke koduyla.",

@@ -1,3 +1,37 @@
 import type { destination as en } from "../en/destination";
 
-export const destination: typeof en = {};
+export const destination: typeof en = {
+  description: "Ziyaretçiler için iletişim ve ulaşım bilgileri.",
+  contact: {
+    title: "Ad ve iletişim",
+    description: "Danışmanın telefon numarasını ve e-posta adresini yazın.",
+    address: "Adres",
+  },
+  entrance: { title: "Varış noktası", description: "Araçla yol tarifi burada biter." },
+  arrival: {
+    title: "Ulaşım seçenekleri",
+    description: "Uygulamanın ulaşım sayfasında gösterilir.",
+    add: "Ulaşım seçeneği ekle",
+    kinds: {
+      road: "Karayoluyla",
+      sea: "Deniz yoluyla",
+      parking: "Otopark",
+      valet: "Vale",
+      ev: "Araç şarjı",
+    },
+  },
+  origins: {
+    title: "Çıkış noktaları",
+    description:
+      "Yol mesafesi bilinen yerleşimler ve havalimanları. Uygulama, ziyaretçinin yolunu en yakın noktaya göre tahmin eder.",
+    add: "Çıkış noktası ekle",
+    edit: "Çıkış noktasını düzenle",
+    apply: "Tamam",
+    distance: "Mesafe",
+    duration: "Süre",
+    kilometers: "{{value, number}} km",
+    minutes: "{{value, number}} dk",
+    roadDistanceKm: "Karayolu mesafesi (km)",
+    drivingMinutes: "Sürüş süresi (dakika)",
+  },
+};

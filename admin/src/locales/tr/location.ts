@@ -10,7 +10,7 @@ export const location: typeof en = {
   level: "Kat",
   levelHint: "Zemin kat için 0 yazın.",
   levelName: "Kat {{level}}",
-  pickerLabel: "Harita. İşareti koymak için tıklayın veya aşağıya enlem ve boylamı yazın.",
+  pickerLabel: "Harita. İşareti koymak için tıklayın veya enlem ve boylamı yazın.",
   pickerHint: "İşareti koymak için haritaya tıklayın",
   noMap:
     "Henüz harita yüklenmedi. Koordinatları yazın veya bir harita uygulamasından kopyalayıp alanlardan birine yapıştırın.",

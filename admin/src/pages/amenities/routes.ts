@@ -1,3 +1,6 @@
-import type { RouteObject } from "react-router";
+import { createContentRoutes } from "@/components/content/contentRoutes";
 
-export const amenitiesRoutes: RouteObject[] = [];
+export const amenitiesRoutes = createContentRoutes(
+  async () => (await import("./AmenitiesPage")).AmenitiesPage,
+  async () => (await import("./AmenityPage")).AmenityPage,
+);

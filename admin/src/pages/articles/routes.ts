@@ -1,3 +1,6 @@
-import type { RouteObject } from "react-router";
+import { createContentRoutes } from "@/components/content/contentRoutes";
 
-export const articlesRoutes: RouteObject[] = [];
+export const articlesRoutes = createContentRoutes(
+  async () => (await import("./ArticlesPage")).ArticlesPage,
+  async () => (await import("./ArticlePage")).ArticlePage,
+);

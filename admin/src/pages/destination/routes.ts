@@ -1,3 +1,8 @@
 import type { RouteObject } from "react-router";
 
-export const destinationRoutes: RouteObject[] = [];
+export const destinationRoutes: RouteObject[] = [
+  {
+    index: true,
+    lazy: { Component: async () => (await import("./DestinationPage")).DestinationPage },
+  },
+];

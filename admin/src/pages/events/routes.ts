@@ -1,3 +1,6 @@
-import type { RouteObject } from "react-router";
+import { createContentRoutes } from "@/components/content/contentRoutes";
 
-export const eventsRoutes: RouteObject[] = [];
+export const eventsRoutes = createContentRoutes(
+  async () => (await import("./EventsPage")).EventsPage,
+  async () => (await import("./EventPage")).EventPage,
+);

@@ -1,3 +1,6 @@
-import type { RouteObject } from "react-router";
+import { createContentRoutes } from "@/components/content/contentRoutes";
 
-export const programmesRoutes: RouteObject[] = [];
+export const programmesRoutes = createContentRoutes(
+  async () => (await import("./ProgrammesPage")).ProgrammesPage,
+  async () => (await import("./ProgrammePage")).ProgrammePage,
+);

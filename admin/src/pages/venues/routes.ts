@@ -1,3 +1,6 @@
-import type { RouteObject } from "react-router";
+import { createContentRoutes } from "@/components/content/contentRoutes";
 
-export const venuesRoutes: RouteObject[] = [];
+export const venuesRoutes = createContentRoutes(
+  async () => (await import("./VenuesPage")).VenuesPage,
+  async () => (await import("./VenuePage")).VenuePage,
+);

@@ -1,0 +1,73 @@
+import { Badge } from "@mantine/core";
+import type { StaffEvent } from "@meltem/api-client";
+import { Gift, Music, Sailboat } from "lucide-react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { EditLink, RowLink } from "@/components/content/links";
+import { type Column, DataTable } from "@/components/DataTable";
+import { useCurrentMember } from "@/hooks/useCurrentMember";
+import { useFormatters } from "@/hooks/useFormatters";
+import { useLocale } from "@/hooks/useLocale";
+import { getEventStatus } from "./eventStatus";
+
+const KIND_STYLES = {
+  event: { icon: Music, color: "pink" },
+  package: { icon: Gift, color: "red" },
+  boat: { icon: Sailboat, color: "teal" },
+};
+const STATUS_COLORS = { published: "green", archived: "gray" };
+
+export function EventTable({ events }: { events: StaffEvent[] }): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { formatDateTime } = useFormatters();
+  const { venues } = useCurrentMember();
+
+  function describeKind({ kind, category, boat }: StaffEvent): string {
+    if (category) return t(`catalogue.eventCategories.${category}`);
+    return boat ? t(`catalogue.boatTypes.${boat.type}`) : t(`catalogue.eventKinds.${kind}`);
+  }
+
+  const columns: Column<StaffEvent>[] = [
+    {
+      header: t("catalogue.eventKinds.event"),
+      width: "40%",
+      renderCell: ({ id, kind, title, venueId, photos }) => (
+        <RowLink
+          id={id}
+          name={title[locale]}
+          caption={venues.find(venue => venue.id === venueId)?.name ?? ""}
+          photo={photos[0]}
+          {...KIND_STYLES[kind]}
+        />
+      ),
+    },
+    { header: t("content.type"), renderCell: describeKind },
+    {
+      header: t("events.nextSession"),
+      renderCell: ({ nextSessionStartsAt }) =>
+        nextSessionStartsAt ? (
+          formatDateTime(nextSessionStartsAt)
+        ) : (
+          <Badge color="yellow">{t("events.noSessions")}</Badge>
+        ),
+    },
+    {
+      header: t("content.status"),
+      renderCell: event => {
+        const status = getEventStatus(event, venues);
+        return <Badge color={STATUS_COLORS[status]}>{t(`content.statuses.${status}`)}</Badge>;
+      },
+    },
+  ];
+  return (
+    <DataTable
+      label={t("shell.sections.events")}
+      columns={columns}
+      rows={events.toSorted((first, second) =>
+        first.title[locale].localeCompare(second.title[locale], locale),
+      )}
+      renderActions={({ id, title }) => <EditLink id={id} name={title[locale]} />}
+    />
+  );
+}

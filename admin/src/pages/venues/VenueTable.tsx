@@ -1,0 +1,59 @@
+import { Badge, Group } from "@mantine/core";
+import type { StaffVenue } from "@meltem/api-client";
+import { Star } from "lucide-react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { EditLink, RowLink } from "@/components/content/links";
+import { VENUE_TYPE_STYLES } from "@/components/content/venueTypeStyles";
+import { type Column, DataTable } from "@/components/DataTable";
+import { useLocale } from "@/hooks/useLocale";
+import { findInventoryPage } from "./inventoryPage";
+
+export function VenueTable({ venues }: { venues: StaffVenue[] }): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const columns: Column<StaffVenue>[] = [
+    {
+      header: t("common.venue"),
+      width: "46%",
+      renderCell: ({ id, type, name, locationName, photos }) => (
+        <RowLink
+          id={id}
+          name={name[locale]}
+          caption={locationName[locale]}
+          photo={photos[0]}
+          {...VENUE_TYPE_STYLES[type]}
+        />
+      ),
+    },
+    { header: t("content.type"), renderCell: ({ type }) => t(`catalogue.venueTypes.${type}`) },
+    { header: t("content.status"), renderCell: venue => <VenueStatus venue={venue} /> },
+  ];
+  return (
+    <DataTable
+      label={t("shell.sections.venues")}
+      columns={columns}
+      rows={venues.toSorted((first, second) =>
+        first.name[locale].localeCompare(second.name[locale], locale),
+      )}
+      renderActions={({ id, name }) => <EditLink id={id} name={name[locale]} />}
+    />
+  );
+}
+
+function VenueStatus({ venue }: { venue: StaffVenue }): ReactElement {
+  const { t } = useTranslation();
+  if (venue.archivedAt) return <Badge color="gray">{t("content.statuses.archived")}</Badge>;
+
+  const section = findInventoryPage(venue)?.section;
+  return (
+    <Group gap={6}>
+      <Badge color="green">{t("content.statuses.published")}</Badge>
+      {venue.featured && <Badge leftSection={<Star size={13} />}>{t("venues.featured")}</Badge>}
+      {section && !venue.bookable && <Badge color="yellow">{t("venues.bookingsOff")}</Badge>}
+      {section && venue.bookable && !venue.hasInventory && (
+        <Badge color="yellow">{t(`venues.nextStep.${section}.badge`)}</Badge>
+      )}
+    </Group>
+  );
+}

@@ -1,0 +1,14 @@
+import type { StaffVenue } from "@meltem/api-client";
+
+interface InventoryPage {
+  section: "rooms" | "tables";
+  path: string;
+}
+
+/** The page on which the venue's availability is set, if it has one. */
+export function findInventoryPage({ id, type, archivedAt }: StaffVenue): InventoryPage | null {
+  if (archivedAt) return null;
+  if (type === "hotel") return { section: "rooms", path: `/rooms?venueId=${id}` };
+  if (type === "restaurant") return { section: "tables", path: `/tables?venueId=${id}` };
+  return null;
+}
