@@ -1,4 +1,4 @@
-import type { Booking, BookingKind, BookingLimits } from "@meltem/api-client";
+import type { Booking, BookingKind, BookingLimits, CreateBookingRequest } from "@meltem/api-client";
 import { zUpdateBookingRequest } from "@meltem/api-client/zod";
 import { addMinutes, getMinutesBetween, type Instant, MINUTES_PER_HOUR } from "./time";
 
@@ -10,6 +10,16 @@ export function isUpcoming({ status, endAt }: Booking, now: Date): boolean {
 
 export function compareStartTimes(first: Booking, second: Booking): number {
   return getMinutesBetween(second.startAt, first.startAt);
+}
+
+/** Whether both are for one table slot, one session, or one room type on the same dates. */
+export function isSameInventory(
+  first: CreateBookingRequest,
+  second: CreateBookingRequest | Booking,
+): boolean {
+  if (first.refId !== second.refId) return false;
+  if (first.kind !== "room" || second.kind !== "room") return true;
+  return first.checkIn === second.checkIn && first.checkOut === second.checkOut;
 }
 
 /** The deadline that a booking would get. An existing booking carries it as `modifiableUntil`. */

@@ -1,6 +1,7 @@
 import {
   type EventSession,
   getNextAvailableTableDate,
+  getOpenMeals,
   type ListEventSessionsData,
   type ListRoomAvailabilityData,
   type ListTableSlotsData,
@@ -9,6 +10,7 @@ import {
   listEventSessions,
   listRoomAvailability,
   listTableSlots,
+  type Meal,
   type RoomAvailability,
   type TableSlot,
 } from "@meltem/api-client";
@@ -78,6 +80,14 @@ export function useNextTableDateQuery(search: TableSearch): UseQueryResult<IsoDa
   return useQuery({
     queryKey: ["live", "nextTableDate", search],
     queryFn: async () => (await getNextAvailableTableDate({ query: search })).data.date,
+  });
+}
+
+/** The meals of `date` that are still ahead, full ones included. */
+export function useOpenMealsQuery(venueId: string, date: IsoDate): UseQueryResult<Meal[]> {
+  return useQuery({
+    queryKey: ["live", "openMeals", venueId, date],
+    queryFn: async () => (await getOpenMeals({ query: { venueId, date } })).data.meals,
   });
 }
 

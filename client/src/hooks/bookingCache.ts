@@ -1,6 +1,8 @@
 import type { Booking } from "@meltem/api-client";
 import { type InfiniteData, type QueryKey, useQueryClient } from "@tanstack/react-query";
+import { useAtomValue, useStore } from "jotai";
 import { compareStartTimes, isUpcoming } from "@/domain/bookings";
+import { sessionAtom } from "@/state/session";
 import { useUserQueryScope } from "./useUserQueryScope";
 
 interface BookingCache {
@@ -16,6 +18,8 @@ interface BookingCache {
 /** Keeps the two lists and the details of the visitor's bookings in agreement. */
 export function useBookingCache(): BookingCache {
   const queryClient = useQueryClient();
+  const store = useStore();
+  const session = useAtomValue(sessionAtom);
   const { queryKey, enabled } = useUserQueryScope("bookings");
 
   function getQueryKey(...keyParts: unknown[]): QueryKey {
@@ -48,6 +52,9 @@ export function useBookingCache(): BookingCache {
   }
 
   function storeBooking(booking: Booking): void {
+    // A response that arrives after sign-out must not put the booking back on the phone.
+    if (store.get(sessionAtom) !== session) return;
+
     storeDetails([booking]);
     if (isUpcoming(booking, new Date())) {
       addToUpcoming(booking);

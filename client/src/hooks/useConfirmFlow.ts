@@ -2,6 +2,7 @@ import type { Booking } from "@meltem/api-client";
 import type { SignInReason } from "@/domain/signInReason";
 import { getErrorCode } from "@/services/ApiError";
 import { useBookingMutation } from "./bookings";
+import { usePromptAfterBooking } from "./notificationPermission";
 import { useIdempotencyKeys } from "./useIdempotencyKeys";
 import { useRequireSignIn } from "./useRequireSignIn";
 
@@ -34,6 +35,7 @@ export function useConfirmFlow<Body, Result>({
   onError,
 }: ConfirmFlowOptions<Body, Result>): ConfirmFlow<Body> {
   const requireSignIn = useRequireSignIn(signInReason);
+  const promptAfterBooking = usePromptAfterBooking();
   const { getKey, clearKeys } = useIdempotencyKeys();
   const mutation = useBookingMutation({
     sendRequest: (body: Body) => sendRequest(body, { "Idempotency-Key": getKey(body) }),
@@ -44,6 +46,7 @@ export function useConfirmFlow<Body, Result>({
   function handleSuccess(result: Result): void {
     clearKeys();
     onSuccess(result);
+    promptAfterBooking();
   }
 
   function submitBody(body: Body): void {

@@ -10,6 +10,8 @@ export const tableSlotsQuerySchema = z.object({
   venueId: idSchema.optional().describe("Without it, every restaurant is searched"),
 });
 
+export const openMealsQuerySchema = z.object({ venueId: idSchema, date: dateSchema });
+
 export const tableSlotSchema = z
   .object({
     id: z.string(),
@@ -29,6 +31,14 @@ export const nextAvailableDateSchema = z
   })
   .meta({ id: "NextAvailableDate" });
 
+export const openMealsSchema = z
+  .object({
+    meals: z.array(mealSchema).describe("The meals that can still be booked, or are only full"),
+  })
+  .meta({ id: "OpenMeals" });
+
+export type OpenMealsQuery = z.infer<typeof openMealsQuerySchema>;
+export type OpenMeals = z.infer<typeof openMealsSchema>;
 export type TableSlotsQuery = z.infer<typeof tableSlotsQuerySchema>;
 export type TableSlot = z.infer<typeof tableSlotSchema>;
 export type NextAvailableDate = z.infer<typeof nextAvailableDateSchema>;

@@ -11,7 +11,13 @@ import {
 } from "./slot-schedule.js";
 import { TableSchedulesRepository } from "./table-schedules.repository.js";
 import { type FreeSlotFilter, TableSlotsRepository } from "./table-slots.repository.js";
-import type { NextAvailableDate, TableSlot, TableSlotsQuery } from "./table-slots.schemas.js";
+import type {
+  NextAvailableDate,
+  OpenMeals,
+  OpenMealsQuery,
+  TableSlot,
+  TableSlotsQuery,
+} from "./table-slots.schemas.js";
 
 /** 21:00 UTC is midnight in Istanbul, when one more date becomes bookable. */
 const GENERATION_CRON_EXPRESSION = "0 21 * * *";
@@ -58,6 +64,13 @@ export class TableSlotsService implements OnModuleInit {
   ): Promise<NextAvailableDate> {
     const filter = toFilter(query, heldSlot, getEarliestSlotStart(new Date()));
     return { date: await this.slotsRepository.findNextFreeDate(filter) };
+  }
+
+  /** Tells a full meal, which has a waitlist, from one that is over or not served that day. */
+  async getOpenMeals(query: OpenMealsQuery): Promise<OpenMeals> {
+    // A party of 0 fits a full slot too.
+    const slots = await this.listSlots({ ...query, partySize: 0 });
+    return { meals: [...new Set(slots.map(slot => slot.meal))] };
   }
 
   /** Applies the schedule of one venue, or of each in turn. A repeated run writes nothing. */

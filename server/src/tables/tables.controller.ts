@@ -4,6 +4,10 @@ import { Responds } from "../common/responds.decorator.js";
 import {
   type NextAvailableDate,
   nextAvailableDateSchema,
+  type OpenMeals,
+  type OpenMealsQuery,
+  openMealsQuerySchema,
+  openMealsSchema,
   type TableSlot,
   tableSlotSchema,
   type TableSlotsQuery,
@@ -22,6 +26,12 @@ export class TablesController {
     @Query({ schema: tableSlotsQuerySchema }) query: TableSlotsQuery,
   ): Promise<TableSlot[]> {
     return this.tableSlotsService.listSlots(query);
+  }
+
+  @Get("open-meals")
+  @Responds(openMealsSchema)
+  getOpenMeals(@Query({ schema: openMealsQuerySchema }) query: OpenMealsQuery): Promise<OpenMeals> {
+    return this.tableSlotsService.getOpenMeals(query);
   }
 
   @Get("next-available-date")

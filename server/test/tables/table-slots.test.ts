@@ -128,6 +128,25 @@ describe("slots for a booking that is being changed", () => {
   });
 });
 
+describe("GET /tables/open-meals", () => {
+  function requestOpenMeals(venueId: string) {
+    return server.createClient().get("/tables/open-meals").query({ venueId, date: SEARCH.date });
+  }
+
+  it("lists a meal whose slots are all full", async () => {
+    const { venueId } = await createTableSlot(server, { capacity: 10, bookedCount: 10 });
+
+    await requestOpenMeals(venueId).expect(200, { meals: ["dinner"] });
+  });
+
+  it("omits a meal whose last slot is too close to book", async () => {
+    const { venueId } = await createTableSlot(server, { time: "19:30" });
+    vi.setSystemTime(toInstant(SEARCH.date, "19:01"));
+
+    await requestOpenMeals(venueId).expect(200, { meals: [] });
+  });
+});
+
 describe("GET /tables/next-available-date", () => {
   function requestNextDate(query: object) {
     return server

@@ -1,6 +1,7 @@
 import type {
   EventSession,
   NextAvailableDate,
+  OpenMeals,
   RoomAvailability,
   RoomType,
   TableSlot,
@@ -95,6 +96,11 @@ export function createAvailabilityRouter(state: MockState): Router {
 
   router.get("/tables/slots", (request, response: Response<TableSlot[]>) => {
     response.json(searchTableSlots(state, request.query));
+  });
+
+  router.get("/tables/open-meals", (request, response: Response<OpenMeals>) => {
+    const slots = searchTableSlots(state, { ...request.query, partySize: 0 });
+    response.json({ meals: [...new Set(slots.map(slot => slot.meal))] });
   });
 
   router.get("/tables/next-available-date", (request, response: Response<NextAvailableDate>) => {

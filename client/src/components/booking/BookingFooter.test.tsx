@@ -1,4 +1,5 @@
 import { createAccount } from "@dev/mock-server/factories/account";
+import { createBooking } from "@dev/mock-server/factories/bookings";
 import { setNetwork } from "@test/device";
 import { completeSignIn, findQrCode, pressButton, selectRadio } from "@test/interactions";
 import { renderTableBooking } from "@test/renderTableBooking";
@@ -148,6 +149,15 @@ describe("after a failure", () => {
 
     await findQrCode();
     expect(new Set(listIdempotencyKeys(server)).size).toBe(2);
+  });
+
+  test("a booking that the server made regardless is pointed out", async () => {
+    const { server, tableSlots } = await renderSelection({ state: { fault: SERVER_FAULT } });
+    server.state.bookings.push(createBooking({ refId: tableSlots[0].id }));
+
+    await pressButton("Confirm");
+
+    expect(await screen.findByText(/^You’ve already booked this/)).toBeOnTheScreen();
   });
 
   test("the conflict notice stays until another time is picked", async () => {

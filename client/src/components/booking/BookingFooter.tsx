@@ -5,11 +5,12 @@ import {
   createBooking,
   updateBooking,
 } from "@meltem/api-client";
-import { CommonActions, StackActions, useNavigation } from "@react-navigation/native";
+import { CommonActions, StackActions, useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { isNoteValid } from "@/domain/bookings";
+import { isNoteValid, isSameInventory } from "@/domain/bookings";
 import type { SignInReason } from "@/domain/signInReason";
+import { useUpcomingBookingsQuery } from "@/hooks/bookings";
 import { useConfirmFlow } from "@/hooks/useConfirmFlow";
 import { showToast } from "@/ui/showToast";
 import { ConfirmFooter, type ConfirmFooterText } from "./ConfirmFooter";
@@ -26,11 +27,13 @@ function getSignInReason(kind: BookingKind | undefined): SignInReason {
   return kind === "table" || kind === "room" ? kind : "event";
 }
 
-/** Ignores the party and the price, which a refresh can change without the visitor's doing. */
-function isSameInventory(first: CreateBookingRequest, second: CreateBookingRequest): boolean {
-  if (first.refId !== second.refId) return false;
-  if (first.kind !== "room" || second.kind !== "room") return true;
-  return first.checkIn === second.checkIn && first.checkOut === second.checkOut;
+/** True, for one, after a request that timed out on the phone but succeeded on the server. */
+function useIsAlreadyBooked(request: CreateBookingRequest | null, bookingId?: string): boolean {
+  const { data: bookings = [] } = useUpcomingBookingsQuery();
+  // A screen that is animating out would report the booking that it has just made.
+  const isFocused = useIsFocused();
+  if (!request || !isFocused) return false;
+  return bookings.some(booking => booking.id !== bookingId && isSameInventory(request, booking));
 }
 
 /** The last child of every booking screen. It books or changes, then opens the booking. */
@@ -39,10 +42,12 @@ export function BookingFooter({
   bookingId,
   onError,
   label,
-  ...footerProps
+  summary,
+  hint,
 }: BookingFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isAlreadyBooked = useIsAlreadyBooked(request, bookingId);
 
   // Only the tabs stay underneath, so Back never returns to a step of the form.
   function openNewBooking({ id }: Booking): void {
@@ -76,7 +81,8 @@ export function BookingFooter({
 
   return (
     <ConfirmFooter
-      {...footerProps}
+      summary={summary}
+      hint={isAlreadyBooked && !flow.isPending ? t("bookings.alreadyBooked") : hint}
       label={label ?? t(bookingId ? "bookings.saveChanges" : "common.confirm")}
       flow={hasPickedAnother ? { ...flow, error: null } : flow}
       body={isNoteValid(request?.note) ? request : null}

@@ -12,9 +12,10 @@ export const tables = {
   noSlots: {
     title_one: "No free tables for {{count}} guest",
     title_other: "No free tables for {{count}} guests",
+    closedMeal: "{{meal}} can’t be booked on this day",
     nextDate: "Next free day: {{date}}",
     findNextDate: "Find the next free day",
-    noLaterDate: "Later days are full too. Try another meal or a smaller party.",
+    noLaterDate: "No later day has a table either. Try another meal or a smaller party.",
   },
   noService: {
     title: "No table bookings here",

@@ -15,9 +15,10 @@ export const tables: typeof en = {
   noSlots: {
     title_one: "{{count}} kişilik boş masa yok",
     title_other: "{{count}} kişilik boş masa yok",
+    closedMeal: "{{meal}} için bu tarihte rezervasyon alınmıyor",
     nextDate: "İlk boş gün: {{date}}",
     findNextDate: "İlk boş günü bul",
-    noLaterDate: "Sonraki günler de dolu. Başka bir öğün ya da daha az kişiyle deneyin.",
+    noLaterDate: "Sonraki günlerde de masa yok. Başka bir öğün ya da daha az kişiyle deneyin.",
   },
   noService: {
     title: "Burada masa rezervasyonu yok",

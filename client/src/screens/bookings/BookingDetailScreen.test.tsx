@@ -13,7 +13,8 @@ import {
 } from "@dev/mock-server/factories/catalogue";
 import { completeSignIn, findQrCode, pressButton } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { createEventInCalendarAsync } from "expo-calendar/legacy";
 import { Linking, Share } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { createInstant } from "@/domain/time";
@@ -122,6 +123,32 @@ describe("statuses", () => {
   );
 });
 
+describe("Modify", () => {
+  test("on a stay opens the rooms that it can move to", async () => {
+    const roomType = createRoomType();
+    const hotel = createHotel({ roomTypes: [roomType] });
+    const booking = createStayBooking(hotel, roomType);
+    const { server } = await renderBooking(booking, { state: { venues: [hotel] } });
+
+    await pressButton("Modify");
+
+    const route = `GET /bookings/${booking.id}/room-availability`;
+    await waitFor(() => expect(server.getRequests(route)).toHaveLength(1));
+  });
+
+  test("on an event opens its sessions, to change that booking", async () => {
+    const venue = createVenue();
+    const event = createEvent({ venueId: venue.id });
+    const session = createEventSession({ eventId: event.id });
+    const state = { venues: [venue], events: [event], eventSessions: [session] };
+    await renderBooking(createSessionBooking(venue, event, session), { state });
+
+    await pressButton("Modify");
+
+    expect(await screen.findByRole("button", { name: "Save changes" })).toBeOnTheScreen();
+  });
+});
+
 describe("cancelling", () => {
   test("is still allowed exactly at the deadline", async () => {
     const booking = createBooking();
@@ -190,6 +217,23 @@ describe("the note", () => {
     expect(await screen.findByText("By the window")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: /^Your note/ })).not.toBeOnTheScreen();
   });
+});
+
+test("Directions lead to the booking's venue", async () => {
+  const venue = createVenue({ name: "Ferry Pier" });
+  await renderBooking(createBooking({ venueId: venue.id }), { state: { venues: [venue] } });
+
+  await pressButton("Directions");
+
+  expect(await screen.findByRole("button", { name: /Ferry Pier/ })).toBeOnTheScreen();
+});
+
+test("Calendar opens the phone's calendar editor", async () => {
+  await renderBooking(createBooking());
+
+  await pressButton("Calendar");
+
+  await waitFor(() => expect(createEventInCalendarAsync).toHaveBeenCalledTimes(1));
 });
 
 test("sharing sends the time and the venue's link, without the code", async () => {

@@ -1,9 +1,12 @@
 import type { Booking } from "@meltem/api-client";
 import { useNavigation } from "@react-navigation/native";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Navigation from "lucide-react-native/icons/navigation";
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { AddToPlan } from "@/components/plan/AddToPlan";
+import { useAddToCalendar } from "@/hooks/useAddToCalendar";
 import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { ActionTile } from "@/ui/components/ActionTile";
 import { Grid } from "@/ui/components/Grid";
@@ -12,13 +15,20 @@ export function BookingShortcuts({ booking }: { booking: Booking }): ReactElemen
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openUrl = useOpenUrl();
+  const calendarAction = useAddToCalendar(booking);
 
   return (
-    <Grid columnCount={2}>
+    <Grid>
       <ActionTile
         icon={Navigation}
         label={t("directions.title")}
         onPress={() => navigation.navigate("Directions", { toId: booking.venueId })}
+      />
+      <AddToPlan target={{ booking }}>{action => <ActionTile {...action} />}</AddToPlan>
+      <ActionTile
+        icon={CalendarPlus}
+        label={t("bookings.detail.calendar")}
+        onPress={calendarAction.onPress}
       />
       <ActionTile
         icon={Phone}

@@ -5,6 +5,7 @@ import { BookingFooter } from "@/components/booking/BookingFooter";
 import { DeadlineNotice } from "@/components/booking/DeadlineNotice";
 import { NoteField } from "@/components/booking/NoteField";
 import { DateStripPicker } from "@/components/DateStripPicker";
+import { DiscardGuard } from "@/components/DiscardGuard";
 import { useBookingFormatters } from "@/hooks/useBookingFormatters";
 import { useFormatters } from "@/hooks/useFormatters";
 import { FormScrollView } from "@/ui/components/FormScrollView";
@@ -26,7 +27,8 @@ export function TableBookingForm({ booking, ...options }: TableBookingFormProps)
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { formatOvernight } = useBookingFormatters();
-  const [note, setNote] = useState(booking?.note ?? "");
+  const savedNote = booking?.note ?? "";
+  const [note, setNote] = useState(savedNote);
   const selection = useTableSelection({ ...options, bookingId: booking?.id });
   const { search, meals, meal, slot, updateChoices } = selection;
   const { maxTablePartySize } = options.limits;
@@ -85,6 +87,7 @@ export function TableBookingForm({ booking, ...options }: TableBookingFormProps)
         summary={summary}
         hint={slot && formatOvernight(slot.date, slot.startsAt)}
       />
+      <DiscardGuard hasUnsentText={note.trim() !== savedNote} />
     </>
   );
 }

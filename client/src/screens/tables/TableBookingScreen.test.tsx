@@ -80,6 +80,15 @@ test("books the chosen date, party size, time and note", async () => {
   ]);
 });
 
+test("going back with a typed note asks first", async () => {
+  await renderTableBooking();
+  await fireEventAsync.changeText(await screen.findByLabelText(NOTE_LABEL), "A birthday");
+
+  await pressButton("Back");
+
+  expect(await screen.findByRole("button", { name: "Discard" })).toBeOnTheScreen();
+});
+
 test("a phone in New York books the date that was tapped", async () => {
   setTimeZone("America/New_York");
   const { server } = await renderTableBooking({
@@ -153,10 +162,29 @@ describe("times", () => {
     expect(screen.getByRole("radio", { name: "Monday 14 June" })).toBeChecked();
   });
 
+  test("a full meal offers its waitlist", async () => {
+    const { server } = await renderTableBooking({ slots: [{ remainingCapacity: 0 }] });
+
+    await pressButton("Notify me");
+
+    await waitFor(() =>
+      expect(server.state.waitlistEntries).toMatchObject([
+        { date: "2027-06-12", meal: "dinner", partySize: 2 },
+      ]),
+    );
+  });
+
+  test("a meal that is not served that day offers no waitlist", async () => {
+    await renderTableBooking({ slots: [] });
+
+    expect(await screen.findByText("Dinner can’t be booked on this day")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Notify me" })).not.toBeOnTheScreen();
+  });
+
   test("says so when no later day has a table either", async () => {
     await renderTableBooking({ slots: [] });
 
-    expect(await screen.findByText(/^Later days are full too/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^No later day has a table either/)).toBeOnTheScreen();
   });
 });
 

@@ -21,7 +21,7 @@ interface TableSelectionOptions {
 
 export interface TableSelection {
   /** Its `meal` is set only if one was chosen. */
-  search: TableSearch;
+  search: TableSearch & { venueId: string };
   dateRange: TableDateRange;
   meals: Meal[];
   meal: Meal;

@@ -2,13 +2,13 @@ import type { Booking } from "@meltem/api-client";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
+import { BookingStatusBadge } from "@/components/booking/BookingStatusBadge";
 import { useResolvePhoto } from "@/hooks/useResolvePhoto";
 import { Picture } from "@/ui/components/Picture";
 import { Scrim } from "@/ui/components/Scrim";
 import { Text } from "@/ui/components/Text";
 import { colors, layout, radii, spacing } from "@/ui/tokens";
 import { BookingCode } from "./BookingCode";
-import { BookingStatusBadge } from "./BookingStatusBadge";
 import { TicketFacts } from "./TicketFacts";
 
 const NOTCH_RADIUS = 11;
