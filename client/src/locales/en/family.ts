@@ -25,8 +25,5 @@ export const family = {
   },
   partialMatch_one: "Not for your child aged {{ages}}",
   partialMatch_other: "Not for your children aged {{ages}}",
-  suggestDay: {
-    title: "Suggest a day",
-    message: "A workshop, lunch and a boat, timed for your children’s ages",
-  },
+  suggestDay: "A workshop, lunch and a boat, timed for your children’s ages",
 };

@@ -28,8 +28,5 @@ export const family: typeof en = {
   },
   partialMatch_one: "{{ages}} yaşındaki çocuğunuz için uygun değil",
   partialMatch_other: "{{ages}} yaşındaki çocuklarınız için uygun değil",
-  suggestDay: {
-    title: "Bize bir gün öner",
-    message: "Çocuklarınızın yaşına göre atölye, öğle yemeği ve tekne",
-  },
+  suggestDay: "Çocuklarınızın yaşına göre atölye, öğle yemeği ve tekne turu",
 };

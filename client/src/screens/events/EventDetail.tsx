@@ -6,11 +6,13 @@ import { DeadlineNotice } from "@/components/booking/DeadlineNotice";
 import { NoteField } from "@/components/booking/NoteField";
 import { DetailScreen } from "@/components/DetailScreen";
 import { DiscardGuard } from "@/components/DiscardGuard";
+import { AddToPlan } from "@/components/plan/AddToPlan";
 import { ShareButton } from "@/components/ShareButton";
 import { countGuests } from "@/domain/events/party";
 import { isSoldOut } from "@/domain/events/sessions";
 import { joinFacts } from "@/domain/joinFacts";
 import { useBookingFormatters } from "@/hooks/useBookingFormatters";
+import { Button } from "@/ui/components/Button";
 import { CheckList } from "@/ui/components/CheckList";
 import { Divider } from "@/ui/components/Divider";
 import { Notice } from "@/ui/components/Notice";
@@ -116,7 +118,13 @@ export function EventDetail({
           <CheckList items={event.items} />
         </View>
       )}
-      <EventLocation event={event} venue={venue} />
+      <EventLocation event={event} venue={venue}>
+        {session && (
+          <AddToPlan target={{ event, session }}>
+            {action => <Button {...action} compact variant="secondary" />}
+          </AddToPlan>
+        )}
+      </EventLocation>
       <DiscardGuard hasUnsentText={note.trim() !== (booking?.note ?? "")} />
     </DetailScreen>
   );

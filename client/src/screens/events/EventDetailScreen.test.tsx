@@ -53,6 +53,14 @@ test("shares a link to the event", async () => {
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(`events/${event.id}`) });
 });
 
+test("offers the selected session to the plan", async () => {
+  await renderEvent([createSaturdaySession()]);
+
+  await pressButton("Add to plan");
+
+  expect(await screen.findByRole("heading", { name: "Add to plan" })).toBeOnTheScreen();
+});
+
 test("a link to a removed event says so", async () => {
   await renderApp({ path });
 

@@ -162,6 +162,15 @@ test("resetting the filters does not forget the ages", async () => {
   expect(await screen.findByRole("button", { name: "Remove a child: Age 16" })).toBeOnTheScreen();
 });
 
+test("Suggest a day opens on the chosen day", async () => {
+  await renderSection();
+  await selectDay("13 June 2027, has sessions");
+
+  await pressButton(/^Suggest a day/);
+
+  expect(await screen.findByRole("radio", { name: "Sunday 13 June" })).toBeChecked();
+});
+
 test("offline, sessions are not called free", async () => {
   const { restartApp } = await renderSection();
 

@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { useAtom, useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { CardList } from "@/components/CardList";
 import { NoMatches } from "@/components/filters/NoMatches";
 import { ResultCount } from "@/components/filters/ResultCount";
@@ -14,7 +16,9 @@ import { childAgesAtom } from "@/state/childAges";
 import { familyFiltersAtom } from "@/state/eventFilters";
 import { Chip } from "@/ui/components/Chip";
 import { ChipRow } from "@/ui/components/ChipRow";
+import { PromoCard } from "@/ui/components/PromoCard";
 import { toggleItem } from "@/ui/toggleItem";
+import { spacing } from "@/ui/tokens";
 import { EmptySection } from "../EmptySection";
 import { ListingsState } from "../ListingsState";
 import { AgesChip } from "./AgesChip";
@@ -23,6 +27,7 @@ import { FamilyCard } from "./FamilyCard";
 
 export function FamilySection(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = getIstanbulDate(useNow());
   const [storedFilters, setFilters] = useAtom(familyFiltersAtom);
   const savedAges = useAtomValue(childAgesAtom);
@@ -80,7 +85,17 @@ export function FamilySection(): ReactElement {
               isCapacityLoading={result.capacityQuery.isLoading}
             />
           )}
-          ListHeaderComponent={<ResultCount count={listings.length} onReset={resetFilters} />}
+          ListHeaderComponent={
+            <>
+              <PromoCard
+                title={t("suggestions.title")}
+                message={t("family.suggestDay")}
+                onPress={() => navigation.navigate("SuggestDay", { date })}
+                style={styles.suggestDay}
+              />
+              <ResultCount count={listings.length} onReset={resetFilters} />
+            </>
+          }
           ListEmptyComponent={
             resetFilters ? (
               <NoMatches message={t("family.filters.noMatchesHint")} onReset={resetFilters} />
@@ -93,3 +108,7 @@ export function FamilySection(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  suggestDay: { marginBottom: spacing.lg },
+});
