@@ -16,11 +16,11 @@ import { combineQueries } from "./combineQueries";
 import { useIsOffline } from "./useIsOffline";
 import { useNow } from "./useNow";
 
-/** At 30 sessions a day, this fills half of the 2 MB that Android allows a storage row. */
+/** At 30 sessions a day, the schedule takes about 1.1 MB of Android's 2 MB storage row. */
 export const SCHEDULE_DAYS_AHEAD = 180;
 const LIVE_DAY_COUNT = 8;
 
-export interface EventListingsResult {
+interface EventListingsResult {
   /** Every event, package and boat with its upcoming sessions. Empty until `query` has data. */
   listings: EventListing[];
   /** The events, the venues and the schedule, combined. */

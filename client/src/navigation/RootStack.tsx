@@ -11,7 +11,6 @@ import { accountScreens } from "./screens/account";
 import { bookingsScreens } from "./screens/bookings";
 import { directoryScreens } from "./screens/directory";
 import { eventsScreens } from "./screens/events";
-import { familyScreens } from "./screens/family";
 import { livingScreens } from "./screens/living";
 import { mapScreens } from "./screens/map";
 import { planScreens } from "./screens/plan";
@@ -34,7 +33,6 @@ export const RootStack = createStackNavigator({
     ...eventsScreens,
     ...bookingsScreens,
     ...mapScreens,
-    ...familyScreens,
     ...planScreens,
     ...livingScreens,
     ...accountScreens,

@@ -8,7 +8,7 @@ export interface Party {
   childAges: ChildAge[];
 }
 
-export type SelectionProblem =
+type SelectionProblem =
   "noSession" | "soldOut" | "insufficientCapacity" | "ageOutOfRange" | "missingAge";
 
 const DEFAULT_ADULT_COUNT = 2;

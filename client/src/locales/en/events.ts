@@ -12,7 +12,7 @@ export const events = {
     noneOnDate: "Nothing is scheduled on {{date}}.",
     showNextDate: "Go to {{date}}",
     unavailable: "That time is no longer available. Please pick another.",
-    offline: "You’re offline. Showing saved dates without places left.",
+    offline: "You’re offline. Showing saved dates.",
     capacityOffline: "Reconnect to see how many places are left.",
     capacityFailed: "We couldn’t check how many places are left.",
     booked: "Your booking",
@@ -60,7 +60,6 @@ export const events = {
   },
   programme: {
     title: "Programme",
-    list: "Seasonal programmes",
     partOf: "Part of",
     current: "On now",
     events: "What’s on",

@@ -14,7 +14,7 @@ export const events: typeof en = {
     noneOnDate: "{{date}} günü için planlanmış bir saat yok.",
     showNextDate: "{{date}} tarihine git",
     unavailable: "Bu saat artık uygun değil. Lütfen başka bir saat seçin.",
-    offline: "Çevrimdışısınız. Tarihler kayıtlı, kalan yerler bilinmiyor.",
+    offline: "Çevrimdışısınız. Kayıtlı tarihler gösteriliyor.",
     capacityOffline: "Kalan yerleri görmek için internete bağlanın.",
     capacityFailed: "Kalan yer sayısını öğrenemedik.",
     booked: "Rezervasyonunuz",
@@ -63,7 +63,6 @@ export const events: typeof en = {
   },
   programme: {
     title: "Program",
-    list: "Sezon programları",
     partOf: "Program",
     current: "Devam ediyor",
     events: "Programda neler var?",

@@ -3,6 +3,8 @@ import { useAtom } from "jotai";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Carousel } from "@/components/Carousel";
+import { ProgrammeCard } from "@/components/event/ProgrammeCard";
 import { NoMatches } from "@/components/filters/NoMatches";
 import { ResultCount } from "@/components/filters/ResultCount";
 import { type AgendaFilters, type AgendaItem, EMPTY_AGENDA_FILTERS } from "@/domain/events/agenda";
@@ -17,7 +19,6 @@ import { AgendaCalendarSheet } from "./AgendaCalendarSheet";
 import { AgendaFilterChips } from "./AgendaFilterChips";
 import { AgendaRow } from "./AgendaRow";
 import { AgendaWeekStrip } from "./AgendaWeekStrip";
-import { ProgrammeCarousel } from "./ProgrammeCarousel";
 import { useAgenda } from "./useAgenda";
 
 export function EventsSection(): ReactElement {
@@ -45,7 +46,12 @@ export function EventsSection(): ReactElement {
         onChange={dates => updateFilters({ dates })}
         onOpenCalendar={() => setIsCalendarOpen(true)}
       />
-      {!hasFilter && programmes.length > 0 && <ProgrammeCarousel programmes={programmes} />}
+      {!hasFilter && programmes.length > 0 && (
+        <Carousel
+          items={programmes}
+          renderCard={programme => <ProgrammeCard programme={programme} style={styles.programme} />}
+        />
+      )}
       <ResultCount count={resultCount} onReset={resetFilters} />
     </View>
   );
@@ -92,6 +98,7 @@ export function EventsSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  programme: { flexGrow: 1 },
   header: { gap: spacing.lg },
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
 });
