@@ -1,6 +1,6 @@
 import { getIstanbulTime } from "../time";
 
-export type DayPeriod = "morning" | "afternoon" | "evening";
+type DayPeriod = "morning" | "afternoon" | "evening";
 
 /** The evening lasts until 05:00, since "Good night" is a farewell. */
 export function getDayPeriod(now: Date): DayPeriod {

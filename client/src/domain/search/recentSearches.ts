@@ -1,6 +1,6 @@
 import { listSearchWords } from "../searchText";
 
-export const MAX_RECENT_SEARCHES = 5;
+const MAX_RECENT_SEARCHES = 5;
 
 function normalizeQuery(query: string): string {
   return listSearchWords(query).join(" ");
