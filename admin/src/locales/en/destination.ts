@@ -1,5 +1,7 @@
 export const destination = {
   description: "How visitors contact the destination and get here.",
+  tabs: { contact: "Contact", arrival: "Arrival", origins: "Origins" },
+  hasErrors: "Has fields to check",
   contact: {
     title: "Name and contact",
     description: "Give the information desk’s phone number and email.",
@@ -28,7 +30,8 @@ export const destination = {
     distance: "By road",
     duration: "Driving time",
     kilometers: "{{value, number}} km",
-    minutes: "{{value, number}} min",
+    minutes: "{{minutes}} min",
+    hoursAndMinutes: "{{hours}} h {{minutes}} min",
     roadDistanceKm: "Road distance (km)",
     drivingMinutes: "Driving time (minutes)",
   },

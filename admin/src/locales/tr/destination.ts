@@ -2,6 +2,8 @@ import type { destination as en } from "../en/destination";
 
 export const destination: typeof en = {
   description: "Ziyaretçiler için iletişim ve ulaşım bilgileri.",
+  tabs: { contact: "İletişim", arrival: "Ulaşım", origins: "Çıkış noktaları" },
+  hasErrors: "Kontrol edilecek alanlar var",
   contact: {
     title: "Ad ve iletişim",
     description: "Danışmanın telefon numarasını ve e-posta adresini yazın.",
@@ -30,7 +32,8 @@ export const destination: typeof en = {
     distance: "Mesafe",
     duration: "Süre",
     kilometers: "{{value, number}} km",
-    minutes: "{{value, number}} dk",
+    minutes: "{{minutes}} dk",
+    hoursAndMinutes: "{{hours}} sa {{minutes}} dk",
     roadDistanceKm: "Karayolu mesafesi (km)",
     drivingMinutes: "Sürüş süresi (dakika)",
   },

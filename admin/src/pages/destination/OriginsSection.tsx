@@ -11,12 +11,23 @@ import { useLocale } from "@/hooks/useLocale";
 import type { DestinationValues } from "./destinationValues";
 import { OriginDialog } from "./OriginDialog";
 
+const MINUTES_PER_HOUR = 60;
+
 export function OriginsSection({ form }: { form: ApiForm<DestinationValues> }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const { origins } = form.values;
   // The index after the last origin stands for a new one.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
+
+  function formatDuration(totalMinutes: number): string {
+    const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+    const minutes = totalMinutes % MINUTES_PER_HOUR;
+    return hours > 0
+      ? t("destination.origins.hoursAndMinutes", { hours, minutes })
+      : t("destination.origins.minutes", { minutes });
+  }
+
   const columns: Column<StaffOrigin & { id: number }>[] = [
     { header: t("content.name"), width: "40%", renderCell: ({ name }) => <b>{name[locale]}</b> },
     {
@@ -26,8 +37,7 @@ export function OriginsSection({ form }: { form: ApiForm<DestinationValues> }): 
     },
     {
       header: t("destination.origins.duration"),
-      renderCell: ({ drivingMinutes }) =>
-        t("destination.origins.minutes", { value: drivingMinutes }),
+      renderCell: ({ drivingMinutes }) => formatDuration(drivingMinutes),
     },
   ];
   return (
