@@ -77,9 +77,10 @@ export function useApiForm<Values extends object, Request, Result>(
 
   function showErrors(errors: FieldErrors, generalMessage: string): void {
     fields.setErrors(errors);
-    const invalidInput = Object.keys(errors)
-      .map(path => fields.getInputNode(path))
-      .find(input => input?.offsetParent);
+    const [invalidInput] = Object.keys(errors)
+      .flatMap(path => fields.getInputNode<HTMLElement, string>(path) ?? [])
+      .filter(input => input.offsetParent)
+      .toSorted(compareDocumentOrder);
     if (invalidInput) invalidInput.focus();
     else setErrorMessage(generalMessage);
   }
@@ -111,4 +112,8 @@ export function useApiForm<Values extends object, Request, Result>(
     hasChanges,
     handleSubmit,
   };
+}
+
+function compareDocumentOrder(first: Node, second: Node): number {
+  return first.compareDocumentPosition(second) & Node.DOCUMENT_POSITION_FOLLOWING ? -1 : 1;
 }

@@ -42,6 +42,7 @@ function describeIssue(issue: z.core.$ZodRawIssue, t: TFunction): string {
     case "invalid_format":
       return issue.format === "email" ? t("forms.invalidEmail") : t("forms.invalidFormat");
     case "invalid_type":
+      if (issue.expected === "number") return t("forms.invalidNumber");
       return issue.expected === "int" ? t("forms.wholeNumber") : t("forms.invalid");
     default:
       return t("forms.invalid");

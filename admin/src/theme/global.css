@@ -199,3 +199,7 @@ h1 {
   --chip-size-sm: 2.25rem;
   --chip-padding-sm: 1rem;
 }
+
+.mantine-Switch-input:not(:checked, :disabled) + .mantine-Switch-track {
+  background: var(--mantine-color-gray-5);
+}

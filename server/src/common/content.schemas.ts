@@ -1,6 +1,7 @@
 import { z } from "zod";
+import { typedPhoneSchema } from "../account/typed-phone.schema.js";
 import { MAX_CHILD_AGE_YEARS } from "../bookings/booking-limits.js";
-import { createLocalizedTextSchema } from "./field.schemas.js";
+import { createLocalizedTextSchema, emailSchema } from "./field.schemas.js";
 
 const MAX_TITLE_LENGTH = 120;
 const MAX_SHORT_TEXT_LENGTH = 300;
@@ -14,6 +15,11 @@ export const shortTextSchema = createLocalizedTextSchema(MAX_SHORT_TEXT_LENGTH);
 export const descriptionSchema = createLocalizedTextSchema(MAX_DESCRIPTION_LENGTH);
 
 export const textListSchema = z.array(titleSchema).max(MAX_TEXT_LIST_LENGTH);
+
+export const contactFields = {
+  phone: z.string().min(1).pipe(typedPhoneSchema),
+  email: emailSchema,
+};
 
 const ageLimitSchema = z.int().min(0).max(MAX_CHILD_AGE_YEARS).nullable();
 

@@ -1,9 +1,7 @@
 import { z } from "zod";
-import { typedPhoneSchema } from "../account/typed-phone.schema.js";
-import { descriptionSchema, titleSchema } from "../common/content.schemas.js";
+import { contactFields, descriptionSchema, titleSchema } from "../common/content.schemas.js";
 import {
   createTextSchema,
-  emailSchema,
   latitudeSchema,
   longitudeSchema,
   versionSchema,
@@ -29,8 +27,7 @@ const editableOriginSchema = z
 const editableFields = {
   name: titleSchema,
   address: createTextSchema(1, MAX_ADDRESS_LENGTH),
-  phone: typedPhoneSchema,
-  email: emailSchema,
+  ...contactFields,
   lat: latitudeSchema,
   lon: longitudeSchema,
   arrivalOptions: z

@@ -1,15 +1,15 @@
 import { z } from "zod";
-import { typedPhoneSchema } from "../account/typed-phone.schema.js";
 import { areUnique } from "../common/are-unique.js";
 import {
   ageOrderCheck,
   ageRangeFields,
+  contactFields,
   descriptionSchema,
   shortTextSchema,
   textListSchema,
   titleSchema,
 } from "../common/content.schemas.js";
-import { emailSchema, timeSchema, versionSchema } from "../common/field.schemas.js";
+import { timeSchema, versionSchema } from "../common/field.schemas.js";
 import type { VenueRow } from "../database/schema/venues.js";
 import { photoIdsSchema, staffPhotoSchema } from "../photos/photos.schemas.js";
 import { editableLocationFields } from "./location.schemas.js";
@@ -49,8 +49,7 @@ const editableFields = {
       features: textListSchema,
     })
     .nullable(),
-  phone: typedPhoneSchema,
-  email: emailSchema,
+  ...contactFields,
   openingHours: editableHoursSchema,
   openingExceptions: editableExceptionsSchema,
   ...editableLocationFields,

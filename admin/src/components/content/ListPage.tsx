@@ -17,6 +17,8 @@ interface ListPageProps<Row> {
   query: UseQueryResult<Row[]>;
   /** Set when the member cannot add a row. The empty state shows it. */
   creationBlockedReason?: string;
+  /** Replaces the empty state's button while creation is blocked. */
+  creationBlockedAction?: ReactNode;
   /** The search covers both languages. */
   getName: (row: Row) => { tr: string; en: string };
   /** Inputs that keep their values in the URL. */
@@ -30,6 +32,7 @@ export function ListPage<Row>({
   icon,
   query,
   creationBlockedReason,
+  creationBlockedAction,
   getName,
   filters,
   matchesFilters = () => true,
@@ -56,7 +59,7 @@ export function ListPage<Row>({
           icon={icon}
           title={t(`${section}.empty.title`)}
           description={creationBlockedReason ?? t(`${section}.empty.description`)}
-          action={addButton}
+          action={addButton || creationBlockedAction}
         />
       );
     }

@@ -11,6 +11,7 @@ export const articles = {
   markdownHint: "Markdown. Leave an empty line between paragraphs.",
   preview: "Preview",
   emptyPreview: "The formatted text appears here as you type.",
+  externalImage: "The app shows the picture at {{url}} here.",
   formats: { heading: "Heading", bold: "Bold", italic: "Italic", list: "List", link: "Link" },
   locationHint: "Optional. For somewhere beyond the map, paste its coordinates from a maps app.",
   removeLocation: "Remove the location",

@@ -9,8 +9,6 @@ export const siteMap = {
   mapLabel: "Map of the site, with its closures",
   mapHint: "Click a path or lift to select it",
   allLevels: "All levels",
-  showAll: "Show all",
-  showFewer: "Show fewer",
   edgeKinds: { path: "Path", road: "Road", stairs: "Stairs", ramp: "Ramp", lift: "Lift" },
   statuses: { selected: "Selected", closed: "Closed", planned: "Planned" },
   selection: {

@@ -13,6 +13,7 @@ export const articles: typeof en = {
   markdownHint: "Markdown biçiminde. Paragraflar arasında bir satır boşluk bırakın.",
   preview: "Önizleme",
   emptyPreview: "Yazdıkça biçimlendirilmiş metin burada görünür.",
+  externalImage: "Uygulama burada şu adresteki görseli gösterir: {{url}}",
   formats: {
     heading: "Ara başlık",
     bold: "Kalın",

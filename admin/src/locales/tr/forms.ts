@@ -5,6 +5,7 @@ export const forms: typeof en = {
   invalid: "Bu değeri kontrol edin.",
   invalidFormat: "Bu değer beklenen biçimde değil.",
   invalidEmail: "ad@example.com biçiminde bir e-posta adresi girin.",
+  invalidNumber: "Birim veya binlik ayırıcı olmadan yalnızca sayıyı yazın.",
   wholeNumber: "Tam sayı girin.",
   minLength_one: "En az {{count}} karakter girin.",
   minLength_other: "En az {{count}} karakter girin.",

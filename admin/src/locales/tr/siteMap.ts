@@ -11,8 +11,6 @@ export const siteMap: typeof en = {
   mapLabel: "Alanın haritası ve kapalı yerler",
   mapHint: "Seçmek için yola veya asansöre tıklayın",
   allLevels: "Tüm katlar",
-  showAll: "Tümünü göster",
-  showFewer: "Daha az göster",
   edgeKinds: {
     path: "Yaya yolu",
     road: "Araç yolu",

@@ -1,6 +1,6 @@
 import { Text, Typography } from "@mantine/core";
 import type { Locale } from "@meltem/api-client";
-import { memo, type ReactElement } from "react";
+import { type ComponentProps, memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import Markdown, { type Components } from "react-markdown";
 import remarkGfm from "remark-gfm";
@@ -14,7 +14,19 @@ const COMPONENTS: Components = {
       {children}
     </a>
   ),
+  img: PreviewImage,
 };
+
+/** The console's Content Security Policy blocks images from other origins. */
+function PreviewImage({ src, alt }: ComponentProps<"img">): ReactElement {
+  const { t } = useTranslation();
+  if (src?.startsWith("/")) return <img src={src} alt={alt} />;
+  return (
+    <Text span inherit c="dimmed">
+      {t("articles.externalImage", { url: src })}
+    </Text>
+  );
+}
 
 interface MarkdownPreviewProps {
   markdown: string;

@@ -1,8 +1,10 @@
+import { Button } from "@mantine/core";
 import { zEventKind } from "@meltem/api-client/zod";
 import { useQuery } from "@tanstack/react-query";
 import { Music } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Link } from "react-router";
 import { StatusFilter, TypeFilter } from "@/components/content/filters";
 import { ListPage } from "@/components/content/ListPage";
 import { VenueSelect } from "@/components/VenueSelect";
@@ -24,6 +26,11 @@ export function EventsPage(): ReactElement {
       query={query}
       creationBlockedReason={
         venues.every(venue => venue.isArchived) ? t("events.needsVenue") : undefined
+      }
+      creationBlockedAction={
+        <Button component={Link} to="/venues">
+          {t("events.openVenues")}
+        </Button>
       }
       getName={event => event.title}
       filters={

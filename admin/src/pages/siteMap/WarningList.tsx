@@ -1,9 +1,6 @@
-import { List, Spoiler } from "@mantine/core";
+import { List } from "@mantine/core";
 import type { Key, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/Notice";
-
-const COLLAPSED_HEIGHT_PIXELS = 110;
 
 interface WarningListProps {
   title: string;
@@ -13,24 +10,15 @@ interface WarningListProps {
 
 /** Renders nothing without items. */
 export function WarningList({ title, description, items }: WarningListProps): ReactNode {
-  const { t } = useTranslation();
   if (items.length === 0) return null;
   return (
     <Notice tone="warning" title={title}>
       {description}
-      <Spoiler
-        mt="xs"
-        maxHeight={COLLAPSED_HEIGHT_PIXELS}
-        showLabel={t("siteMap.showAll")}
-        hideLabel={t("siteMap.showFewer")}
-        styles={{ control: { fontSize: "inherit" } }}
-      >
-        <List size="sm">
-          {items.map(({ id, name }) => (
-            <List.Item key={id}>{name}</List.Item>
-          ))}
-        </List>
-      </Spoiler>
+      <List size="sm" mt="xs" style={{ columnWidth: "18rem", columnGap: "2rem" }}>
+        {items.map(({ id, name }) => (
+          <List.Item key={id}>{name}</List.Item>
+        ))}
+      </List>
     </Notice>
   );
 }

@@ -15,7 +15,7 @@ export function getClosureStatus({ startsAt }: StaffMapClosure, now: Date): "clo
   return new Date(startsAt) <= now ? "closed" : "planned";
 }
 
-export const EDGE_STATUS_COLORS = { selected: "blue", closed: "red", planned: "gray" };
+export const EDGE_STATUS_COLORS = { selected: "blue", closed: "red", planned: "violet" };
 
 /** In drawing order, bottom first. */
 export const EDGE_STATUSES = ["planned", "closed", "selected"] as const;
