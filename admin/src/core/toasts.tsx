@@ -1,11 +1,20 @@
 import { notifications } from "@mantine/notifications";
-import { Check, CircleAlert } from "lucide-react";
+import { Check, CircleAlert, TriangleAlert } from "lucide-react";
 import { describeError } from "./problems";
 
 const ERROR_DURATION_MS = 10_000;
 
 export function showSuccessToast(message: string): void {
   notifications.show({ message, color: "green", icon: <Check size={18} />, role: "status" });
+}
+
+export function showWarningToast(message: string): void {
+  notifications.show({
+    message,
+    color: "yellow",
+    icon: <TriangleAlert size={18} />,
+    autoClose: ERROR_DURATION_MS,
+  });
 }
 
 export function showErrorToast(error: unknown): void {

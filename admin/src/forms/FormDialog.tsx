@@ -9,6 +9,8 @@ import classes from "./footers.module.css";
 interface FormDialogProps extends FormProps {
   title: string;
   size?: ModalProps["size"];
+  /** Defaults to "Cancel". */
+  cancelLabel?: string;
   onClose: () => void;
 }
 
@@ -16,6 +18,7 @@ interface FormDialogProps extends FormProps {
 export function FormDialog({
   title,
   size = "lg",
+  cancelLabel,
   onClose,
   ...formProps
 }: FormDialogProps): ReactElement {
@@ -35,7 +38,7 @@ export function FormDialog({
           footerClassName={classes.dialogFooter}
           footerContent={
             <Button variant="default" onClick={requestClose}>
-              {t("common.cancel")}
+              {cancelLabel ?? t("common.cancel")}
             </Button>
           }
         />

@@ -24,6 +24,8 @@ interface ApiFormOptions<Values, Request, Result> {
   };
   successMessage: string;
   onSuccess?: (result: Result) => void;
+  /** For reloading data that a refusal shows to be out of date. The form reports the error. */
+  onError?: () => void;
 }
 
 /** What `PageForm` and `FormDialog` need, whatever the type of the values. */
@@ -73,6 +75,7 @@ export function useApiForm<Values extends object, Request, Result>(
 
   function showRequestError(error: unknown): void {
     showErrors(getServerFieldErrors(error, t), describeError(error));
+    options.onError?.();
   }
 
   function showErrors(errors: FieldErrors, generalMessage: string): void {

@@ -138,6 +138,22 @@ h1 {
   font-weight: 600;
 }
 
+/* A phone has no room for a date picker's presets beside its calendar. */
+@media (width < 36em) {
+  .mantine-DatePickerInput-datePickerRoot {
+    flex-direction: column;
+    width: min-content;
+  }
+
+  .mantine-DatePickerInput-presetsList {
+    flex-flow: row wrap;
+    margin: 0 0 var(--mantine-spacing-xs);
+    padding: 0;
+    border: 0;
+  }
+}
+
+.mantine-DatePickerInput-presetButton,
 .mantine-Menu-item {
   min-height: var(--control-height);
 }

@@ -1,5 +1,4 @@
 import { Injectable } from "@nestjs/common";
-import { toInstant } from "../common/istanbul-time.js";
 import { ProblemException } from "../common/problem.js";
 import type { BookingKind } from "../database/schema/bookings.js";
 import type { Locale } from "../database/schema/columns.js";
@@ -48,13 +47,7 @@ export class BookingAvailabilityService {
     const { booking } = await this.getModifiableBooking(requester, id, "table");
     const venueQuery = { ...query, venueId: booking.venueId };
     const heldSlot = { slotId: booking.refId, guests: booking.guests };
-    if (requester.type === "visitor") {
-      return this.tableSlotsService.listSlots(venueQuery, heldSlot);
-    }
-
-    const dayStart = toInstant(query.date, "00:00");
-    const slots = await this.tableSlotsService.listSlots(venueQuery, heldSlot, dayStart);
-    return slots.filter(slot => new Date(slot.endsAt) > new Date());
+    return this.tableSlotsService.listSlots(venueQuery, heldSlot);
   }
 
   private async getModifiableBooking(

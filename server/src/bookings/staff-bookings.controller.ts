@@ -11,13 +11,8 @@ import {
   type RoomAvailabilityQuery,
   roomAvailabilitySchema,
 } from "../rooms/room-availability.schemas.js";
-import {
-  type TableSlot,
-  tableSlotSchema,
-  type TableSlotsQuery,
-} from "../tables/table-slots.schemas.js";
 import { BookingAvailabilityService } from "./booking-availability.service.js";
-import { bookingRoomsQuerySchema, bookingSlotsQuerySchema } from "./booking-requests.schemas.js";
+import { bookingRoomsQuerySchema } from "./booking-requests.schemas.js";
 import {
   type StaffBookingDetail,
   staffBookingDetailSchema,
@@ -87,15 +82,5 @@ export class StaffBookingsController {
       query,
       locale,
     );
-  }
-
-  @Get(":id/table-slots")
-  @Responds(tableSlotSchema.array())
-  listStaffBookingTableSlots(
-    @CurrentStaff() staff: Staff,
-    @Param("id", { schema: idSchema }) id: string,
-    @Query({ schema: bookingSlotsQuerySchema }) query: TableSlotsQuery,
-  ): Promise<TableSlot[]> {
-    return this.availabilityService.listTableSlots({ type: "staff", staff }, id, query);
   }
 }

@@ -70,7 +70,7 @@ export const staffTableScheduleSchema = saveTableScheduleRequestSchema
 export const staffTableSlotsQuerySchema = z.object({ venueId: idSchema, date: dateSchema });
 
 export const staffTableSlotSchema = tableSlotSchema
-  .pick({ id: true, date: true, time: true, meal: true, startsAt: true })
+  .pick({ id: true, date: true, time: true, meal: true, startsAt: true, endsAt: true })
   .extend({
     capacity: z.int(),
     bookedCount: z.int(),

@@ -68,7 +68,11 @@ export class StaffTablesService {
   async listSlots(staff: Staff, venueId: string, date: string): Promise<StaffTableSlot[]> {
     assertVenueAccess(staff, venueId);
     const slots = await this.slotsRepository.listSlotsOnDate(this.database, venueId, date);
-    return slots.map(slot => ({ ...slot, startsAt: slot.startsAt.toISOString() }));
+    return slots.map(slot => ({
+      ...slot,
+      startsAt: slot.startsAt.toISOString(),
+      endsAt: slot.endsAt.toISOString(),
+    }));
   }
 
   private async loadSchedule(

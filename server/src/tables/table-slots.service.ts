@@ -44,12 +44,8 @@ export class TableSlotsService implements OnModuleInit {
   }
 
   /** The slots that the party can book, in order of start. */
-  async listSlots(
-    query: TableSlotsQuery,
-    heldSlot?: HeldSlot,
-    earliestStartsAt = getEarliestSlotStart(new Date()),
-  ): Promise<TableSlot[]> {
-    const filter = toFilter(query, heldSlot, earliestStartsAt);
+  async listSlots(query: TableSlotsQuery, heldSlot?: HeldSlot): Promise<TableSlot[]> {
+    const filter = toFilter(query, heldSlot);
     const slots = await this.slotsRepository.listFreeSlots(filter);
     return slots.map(slot => ({
       ...slot,
@@ -62,7 +58,7 @@ export class TableSlotsService implements OnModuleInit {
     query: TableSlotsQuery,
     heldSlot?: HeldSlot,
   ): Promise<NextAvailableDate> {
-    const filter = toFilter(query, heldSlot, getEarliestSlotStart(new Date()));
+    const filter = toFilter(query, heldSlot);
     return { date: await this.slotsRepository.findNextFreeDate(filter) };
   }
 
@@ -114,14 +110,13 @@ export class TableSlotsService implements OnModuleInit {
 function toFilter(
   { date, partySize, meal, venueId }: TableSlotsQuery,
   heldSlot: HeldSlot | undefined,
-  earliestStartsAt: Date,
 ): FreeSlotFilter {
   return {
     date,
     partySize,
     meal: meal ?? null,
     venueId: venueId ?? null,
-    earliestStartsAt,
+    earliestStartsAt: getEarliestSlotStart(new Date()),
     heldSlotId: heldSlot?.slotId ?? null,
     heldGuests: heldSlot?.guests ?? 0,
   };

@@ -120,11 +120,11 @@ describe("PATCH /staff/bookings/:id", () => {
     vi.setSystemTime(addHours(slot.startsAt, 1));
 
     const offers = await manager
-      .get(`${staffPath}/table-slots`)
-      .query({ date: slot.date, partySize: 3 });
+      .get("/staff/table-slots")
+      .query({ venueId: slot.venueId, date: slot.date });
     const response = await manager.patch(staffPath).send({ guests: 3, version: 1 });
 
-    expect(offers.body).toMatchObject([{ id: slot.id }]);
+    expect(offers.body).toMatchObject([{ id: slot.id, endsAt: slot.endsAt.toISOString() }]);
     expect(response.body).toMatchObject({ guests: 3, version: 2 });
   });
 

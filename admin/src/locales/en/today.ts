@@ -1,1 +1,46 @@
-export const today = {};
+export const today = {
+  updated: "{{date}} · Updated at {{time}}",
+  viewAll: "View all",
+  showMore: "Show {{count}} more",
+  showFewer: "Show fewer",
+  figures: {
+    checkedIn: "Checked in",
+    total: "of {{total, number}}",
+    pendingRooms: "Pending rooms",
+    changeRequests: "Change requests",
+  },
+  requests: {
+    title: "Waiting for an answer",
+    description: "Rooms and changes, oldest first",
+    remaining: "{{count}} more will be listed as you answer these.",
+    emptyTitle: "All caught up",
+    emptyDescription: "New room and change requests appear here as they come in.",
+  },
+  arrivals: {
+    title: "Arrivals",
+    description: "Who’s next today",
+    emptyTitle: "Nobody else is expected today",
+    emptyDescription: "New bookings for today appear here as they come in.",
+  },
+  enquiries: {
+    title: "New enquiries",
+    empty: "No enquiry is waiting for a reply.",
+  },
+  occupancy: {
+    title: "Occupancy",
+    description: "The next two weeks",
+    percentage: "{{value}}%",
+    rooms: "{{date}}: {{bookedCount, number}} of {{capacity, number}} rooms booked",
+    seats: "{{date}}: {{bookedCount, number}} of {{capacity, number}} places booked",
+    closed: "{{date}}: nothing on offer",
+    emptyTitle: "Nothing is open for booking",
+    emptyDescription: "Add room allotments, a table schedule or sessions to see how full you are.",
+    kinds: {
+      room: "Rooms",
+      table: "Tables",
+      event: "Events",
+      package: "Packages",
+      boat: "Boats",
+    },
+  },
+};

@@ -1,3 +1,35 @@
 import type { enquiries as en } from "../en/enquiries";
 
-export const enquiries: typeof en = {};
+export const enquiries: typeof en = {
+  description: "Rezidanslarla ilgili sorular; e-postayla yanıtlanır.",
+  status: "Durum",
+  allResidences: "Tüm rezidanslar",
+  back: "Listeye dön",
+  page: "Sayfa {{pageNumber}} / {{pageCount}}",
+  previousPage: "Önceki",
+  nextPage: "Sonraki",
+  answeredBy: "Yanıtlayan: {{name}}",
+  noMatches: "Bu filtrelere uyan bilgi talebi yok.",
+  statuses: {
+    "new": "Yeni",
+    answered: "Yanıtlandı",
+  },
+  empty: {
+    title: "Henüz bilgi talebi yok",
+    description: "Ziyaretçiler uygulamadan bir rezidans hakkında bilgi istediğinde burada görünür.",
+  },
+  unselected: {
+    title: "Bir talep seçin",
+    description: "Okumak ve yanıtlamak için listeden bir talep açın.",
+  },
+  reply: {
+    label: "Yanıtınız",
+    description:
+      "Ziyaretçi uygulamayı {{language}} kullanıyor. Yanıtınız {{email}} adresine gider ve sonradan düzenlenemez.",
+    submit: "Yanıtı gönder",
+    success: "Yanıtınız gönderiliyor",
+    conflict:
+      "Bu talebe yukarıdaki yanıt verilmiş. Eklemek istedikleriniz için taslağınızı bir e-postaya kopyalayın.",
+    discard: "Taslağı sil",
+  },
+};

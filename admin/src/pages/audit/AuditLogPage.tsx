@@ -1,11 +1,11 @@
 import { Button } from "@mantine/core";
 import { type AuditPage, listAuditEntries } from "@meltem/api-client";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
-import { History, SearchX } from "lucide-react";
+import { History } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Link } from "react-router";
 import { EmptyState } from "@/components/EmptyState";
+import { NoMatchesState } from "@/components/NoMatchesState";
 import { PageHeader } from "@/components/PageHeader";
 import { QueryView } from "@/components/QueryView";
 import { useUrlParameters } from "@/hooks/useUrlParameters";
@@ -67,16 +67,5 @@ function NoEntries({ isFiltered }: { isFiltered: boolean }): ReactElement {
       />
     );
   }
-  return (
-    <EmptyState
-      icon={SearchX}
-      title={t("common.nothingMatches")}
-      description={t("audit.noMatches")}
-      action={
-        <Button component={Link} to="." replace variant="default">
-          {t("common.resetFilters")}
-        </Button>
-      }
-    />
-  );
+  return <NoMatchesState description={t("audit.noMatches")} />;
 }

@@ -1,3 +1,5 @@
 import type { RouteObject } from "react-router";
 
-export const todayRoutes: RouteObject[] = [];
+export const todayRoutes: RouteObject[] = [
+  { index: true, lazy: { Component: async () => (await import("./TodayPage")).TodayPage } },
+];

@@ -1,0 +1,24 @@
+import { Button } from "@mantine/core";
+import { SearchX } from "lucide-react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Link } from "react-router";
+import { EmptyState } from "./EmptyState";
+
+/** For a list whose filters are in the URL. */
+export function NoMatchesState({ description }: { description: string }): ReactElement {
+  const { t } = useTranslation();
+  const resetButton = (
+    <Button component={Link} to="." replace variant="default">
+      {t("common.resetFilters")}
+    </Button>
+  );
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={t("common.nothingMatches")}
+      description={description}
+      action={resetButton}
+    />
+  );
+}

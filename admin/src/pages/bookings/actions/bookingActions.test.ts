@@ -1,0 +1,53 @@
+import { expect, it } from "vitest";
+import { buildBooking } from "../testFactories";
+import { listAvailableActions } from "./bookingActions";
+
+const PREVIOUS_DAY = new Date("2027-06-11T12:00+03:00");
+const BEFORE_START = new Date("2027-06-12T19:29+03:00");
+const AT_START = new Date("2027-06-12T19:30+03:00");
+const NEXT_DAY = new Date("2027-06-13T12:00+03:00");
+
+it("offers no check-in before the booking's day", () => {
+  expect(listAvailableActions(buildBooking(), PREVIOUS_DAY)).toEqual(["modify", "cancel"]);
+});
+
+it("offers changes after the visitor's deadline", () => {
+  expect(listAvailableActions(buildBooking(), BEFORE_START)).toEqual([
+    "checkIn",
+    "modify",
+    "cancel",
+  ]);
+});
+
+it("offers no-show from the start on", () => {
+  expect(listAvailableActions(buildBooking(), AT_START)).toContain("markNoShow");
+});
+
+it("offers undo in place of check-in and no-show once the guest has arrived", () => {
+  const booking = buildBooking({ checkedInAt: BEFORE_START.toISOString() });
+
+  expect(listAvailableActions(booking, AT_START)).toEqual(["undoCheckIn", "modify", "cancel"]);
+});
+
+it("offers check-in on a later day of a stay", () => {
+  const booking = buildBooking({ kind: "room", endAt: "2027-06-15T09:00:00.000Z" });
+
+  expect(listAvailableActions(booking, NEXT_DAY)).toContain("checkIn");
+});
+
+it("offers neither check-in nor no-show while a booking is pending", () => {
+  expect(listAvailableActions(buildBooking({ status: "pending" }), AT_START)).toEqual([
+    "modify",
+    "cancel",
+  ]);
+});
+
+it("offers only no-show for yesterday's completed booking", () => {
+  expect(listAvailableActions(buildBooking({ status: "completed" }), NEXT_DAY)).toEqual([
+    "markNoShow",
+  ]);
+});
+
+it.each(["cancelled", "declined", "no_show"] as const)("offers nothing in status %s", status => {
+  expect(listAvailableActions(buildBooking({ status }), AT_START)).toEqual([]);
+});

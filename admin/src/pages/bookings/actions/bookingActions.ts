@@ -1,0 +1,20 @@
+import type { StaffBooking } from "@meltem/api-client";
+import { getIstanbulDate } from "@/domain/time";
+
+export type StaffAction = "checkIn" | "undoCheckIn" | "modify" | "markNoShow" | "cancel";
+
+/** What the server would accept at `now`, apart from the answer to an open request. */
+export function listAvailableActions(booking: StaffBooking, now: Date): StaffAction[] {
+  const { status, checkedInAt } = booking;
+  const isAccepted = status === "confirmed" || status === "completed";
+  const hasStarted = now >= new Date(booking.startAt);
+  const isInProgress = hasStarted && now < new Date(booking.endAt);
+  const isDue = isInProgress || booking.serviceDate === getIstanbulDate(now);
+
+  const actions: StaffAction[] = [];
+  if (isAccepted && !checkedInAt && isDue) actions.push("checkIn");
+  if (isAccepted && !checkedInAt && hasStarted) actions.push("markNoShow");
+  if (isAccepted && checkedInAt) actions.push("undoCheckIn");
+  if (status === "pending" || status === "confirmed") actions.push("modify", "cancel");
+  return actions;
+}

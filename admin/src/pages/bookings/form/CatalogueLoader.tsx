@@ -1,0 +1,32 @@
+import { type BookingLimits, type Event, getDestination, listEvents } from "@meltem/api-client";
+import { useQuery } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { Dialog } from "@/components/Dialog";
+import { QueryView } from "@/components/QueryView";
+
+export interface BookingCatalogue {
+  events: Event[];
+  limits: BookingLimits;
+}
+
+interface CatalogueLoaderProps {
+  title: string;
+  onClose: () => void;
+  children: (catalogue: BookingCatalogue) => ReactElement;
+}
+
+/** Shows a loading or failed dialog until the data of a booking form is there. */
+export function CatalogueLoader({ title, onClose, children }: CatalogueLoaderProps): ReactElement {
+  const query = useQuery({ queryKey: ["bookingCatalogue"], queryFn: loadCatalogue });
+  if (query.data) return children(query.data);
+  return (
+    <Dialog title={title} size="lg" onClose={onClose}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Dialog>
+  );
+}
+
+async function loadCatalogue(): Promise<BookingCatalogue> {
+  const [events, destination] = await Promise.all([listEvents(), getDestination()]);
+  return { events: events.data, limits: destination.data.limits };
+}

@@ -1,0 +1,88 @@
+import {
+  type StaffBooking,
+  type UpdateStaffBookingRequest,
+  updateStaffBooking,
+} from "@meltem/api-client";
+import { zUpdateStaffBookingRequest } from "@meltem/api-client/zod";
+import isEqual from "fast-deep-equal";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { FormDialog } from "@/forms/FormDialog";
+import { useApiForm } from "@/forms/useApiForm";
+import { BookingSummary } from "../actions/BookingSummary";
+import { NotificationNotice } from "../actions/NotificationNotice";
+import { reloadBooking } from "../bookingQueries";
+import type { BookingCatalogue } from "./CatalogueLoader";
+import { SelectionFields } from "./SelectionFields";
+import { type Selection, toRequestFields, toSelection } from "./selection";
+import { useBookingOptions } from "./useBookingOptions";
+
+interface ModifyValues extends Selection {
+  version: number;
+}
+
+interface ModifyBookingDialogProps {
+  booking: StaffBooking;
+  catalogue: BookingCatalogue;
+  onClose: () => void;
+}
+
+export function ModifyBookingDialog({
+  booking,
+  catalogue,
+  onClose,
+}: ModifyBookingDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useApiForm<ModifyValues, UpdateStaffBookingRequest, StaffBooking>({
+    schema: zUpdateStaffBookingRequest.extend({
+      refId: z.string(t("bookings.options.required")).optional(),
+    }),
+    initialValues: toValues(booking),
+    toRequest,
+    sendRequest: body => updateStaffBooking({ path: { id: booking.id }, body }),
+    versioning: { loadLatest: () => reloadBooking(booking.id), toValues },
+    successMessage: t("bookings.modify.success"),
+    onSuccess: onClose,
+    onError: refreshOptions,
+  });
+  const optionsQuery = useBookingOptions(form.values, booking);
+
+  function refreshOptions(): void {
+    optionsQuery.refetch();
+  }
+
+  function toRequest(values: ModifyValues): object {
+    const { version, note } = values;
+    // A note can be edited even where the booking's room type or time is no longer offered.
+    if (!isSelectionChanged(values, booking)) return { version, note };
+    return { ...toRequestFields(values, optionsQuery.data), version };
+  }
+
+  return (
+    <FormDialog
+      title={t("bookings.modify.title")}
+      form={form}
+      isSubmitDisabled={!form.hasChanges()}
+      onClose={onClose}
+    >
+      <BookingSummary booking={booking} />
+      <SelectionFields
+        form={form}
+        catalogue={catalogue}
+        optionsQuery={optionsQuery}
+        noteHint={booking.userId ? t("bookings.modify.noteHint") : undefined}
+      />
+      {isSelectionChanged(form.values, booking) && <NotificationNotice booking={booking} />}
+    </FormDialog>
+  );
+}
+
+function toValues(booking: StaffBooking): ModifyValues {
+  return { ...toSelection(booking), version: booking.version };
+}
+
+/** Whether `values` change more than the note. */
+function isSelectionChanged(values: ModifyValues, booking: StaffBooking): boolean {
+  return !isEqual(values, { ...toSelection(booking), note: values.note, version: values.version });
+}

@@ -1,0 +1,68 @@
+.sheet {
+  display: block;
+  overflow: visible;
+}
+
+.table {
+  width: 100%;
+  margin-top: var(--mantine-spacing-md);
+  border-collapse: collapse;
+  font-size: var(--mantine-font-size-sm);
+  table-layout: fixed;
+}
+
+.table tr {
+  border-bottom: 1px solid var(--mantine-color-gray-4);
+  break-inside: avoid;
+}
+
+.table :is(td, th) {
+  padding: 0.375rem 0.5rem 0.375rem 0;
+  text-align: start;
+  vertical-align: top;
+  overflow-wrap: anywhere;
+}
+
+.title {
+  border-bottom: 2px solid var(--mantine-color-black);
+}
+
+.columnNames {
+  color: var(--mantine-color-dimmed);
+  white-space: nowrap;
+}
+
+@media screen and (width < 48em) {
+  .table,
+  .table :is(thead, tbody, tr, td) {
+    display: block;
+  }
+
+  .table .columnNames {
+    display: none;
+  }
+
+  .table tbody tr {
+    display: grid;
+    grid-template-columns: 6.5rem minmax(0, 1fr);
+  }
+
+  .table tbody td:last-child {
+    grid-area: 1 / 3;
+  }
+}
+
+@media print {
+  .controls {
+    display: none;
+  }
+
+  .sheet {
+    padding: 0;
+    box-shadow: none;
+  }
+
+  .table {
+    font-size: 9pt;
+  }
+}

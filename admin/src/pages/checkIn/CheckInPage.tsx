@@ -1,0 +1,58 @@
+import { Button, Stack } from "@mantine/core";
+import { checkInBooking } from "@meltem/api-client";
+import { useMutation } from "@tanstack/react-query";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/components/Notice";
+import { PageHeader } from "@/components/PageHeader";
+import { VenueFilter } from "@/components/VenueFilter";
+import { describeError } from "@/core/problems";
+import { useVenueFilter } from "@/hooks/useVenueFilter";
+import classes from "./CheckInPage.module.css";
+import { CodeForm } from "./CodeForm";
+import { OutcomeDialog } from "./OutcomeDialog";
+import { Scanner } from "./Scanner";
+
+export function CheckInPage(): ReactElement {
+  const { t } = useTranslation();
+  const { venueId } = useVenueFilter();
+  const [typedCode, setTypedCode] = useState("");
+  const checkIn = useMutation({
+    mutationFn: async (code: string) => (await checkInBooking({ body: { code, venueId } })).data,
+    onSuccess: ({ outcome }) => {
+      // An unknown code stays in the field, so that a typing error can be corrected.
+      if (outcome !== "unknown") setTypedCode("");
+    },
+    meta: { showsErrorInline: true },
+  });
+
+  return (
+    <div className={classes.page}>
+      <PageHeader title={t("shell.sections.checkIn")} />
+      <Stack gap="sm" flex={1} mt="-sm">
+        <VenueFilter aria-label={t("checkIn.entrance")} />
+        <Scanner isPaused={checkIn.isPending || checkIn.isSuccess} onScan={checkIn.mutate} />
+        {checkIn.isError && (
+          <Notice tone="error" title={t("checkIn.failed")}>
+            {describeError(checkIn.error)}
+            <Button
+              variant="default"
+              fullWidth
+              mt="xs"
+              onClick={() => checkIn.mutate(checkIn.variables)}
+            >
+              {t("common.retry")}
+            </Button>
+          </Notice>
+        )}
+        <CodeForm
+          code={typedCode}
+          isSubmitting={checkIn.isPending}
+          onChange={setTypedCode}
+          onSubmit={checkIn.mutate}
+        />
+      </Stack>
+      {checkIn.data && <OutcomeDialog result={checkIn.data} onClose={checkIn.reset} />}
+    </div>
+  );
+}
