@@ -14,6 +14,7 @@ import { useNow } from "@/hooks/useNow";
 import { shopFiltersAtom } from "@/state/venueFilters";
 import { Chip } from "@/ui/components/Chip";
 import { ChipRow } from "@/ui/components/ChipRow";
+import { toggleItem } from "@/ui/toggleItem";
 import { CardNote } from "../CardNote";
 import { VenueList } from "../VenueList";
 
@@ -27,10 +28,7 @@ export function ShopSection(): ReactElement {
   const shops = filterVenues(venues, { ...filters, types: ["shop"] }, now);
 
   function toggleCategory(category: VenueCategory): void {
-    const categories = filters.categories.includes(category)
-      ? filters.categories.filter(other => other !== category)
-      : [...filters.categories, category];
-    setFilters({ ...filters, categories });
+    setFilters({ ...filters, categories: toggleItem(filters.categories, category) });
   }
 
   function renderShopFacts(shop: Venue): ReactElement {
