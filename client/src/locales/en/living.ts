@@ -31,7 +31,6 @@ export const living = {
     title: "My enquiries",
     counts: "{{sentCount}} sent · {{answeredCount}} answered",
     status: { new: "Awaiting reply", answered: "Answered" },
-    sentOn: "Sent {{date}}",
     emptyTitle: "No enquiries yet",
     emptyMessage: "Ask about a residence, and the answer will appear here.",
     browse: "See the residences",

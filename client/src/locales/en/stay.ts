@@ -71,8 +71,6 @@ export const stay = {
     maxGuests_other: "Up to {{count}} guests",
     roomsLeft_one: "{{count}} room left",
     roomsLeft_other: "{{count}} rooms left",
-    timesLabel: "Check-in and check-out",
-    times: "From {{checkInTime}} · by {{checkOutTime}}",
     amenities: "What’s included",
     checkAvailability: "Check availability",
     unavailable: "This room isn’t available for your stay",

@@ -33,7 +33,6 @@ export const living: typeof en = {
     title: "Bilgi taleplerim",
     counts: "{{sentCount}} talep · {{answeredCount}} yanıt",
     status: { new: "Yanıt bekliyor", answered: "Yanıtlandı" },
-    sentOn: "Gönderim: {{date}}",
     emptyTitle: "Henüz talebiniz yok",
     emptyMessage: "Bir konut hakkında soru sorun, yanıtı burada görün.",
     browse: "Konutlara göz at",

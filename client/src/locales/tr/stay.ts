@@ -75,8 +75,6 @@ export const stay: typeof en = {
     maxGuests_other: "{{count}} kişilik",
     roomsLeft_one: "Son {{count}} oda",
     roomsLeft_other: "Son {{count}} oda",
-    timesLabel: "Giriş ve çıkış saatleri",
-    times: "Giriş {{checkInTime}} · çıkış {{checkOutTime}}",
     amenities: "Oda özellikleri",
     checkAvailability: "Müsaitliğe bak",
     unavailable: "Bu oda konaklamanız için müsait değil",

@@ -32,6 +32,8 @@ const RENDER_RULES: RenderRules = {
   ),
   // The default rule breaks the line wherever the source text was wrapped.
   softbreak: () => " ",
+  // The library already puts the text after a hard break in its own block.
+  hardbreak: () => null,
 };
 
 export function ArticleBody({ markdown }: { markdown: string }): ReactElement {
@@ -77,5 +79,10 @@ const styles = StyleSheet.create({
   listItem: { flexDirection: "row", gap: spacing.xs },
   listMarker: { minWidth: 20, lineHeight: BODY_LINE_HEIGHT },
   listContent: { ...layout.fill, gap: spacing.sm },
-  picture: { width: "100%", aspectRatio: 3 / 2, borderRadius: radii.card },
+  picture: {
+    width: "100%",
+    aspectRatio: 3 / 2,
+    marginVertical: spacing.xs,
+    borderRadius: radii.card,
+  },
 });

@@ -21,7 +21,8 @@ export const markdownStyles = StyleSheet.create({
     fontSize: 17,
     lineHeight: BODY_LINE_HEIGHT,
   },
-  paragraph: { gap: spacing.sm },
+  // A style that is left out keeps the library's default, which here adds margins.
+  paragraph: { marginVertical: 0 },
   heading1: typography.title,
   heading2: { ...typography.titleSmall, fontSize: 20, lineHeight: 28 },
   heading3: typography.heading,

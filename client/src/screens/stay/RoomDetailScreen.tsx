@@ -101,8 +101,8 @@ function RoomFacts({ roomType, venue, hotel }: HotelRoomType): ReactElement {
         />
         <FactRow
           icon={Clock}
-          label={t("stay.room.timesLabel")}
-          value={t("stay.room.times", { checkInTime, checkOutTime })}
+          label={t("venue.checkTimes")}
+          value={t("venue.checkTimesValue", { checkIn: checkInTime, checkOut: checkOutTime })}
         />
       </View>
       {amenities.length > 0 && (

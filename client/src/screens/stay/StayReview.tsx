@@ -38,6 +38,9 @@ export function StayReview({ room, hotel, request, booking }: StayReviewProps): 
   const { formatLongDate } = useFormatters();
   const { formatParty, formatSchedule } = useBookingFormatters();
   const { checkIn, checkOut, guests, children = 0 } = request;
+  const startAt = createInstant(checkIn, hotel.checkInTime);
+  // A confirmed stay keeps its own deadline until the hotel accepts the later dates.
+  const keepsDeadline = booking?.status === "confirmed" && new Date(booking.startAt) < startAt;
 
   function describeHotelApproval(): string | undefined {
     if (booking?.status !== "confirmed") return t("stay.confirm.hotelConfirms");
@@ -76,7 +79,7 @@ export function StayReview({ room, hotel, request, booking }: StayReviewProps): 
       <Divider />
       <NightlyRates nights={room.nights} totalPrice={room.totalPrice} />
       {approvalMessage && <Notice tone="neutral" icon={Hourglass} message={approvalMessage} />}
-      <DeadlineNotice kind="room" startAt={createInstant(checkIn, hotel.checkInTime)} />
+      <DeadlineNotice kind="room" startAt={keepsDeadline ? booking.startAt : startAt} />
     </>
   );
 }

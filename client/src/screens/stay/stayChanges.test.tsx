@@ -90,6 +90,14 @@ test("another room type on a confirmed stay is explained as a request", async ()
   expect(screen.getByRole("button", { name: "Request change" })).toBeEnabled();
 });
 
+test("a request for later dates states the deadline of the confirmed stay", async () => {
+  await openStay({ status: "confirmed" });
+
+  await reviewNewDates("20 June 2027", "22 June 2027");
+
+  expect(await screen.findByText(/^You pay at the hotel.*Wednesday 9 June/)).toBeOnTheScreen();
+});
+
 test("a change request shows its dates and total beside the confirmed stay", async () => {
   await openStayWithChangeRequest();
 
