@@ -127,7 +127,7 @@ export const bookings: typeof en = {
       nextWeek: "Gelecek hafta",
       thisMonth: "Bu ayın devamı",
     },
-    emptyTitle: "Henüz rezervasyon yok – keşfedin",
+    emptyTitle: "Henüz rezervasyonunuz yok",
     emptyMessage: "Deniz kenarında bir masa, manzaralı bir oda, müzik dolu bir gece sizi bekliyor.",
     explore: "Keşfetmeye başla",
     noPastTitle: "Geçmiş rezervasyonunuz yok",
