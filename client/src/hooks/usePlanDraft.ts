@@ -1,7 +1,7 @@
 import type { PlanDay, PlanItem } from "@meltem/api-client";
 import { useQueryClient } from "@tanstack/react-query";
 import { useAtomValue, useStore } from "jotai";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { getPlanDay } from "@/domain/plan/dates";
 import { applyEdits, diffItems, hasChanges, NO_EDITS, type PlanEdits } from "@/domain/plan/edits";
 import type { IsoDate } from "@/domain/time";
@@ -47,10 +47,17 @@ export function usePlanDraft(date: IsoDate): PlanDraft {
     storeEdits(diffItems(savedItems, update(applyEdits(savedItems, latestEdits, bookings ?? []))));
   }
 
+  const isDirty = days !== undefined && hasChanges(diffItems(savedDay.items, items));
+
+  useEffect(() => {
+    // The saved day can come to contain the edits, as after a save whose response was lost.
+    if (days && !isDirty && hasChanges(edits)) updateItems(latestItems => latestItems);
+  });
+
   return {
     savedDay,
     items,
-    isDirty: days !== undefined && hasChanges(diffItems(savedDay.items, items)),
+    isDirty,
     updateItems,
     discardEdits: () => storeEdits(NO_EDITS),
   };

@@ -1,6 +1,7 @@
-import { sortByStart } from "./gaps";
+import { listGaps, sortByStart } from "./gaps";
 import { findBestStops } from "./placement";
 import type { Planner } from "./planner";
+import { containsMinute } from "./timetable";
 import type { ActivityType, SuggestedStop, WalkInType } from "./types";
 
 const MAX_ALTERNATIVE_COUNT = 6;
@@ -18,7 +19,7 @@ export function replaceStop(
 }
 
 /**
- * What could replace `stop` without moving the others, including the same thing at another time.
+ * What fits between the neighbours of `stop`, including the same thing at another time.
  * A meal is replaced by that meal; anything else by an activity, or failing that a walk-in.
  */
 export function listAlternatives(
@@ -27,7 +28,9 @@ export function listAlternatives(
   stop: SuggestedStop,
 ): SuggestedStop[] {
   const candidates = planner.candidates.filter(({ id }) => id !== stop.id);
-  const search = { stops: replaceStop(stops, stop), limit: MAX_ALTERNATIVE_COUNT };
+  const otherStops = replaceStop(stops, stop);
+  const gaps = listGaps(planner, otherStops).filter(gap => containsMinute(gap, stop.endMinute));
+  const search = { stops: otherStops, gaps, limit: MAX_ALTERNATIVE_COUNT };
   const typeGroups = stop.meal ? [[stop.type]] : [ACTIVITY_TYPES, WALK_IN_TYPES];
 
   return typeGroups

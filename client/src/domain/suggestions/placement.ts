@@ -4,7 +4,7 @@ import { toTimeRange } from "../plan/minuteRange";
 import { isClosedDuring } from "../plan/visitTimes";
 import { getWalkingMinutes } from "../routing/route";
 import { getMinuteOfDay } from "../time";
-import { fitStop, type Gap, listGaps } from "./gaps";
+import { fitStop, type Gap } from "./gaps";
 import type { Commitment, Planner } from "./planner";
 import { getSubjectId } from "./stopTypes";
 import { getMealTimes, MEAL_TYPES } from "./timetable";
@@ -24,6 +24,8 @@ const FOOD_VENUE_TYPES: (VenueType | undefined)[] = ["restaurant", "cafe"];
 interface StopSearch {
   /** The day's new stops so far. */
   stops: SuggestedStop[];
+  /** Where a stop may go. */
+  gaps: Gap[];
   types: StopType[];
   limit: number;
   /** The stop ids and subject ids of other suggested days, which rank lower. */
@@ -100,7 +102,7 @@ function rankPlacements(planner: Planner, search: StopSearch): Placement[] {
 
   const others = [...planner.commitments, ...search.stops];
   const placements: Placement[] = [];
-  for (const gap of listGaps(planner, search.stops)) {
+  for (const gap of search.gaps) {
     for (const candidate of candidates) {
       const stop = fitStop(candidate, gap, estimateWalkMinutes);
       if (!stop || isTooCloseToFood(stop, others)) continue;

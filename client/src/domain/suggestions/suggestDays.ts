@@ -1,4 +1,4 @@
-import { sortByStart } from "./gaps";
+import { listGaps, sortByStart } from "./gaps";
 import { findBestStops } from "./placement";
 import type { Planner } from "./planner";
 import { getSubjectId } from "./stopTypes";
@@ -33,7 +33,7 @@ function buildStops(planner: Planner, theme: Theme, usedIds: ReadonlySet<string>
     if (commitments.length + stops.length >= MAX_STOP_COUNT) return false;
     const bestStops = findBestStops(
       { ...planner, candidates },
-      { stops, types, usedIds, limit: 1 },
+      { stops, gaps: listGaps(planner, stops), types, usedIds, limit: 1 },
     );
     stops.push(...bestStops);
     return bestStops.length > 0;

@@ -3,7 +3,9 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { listUnplannedBookings } from "@/domain/plan/items";
 import type { TimelineStop } from "@/domain/plan/timeline";
+import { useUpcomingBookingsQuery } from "@/hooks/bookings";
 import type { PlanDraft } from "@/hooks/usePlanDraft";
 import { Button } from "@/ui/components/Button";
 import { EmptyState } from "@/ui/components/EmptyState";
@@ -33,6 +35,8 @@ export function DayContent({
   const actions = useStopActions(draft);
   const [isAdding, setIsAdding] = useState(false);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
+  const bookings = useUpcomingBookingsQuery().data ?? [];
+  const isEmpty = stops.length === 0 && listUnplannedBookings(bookings, date, []).length === 0;
   const openStop = stops.find(stop => stop.item.id === openItemId);
 
   const emptyState = (
@@ -67,7 +71,7 @@ export function DayContent({
             onChooseDate={onChooseDate}
           />
         }
-        footer={stops.length === 0 ? emptyState : suggestButton}
+        footer={isEmpty ? emptyState : suggestButton}
         onOpenStop={stop => setOpenItemId(stop.item.id)}
       />
       <FloatingActionButton

@@ -11,14 +11,16 @@ import { useOpenStop } from "@/components/plan/useOpenStop";
 import { buildTimeline, listMappedStops, type TimelineStop } from "@/domain/plan/timeline";
 import type { IsoDate } from "@/domain/time";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useOpenPlan } from "@/hooks/useOpenPlan";
 import { usePlanDraft } from "@/hooks/usePlanDraft";
 import { usePlanFormatters } from "@/hooks/usePlanFormatters";
 import { useTimelineSources } from "@/hooks/useTimelineSources";
 import { BackHeader } from "@/ui/components/BackHeader";
+import { EmptyState } from "@/ui/components/EmptyState";
 import { Screen } from "@/ui/components/Screen";
 import { Touchable } from "@/ui/components/Touchable";
 import { joinLabels } from "@/ui/joinLabels";
-import { colors, radii, spacing } from "@/ui/tokens";
+import { colors, illustrations, radii, spacing } from "@/ui/tokens";
 import { usePlanDate } from "./usePlanDate";
 
 const STOP_WIDTH = 272;
@@ -34,10 +36,12 @@ export function PlanMapScreen({
   const { formatSummary, formatTimes } = usePlanFormatters();
   const describeStop = useDescribeStop();
   const openStop = useOpenStop();
+  const openPlan = useOpenPlan();
   const sources = useTimelineSources();
   const date = usePlanDate(route.params?.date).value;
   const { items } = usePlanDraft(date);
   const stops = useMemo(() => buildTimeline(date, items, sources), [date, items, sources]);
+  const mappedStops = listMappedStops(stops);
 
   function renderStop(stop: TimelineStop, index: number): ReactElement {
     const summary = describeStop(stop);
@@ -64,7 +68,15 @@ export function PlanMapScreen({
         onBack={navigation.goBack}
       />
       <MapDataState header={null}>
-        <TimelineMap interactive stops={stops} />
+        {mappedStops.length > 0 ? (
+          <TimelineMap interactive stops={stops} />
+        ) : (
+          <EmptyState
+            picture={illustrations.emptyPlan}
+            title={t("plan.empty.title")}
+            action={{ label: t("plan.title"), onPress: () => openPlan(date) }}
+          />
+        )}
       </MapDataState>
       <ScrollView
         horizontal
@@ -72,7 +84,7 @@ export function PlanMapScreen({
         style={[styles.stops, { marginBottom: insets.bottom }]}
         contentContainerStyle={styles.stopsContent}
       >
-        {listMappedStops(stops).map(renderStop)}
+        {mappedStops.map(renderStop)}
       </ScrollView>
     </Screen>
   );

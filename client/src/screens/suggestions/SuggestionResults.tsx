@@ -29,7 +29,7 @@ export function SuggestionResults({
   if (!shownData || (!data && query.isError)) {
     return (
       <QueryState query={query} skeleton={<SuggestionsSkeleton />}>
-        {() => null}
+        {() => <SuggestionsSkeleton />}
       </QueryState>
     );
   }

@@ -52,7 +52,10 @@ export function useSuggestionData(criteria: SuggestionCriteria): SuggestionDataR
     ...catalogueQueries,
     ...(isSignedIn ? userQueries : []),
   ]);
-  const isLoaded = query.data !== undefined;
+  const hasOldAvailability = [sessionsQuery, slotsQuery].some(
+    ({ isFetching, isFetchedAfterMount }) => isFetching && !isFetchedAfterMount,
+  );
+  const isLoaded = query.data !== undefined && !hasOldAvailability;
   const sessions = sessionsQuery.data;
   const slots = slotsQuery.data;
   const limits = destinationQuery.data?.limits;

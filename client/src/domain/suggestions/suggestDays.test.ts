@@ -1,0 +1,70 @@
+import { createTableBooking } from "@dev/mock-server/factories/bookings";
+import {
+  createFamilyCatalogue,
+  createFamilyVenue,
+  createLunchSlot,
+  createSuggestionInput,
+} from "@test/familyCatalogue";
+import { createBookingItem } from "../plan/items";
+import { getMinuteOfDay } from "../time";
+import { createPlanner } from "./planner";
+import { getStopName } from "./stopTypes";
+import { suggestDays } from "./suggestDays";
+
+function listStopNames(input) {
+  return suggestDays(createPlanner(input)).map(day => day.stops.map(getStopName));
+}
+
+test("a family gets a workshop, lunch, play and a boat, then two other days", () => {
+  const catalogue = createFamilyCatalogue();
+  catalogue.venues.push(createFamilyVenue("Gelato", { type: "cafe", category: ["desserts"] }));
+
+  expect(listStopNames(createSuggestionInput(catalogue))).toEqual([
+    ["Pottery", "Pizzeria", "Pirates", "Cruise", "Gelato"],
+    ["Baking", "Grill", "Gelato"],
+    ["Bistro", "Gelato"],
+  ]);
+});
+
+test("lunch is at the free time nearest to 12:30", () => {
+  const catalogue = createFamilyCatalogue();
+  const restaurant = catalogue.venues.at(-1);
+  catalogue.tableSlots = ["11:30", "13:30", "13:00", "15:00"].map(time =>
+    createLunchSlot(restaurant, time),
+  );
+
+  const [{ stops }] = suggestDays(createPlanner(createSuggestionInput(catalogue)));
+
+  expect(stops.find(stop => stop.meal).startMinute).toBe(getMinuteOfDay("13:00"));
+});
+
+test("an existing lunch booking is the day's only lunch", () => {
+  const input = createSuggestionInput();
+  const restaurant = input.venues.at(-1);
+  const booking = createTableBooking(restaurant, createLunchSlot(restaurant, "11:00"));
+
+  const [firstDay] = listStopNames({ ...input, existingItems: [createBookingItem(booking)] });
+
+  expect(firstDay).toEqual(["Pirates", "Cruise"]);
+});
+
+test("adults alone get nothing that is for children", () => {
+  const input = createSuggestionInput(createFamilyCatalogue(), { childAges: [] });
+
+  expect(listStopNames(input)).toEqual([["Pizzeria", "Cruise"]]);
+});
+
+test("a one-way sea transfer is not suggested", () => {
+  const input = createSuggestionInput();
+  input.events.at(-1).boat.type = "transfer";
+
+  expect(listStopNames(input).flat()).not.toContain("Cruise");
+});
+
+test("without a map there are days, but none that claims to be step-free", () => {
+  const findWalk = () => ({ status: "unknown" });
+  const countDays = stepFree =>
+    listStopNames({ ...createSuggestionInput(undefined, { stepFree }), findWalk }).length;
+
+  expect([countDays(false), countDays(true)]).toEqual([2, 0]);
+});
