@@ -13,7 +13,8 @@ import {
   savePlan,
   shop,
 } from "@test/renderPlan";
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 
 async function runStopAction(name: RegExp, actionName: string) {
   const stop = await screen.findByRole("button", { name });
@@ -198,6 +199,18 @@ describe("leaving unsaved edits", () => {
 
     expect(await screen.findByRole("tab", { name: "Plan" })).toBeSelected();
     expect(screen.getByRole("button", { name: "Save plan" })).toBeEnabled();
+  });
+
+  test("Android's back button asks first", async () => {
+    const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+    await renderPlan([createVisit(cafe, "14:00", "14:30")]);
+    const platform = jest.replaceProperty(Platform, "OS", "android");
+    await runStopAction(/^Telve/, "remove");
+    platform.restore();
+
+    await act(async () => addEventListener.mock.lastCall[1]());
+
+    expect(await screen.findByRole("heading", { name: "Discard your changes?" })).toBeOnTheScreen();
   });
 
   test("discarding opens the other tab", async () => {

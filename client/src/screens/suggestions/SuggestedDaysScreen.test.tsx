@@ -62,12 +62,15 @@ describe("booking", () => {
 
   test("a retry after a lost response books nothing twice", async () => {
     const { server } = await renderDays();
+    const planRequestCount = server.getRequests("GET /plan").length;
     const interceptorId = client.instance.interceptors.response.use(response => {
       if (response.config.method === "post") throw new Error("The response was lost");
       return response;
     });
     await pressButton("Book this day");
-    await waitFor(() => expect(server.getRequests("GET /plan").length).toBeGreaterThan(1));
+    await waitFor(() =>
+      expect(server.getRequests("GET /plan").length).toBeGreaterThan(planRequestCount),
+    );
     client.instance.interceptors.response.eject(interceptorId);
 
     await pressButton("Try again");
