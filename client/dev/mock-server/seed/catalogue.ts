@@ -57,18 +57,21 @@ function createVenuesWithoutEvents(): Venue[] {
 export function seedCatalogue(state: MockState, now: Date): void {
   const today = getIstanbulDate(now);
   const regatta = createProgramme({ startDate: today, endDate: addDays(today, 2) });
-  const restaurant = createVenue({ cuisine: ["seafood"], priceLevel: 3, featured: true });
+  const features: Venue["features"] = ["childFriendly", "stepFree"];
+  const restaurant = createVenue({ features, cuisine: ["seafood"], priceLevel: 3, featured: true });
   const workshop = createVenue({
     type: "family",
     name: "Minik Atölye",
     description: "A pottery studio for children.",
     category: ["workshop"],
+    features,
     photos: [createPhoto("ceramics-shop")],
   });
   const pier = createVenue({
     type: "boat",
     name: "Ferry Pier",
     description: "Transfers and boat trips leave from here.",
+    features,
     photos: [createPhoto("sea-taxi")],
   });
 

@@ -29,7 +29,7 @@ function createDailySlots(venue: Venue, date: IsoDate): TableSlot[] {
 }
 
 function getSessionTime({ kind, category }: Event): ClockTime {
-  if (category === "kids") return "12:00";
+  if (category === "kids") return "15:00";
   return kind === "event" ? "21:00" : "16:30";
 }
 

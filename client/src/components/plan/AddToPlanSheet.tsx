@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { joinFacts } from "@/domain/joinFacts";
 import { canSaveItems, upsertItem } from "@/domain/plan/items";
 import type { PlanTarget } from "@/domain/plan/target";
@@ -68,12 +69,22 @@ export function AddToPlanSheet({ target, onClose }: AddToPlanSheetProps): ReactE
       closeLabel={t("common.close")}
       onClose={onClose}
       footer={
-        <Button
-          label={t("plan.addToDate", { date: formatDate(date) })}
-          loading={saveMutation.isPending}
-          disabled={isOffline || !planQuery.data || !canSaveItems(items)}
-          onPress={saveDay}
-        />
+        <>
+          <View style={styles.notice}>
+            <SaveNotice
+              items={items}
+              error={saveMutation.error}
+              onRetry={saveDay}
+              overlapAction={{ label: t("plan.overlap.resolve"), onPress: resolveInPlan }}
+            />
+          </View>
+          <Button
+            label={t("plan.addToDate", { date: formatDate(date) })}
+            loading={saveMutation.isPending}
+            disabled={isOffline || !planQuery.data || !canSaveItems(items)}
+            onPress={saveDay}
+          />
+        </>
       }
     >
       <QueryState
@@ -97,15 +108,14 @@ export function AddToPlanSheet({ target, onClose }: AddToPlanSheetProps): ReactE
                 />
               </>
             )}
-            <SaveNotice
-              items={items}
-              error={saveMutation.error}
-              onRetry={saveDay}
-              overlapAction={{ label: t("plan.overlap.resolve"), onPress: resolveInPlan }}
-            />
           </>
         )}
       </QueryState>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // A line of its own in the footer, so it stays beside the button that it disables.
+  notice: { width: "100%" },
+});

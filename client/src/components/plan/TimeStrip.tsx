@@ -12,12 +12,16 @@ type TimeStripProps = {
   onChange(value: number): void;
 };
 
-const TILE_GAP = spacing.sm;
+const TILE_GAP = 6;
+/** The half tile shows that the row scrolls. */
+const VISIBLE_TILE_COUNT = 6.5;
 
 /** One scrolling row of hours or minutes. It opens with `value` in the middle. */
 export function TimeStrip({ options, value, onChange, ...props }: TimeStripProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const tileWidth = sizes.field * Math.max(1, useWindowDimensions().fontScale);
+  const { width, fontScale } = useWindowDimensions();
+  const fittedWidth = (width - 2 * spacing.gutter) / VISIBLE_TILE_COUNT - TILE_GAP;
+  const tileWidth = Math.max(sizes.touchTarget, fittedWidth * fontScale);
 
   function centerValue({ nativeEvent }: LayoutChangeEvent): void {
     const index = options.findIndex(option => option.value === value);

@@ -101,7 +101,7 @@ export function moveItem(items: PlanItem[], move: Move): PlanItem[] {
   return sortItems(slots.map(slot => toItem(slot, date)));
 }
 
-export interface StepMove {
+interface StepMove {
   name: "moveEarlier" | "moveLater";
   toIndex: number;
 }

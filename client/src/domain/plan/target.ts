@@ -3,7 +3,7 @@ import { getIstanbulDate, type IsoDate } from "../time";
 import { createBookingItem, createSessionItem, type SessionTimes } from "./items";
 
 /** Something that brings its own date and times. */
-export type FixedTarget = { booking: Booking } | { event: Event; session: SessionTimes };
+type FixedTarget = { booking: Booking } | { event: Event; session: SessionTimes };
 
 export type PlanTarget = FixedTarget | { venue: Venue };
 

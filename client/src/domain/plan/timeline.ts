@@ -6,9 +6,9 @@ import { areOverlapping, isFlexible } from "./items";
 import { isClosedDuring } from "./visitTimes";
 
 /** What a stop shows of a booking, whether it is made already or only suggested. */
-export type StopReservation = Pick<Booking, "guests" | "children" | "meal">;
+type StopReservation = Pick<Booking, "guests" | "children" | "meal">;
 
-export type StopProblem = "cancelled" | "moved" | "overlap" | "closed";
+type StopProblem = "cancelled" | "moved" | "overlap" | "closed";
 
 /** The way from one stop to the next. */
 export interface Leg {

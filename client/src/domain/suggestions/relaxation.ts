@@ -10,7 +10,7 @@ const EXTENSION_MINUTES = [60, 120, 240, 720];
 const EARLIEST_ARRIVAL_MINUTE = getMinuteOfDay("09:00");
 const LATEST_DEPARTURE_MINUTE = getMinuteOfDay("23:00");
 
-export type Relaxation =
+type Relaxation =
   | { choice: "times"; range: MinuteRange }
   | { choice: "existingItems" | "partySize" | "childAges" | "stepFree" | "date" };
 

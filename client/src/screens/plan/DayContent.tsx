@@ -2,7 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { listUnplannedBookings } from "@/domain/plan/items";
 import type { TimelineStop } from "@/domain/plan/timeline";
 import { useUpcomingBookingsQuery } from "@/hooks/bookings";
@@ -24,6 +24,9 @@ type DayContentProps = {
   onSuggestDay(): void;
 };
 
+/** In a shorter window, the empty state's picture would push its button out of view. */
+const PICTURE_MIN_WINDOW_HEIGHT = 760;
+
 export function DayContent({
   draft,
   stops,
@@ -32,6 +35,7 @@ export function DayContent({
 }: DayContentProps): ReactElement {
   const { date } = draft.savedDay;
   const { t } = useTranslation();
+  const hasRoomForPicture = useWindowDimensions().height >= PICTURE_MIN_WINDOW_HEIGHT;
   const actions = useStopActions(draft);
   const [isAdding, setIsAdding] = useState(false);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
@@ -41,7 +45,7 @@ export function DayContent({
 
   const emptyState = (
     <EmptyState
-      picture={illustrations.emptyPlan}
+      picture={hasRoomForPicture ? illustrations.emptyPlan : undefined}
       title={t("plan.empty.title")}
       message={t("plan.empty.message")}
       action={{ label: t("suggestions.title"), onPress: onSuggestDay }}

@@ -11,6 +11,7 @@ import type { SuggestedStop } from "@/domain/suggestions/types";
 import { Button } from "@/ui/components/Button";
 import { IconButton } from "@/ui/components/IconButton";
 import { Text } from "@/ui/components/Text";
+import { useIsTextLarge } from "@/ui/hooks/useIsTextLarge";
 import { colors, layout, spacing } from "@/ui/tokens";
 
 type SuggestedStopCardProps = {
@@ -28,6 +29,7 @@ export function SuggestedStopCard({
 }: SuggestedStopCardProps): ReactElement {
   const { suggestion, item } = stop;
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const openStop = useOpenStop();
 
   if (!suggestion) {
@@ -45,7 +47,11 @@ export function SuggestedStopCard({
       onPress={() => openStop(stop)}
     >
       <View style={styles.footer}>
-        <Text variant="captionSmall" color="textSecondary" style={styles.terms}>
+        <Text
+          variant="captionSmall"
+          color="textSecondary"
+          style={[styles.terms, isTextLarge ? styles.ownLine : layout.fill]}
+        >
           {suggestion.event?.priceNote || terms}
         </Text>
         <Button
@@ -69,12 +75,13 @@ export function SuggestedStopCard({
 
 const styles = StyleSheet.create({
   footer: {
-    ...layout.row,
-    gap: spacing.sm,
+    ...layout.wrap,
+    justifyContent: "flex-end",
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  terms: { flex: 1, paddingVertical: spacing.xs },
+  terms: { paddingVertical: spacing.xs },
+  ownLine: { width: "100%" },
 });
