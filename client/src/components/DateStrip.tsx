@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import type { IsoDate } from "@/domain/time";
 import { useWeekStripDays } from "@/hooks/useWeekStripDays";
 import { WeekStrip } from "@/ui/components/WeekStrip";
-import { joinLabels } from "@/ui/joinLabels";
+import { markDays } from "@/ui/markDays";
 
 export type DateStripProps = {
   value: IsoDate;
@@ -22,14 +22,6 @@ export function DateStrip({
   markedDates,
   markedLabel,
 }: DateStripProps): ReactElement {
-  const days = useWeekStripDays(minDate, maxDate).map(day =>
-    markedDates?.includes(day.date)
-      ? {
-          ...day,
-          marked: true,
-          accessibilityLabel: joinLabels(day.accessibilityLabel, markedLabel),
-        }
-      : day,
-  );
+  const days = markDays(useWeekStripDays(minDate, maxDate), markedDates, markedLabel);
   return <WeekStrip days={days} value={value} onChange={onChange} />;
 }

@@ -63,7 +63,8 @@ describe("booking", () => {
   test("a retry after a lost response books nothing twice", async () => {
     const { server } = await renderDays();
     const planRequestCount = server.getRequests("GET /plan").length;
-    const interceptorId = client.instance.interceptors.response.use(response => {
+    const { interceptors } = client.getConfig().axios;
+    const interceptorId = interceptors.response.use(response => {
       if (response.config.method === "post") throw new Error("The response was lost");
       return response;
     });
@@ -71,7 +72,7 @@ describe("booking", () => {
     await waitFor(() =>
       expect(server.getRequests("GET /plan").length).toBeGreaterThan(planRequestCount),
     );
-    client.instance.interceptors.response.eject(interceptorId);
+    interceptors.response.eject(interceptorId);
 
     await pressButton("Try again");
 
