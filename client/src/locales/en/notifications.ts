@@ -42,7 +42,7 @@ export const notifications = {
     hourBefore: { title: "An hour before", hint: "In time to make your way over" },
     push: {
       title: "Updates",
-      hint: "These always reach your email and your notifications in the app.",
+      hint: "When off, you still get them by email and in the app.",
     },
     bookingUpdates: { title: "Bookings and enquiries", hint: "Confirmations, changes, answers" },
     availabilityAlerts: { title: "Waiting list", hint: "When a place frees up" },

@@ -17,8 +17,8 @@ export const privacy = {
   device: {
     title: "What stays on your phone",
     body: [
-      "Your location, step-free choice, saved places and searches are never sent to us. Routes and reminders are worked out on your phone.",
-      "A copy of your profile, tickets, plan and messages is kept for use offline. Signing out removes it, along with your saved places, searches and reminders. Language and step-free stay set.",
+      "Your location, step-free choice, saved places and the words you search for are never sent to us. Routes and reminders are worked out on your phone.",
+      "A copy of your profile, tickets, plan and messages is kept for use offline. Signing out removes it, along with your saved places, searches, reminders and your children’s ages. Language and step-free stay set.",
     ].join("\n"),
   },
   recipients: {

@@ -15,7 +15,7 @@ export const account: typeof en = {
     saved: "Profiliniz kaydedildi",
   },
   language: { title: "Dil", hint: "Uygulamada, e-postalarınızda ve bildirimlerinizde kullanılır." },
-  stepFree: { title: "Basamaksız rotalar", hint: "Yol tarifinde ve planda merdiven olmasın" },
+  stepFree: { title: "Basamaksız rotalar", hint: "Merdivenlerden kaçınır" },
   signOut: {
     action: "Çıkış yap",
     title: "Çıkış yapılsın mı?",

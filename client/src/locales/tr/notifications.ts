@@ -48,7 +48,7 @@ export const notifications: typeof en = {
     hourBefore: { title: "Bir saat önce", hint: "Vaktinde yola çıkmanız için" },
     push: {
       title: "Güncellemeler",
-      hint: "E-postanıza ve uygulamadaki bildirimlerinize her zaman gelir.",
+      hint: "Kapalıyken de e-postanızda ve uygulamada görünür.",
     },
     bookingUpdates: { title: "Rezervasyon ve talepler", hint: "Onay, değişiklik ve yanıtlar" },
     availabilityAlerts: { title: "Bekleme listesi", hint: "Yer açıldığında" },

@@ -2,7 +2,7 @@ import type { privacy as en } from "../en/privacy";
 
 export const privacy: typeof en = {
   title: "Gizlilik bildirimi",
-  signInLink: "Verilerinizi nasıl kullandığımız <underline>gizlilik bildiriminde</underline>.",
+  signInLink: "Verileriniz hakkında <underline>gizlilik bildirimimizi</underline> okuyun.",
   summary: {
     title: "Reklam yok, takip yok",
     body: "Hesap açmadan gezinebilirsiniz. Uygulama ile sunucumuz arasındaki tüm iletişim şifrelenir.",
@@ -18,8 +18,8 @@ export const privacy: typeof en = {
   device: {
     title: "Telefonunuzda kalanlar",
     body: [
-      "Konumunuz, basamaksız rota tercihiniz, kaydettiğiniz mekânlar ve aramalarınız bize gönderilmez. Rotalar ve hatırlatmalar telefonunuzda hesaplanır.",
-      "Profilinizin, biletlerinizin, planınızın ve mesajlarınızın bir kopyası çevrimdışı kullanım için tutulur. Çıkış yaptığınızda bu kopya, kaydettiğiniz mekânlar, aramalarınız ve hatırlatmalarınız silinir. Dil ve basamaksız rota ayarları kalır.",
+      "Konumunuz, basamaksız rota tercihiniz, kaydettiğiniz mekânlar ve arattığınız sözcükler bize gönderilmez. Rotalar ve hatırlatmalar telefonunuzda hesaplanır.",
+      "Profilinizin, biletlerinizin, planınızın ve mesajlarınızın bir kopyası çevrimdışı kullanım için tutulur. Çıkış yaptığınızda bu kopya, kaydettiğiniz mekânlar, aramalarınız, hatırlatmalarınız ve çocuklarınızın yaşları silinir. Dil ve basamaksız rota ayarları kalır.",
     ].join("\n"),
   },
   recipients: {

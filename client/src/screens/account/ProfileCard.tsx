@@ -63,7 +63,7 @@ export function ProfileCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { height: 88, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  picture: { height: 104, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   body: {
     gap: spacing.sm,
     marginTop: -AVATAR_SIZE / 2,

@@ -8,6 +8,8 @@ import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { joinFacts } from "@/domain/joinFacts";
+import { getIstanbulDate, getIstanbulTime } from "@/domain/time";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useNow } from "@/hooks/useNow";
 import { Card } from "@/ui/components/Card";
@@ -36,7 +38,9 @@ const TYPE_ICONS: Record<NotificationType, { icon: LucideIcon; color: ColorName 
 export function NotificationCard({ notification, onPress }: NotificationCardProps): ReactElement {
   const { t } = useTranslation();
   const { title, body, type, readAt, createdAt } = notification;
-  const time = useFormatters().formatRelativeDateTime(createdAt, useNow());
+  const date = useFormatters().formatRelativeDate(getIstanbulDate(createdAt), useNow());
+  const time = joinFacts(date, getIstanbulTime(createdAt));
+  const factLines = body.replaceAll(" · ", "\n");
 
   return (
     <Card
@@ -47,7 +51,7 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
       <IconTile {...TYPE_ICONS[type]} size={sizes.touchTarget} />
       <View style={styles.text}>
         <Text variant="label">{title}</Text>
-        <Text color={readAt ? "textSecondary" : "text"}>{body}</Text>
+        <Text color={readAt ? "textSecondary" : "text"}>{factLines}</Text>
         <Text variant="captionSmall" color="textSecondary">
           {time}
         </Text>

@@ -50,6 +50,17 @@ test("opening a notification marks only that one as read", async () => {
   ).toBeOnTheScreen();
 });
 
+test("marking all as read clears the count on Home's bell", async () => {
+  await renderWithTwoUnread("/");
+  await pressButton("Notifications, 2 unread");
+
+  await pressButton("Mark all as read");
+  await screen.findByText("You’re all caught up");
+  await pressButton("Back");
+
+  expect(await screen.findByRole("button", { name: "Notifications" })).toBeOnTheScreen();
+});
+
 test("a push message adds its entry to the open inbox", async () => {
   const { server } = await renderApp({ path: "/notifications", signedIn: true });
   await screen.findByText("No notifications yet");
