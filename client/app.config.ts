@@ -46,6 +46,10 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     icon: `${assetDirectory}/icon.png`,
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      infoPlist: {
+        // Only the development server on the local network may be reached without TLS.
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
       config: { usesNonExemptEncryption: false },
     },
     android: {

@@ -1,8 +1,8 @@
 const { getSentryExpoConfig } = require("@sentry/react-native/metro");
 const tsx = require("tsx/cjs/api");
 
-// Only the production entry is bundled with this file. An invalid variable fails its build here,
-// where it would otherwise crash the installed app at launch.
+// An invalid variable fails the production build here, where it would otherwise crash the
+// installed app at launch. The dev entries have their own Metro configurations.
 const { parseEnvironment } = tsx.require("./src/core/environment.ts", __filename);
 parseEnvironment(process.env);
 

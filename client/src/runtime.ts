@@ -13,6 +13,7 @@ import type { Services } from "./services/Services";
 import type { TokenStorage } from "./services/TokenStorage";
 import { localeAtom } from "./state/locale";
 import { resetPersonalAtoms, restorePersistedAtoms, type Store } from "./state/persistedAtom";
+import { savedVenueIdsAtom } from "./state/savedVenues";
 import { createSession, sessionAtom, signOutCountAtom } from "./state/session";
 import { showToast } from "./ui/showToast";
 
@@ -58,7 +59,10 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     getToken: () => store.get(sessionAtom)?.token,
     onRequestFailed: recordFailedRequest,
     onUnauthorized: () => {
+      // The phone holds the only copy of the saved venues, so an expired session keeps them.
+      const savedVenueIds = store.get(savedVenueIdsAtom);
       store.set(sessionAtom, null);
+      if (savedVenueIds.length > 0) store.set(savedVenueIdsAtom, savedVenueIds);
       showToast({ type: "error", message: i18n.t("errors.unauthenticated") });
     },
   });

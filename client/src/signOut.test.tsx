@@ -9,10 +9,11 @@ import { renderApp } from "@test/renderApp";
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { addMinutes } from "./domain/time";
 
+const SAVED_VENUES_ROW = ["preference-savedVenueIds", '["venue-1"]'];
 const PERSONAL_ROWS = [
   ["preference-childAges", "[4,7]"],
   ["preference-recentSearches", '["prayer room"]'],
-  ["preference-savedVenueIds", '["venue-1"]'],
+  SAVED_VENUES_ROW,
 ];
 const DEVICE_ROWS = [
   ["preference-locale", '"en"'],
@@ -33,11 +34,11 @@ async function deleteAccount() {
 }
 
 describe.each([
-  ["signing out", signOut],
-  ["a 401", expireSession],
-  ["account deletion", deleteAccount],
-])("%s", (_name, endSession) => {
-  test("leaves only the phone's own settings in storage", async () => {
+  ["signing out", signOut, DEVICE_ROWS],
+  ["a 401", expireSession, [...DEVICE_ROWS, SAVED_VENUES_ROW]],
+  ["account deletion", deleteAccount, DEVICE_ROWS],
+])("%s", (_name, endSession, expectedRows) => {
+  test("removes the visitor's data from storage", async () => {
     const { server, restartApp } = await renderApp({ path: "/account", signedIn: true });
     await screen.findByText("Deniz Aksoy");
     await AsyncStorage.multiSet([...PERSONAL_ROWS, ...DEVICE_ROWS]);
@@ -47,7 +48,7 @@ describe.each([
 
     await waitFor(async () => {
       const rows = await readDeviceStorage();
-      expect(rows.filter(([key]) => !key.includes("catalogue"))).toEqual(DEVICE_ROWS);
+      expect(rows.filter(([key]) => !key.includes("catalogue"))).toEqual(expectedRows);
     });
   });
 
