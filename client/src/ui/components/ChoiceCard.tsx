@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  action: { maxWidth: "40%", justifyContent: "center", paddingRight: spacing.md },
+  action: { maxWidth: "45%", justifyContent: "center", paddingRight: spacing.md },
 });
