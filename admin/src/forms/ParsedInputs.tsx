@@ -32,21 +32,28 @@ export function NumberField({
   return <ParsedInput inputMode="decimal" parseText={parseText} {...props} />;
 }
 
+interface ParsedInputProps extends ValueInputProps {
+  parseText: (text: string) => NumberValue;
+  /** Shown in place of `value` while the input is not being edited. */
+  formattedValue?: string;
+}
+
 /** Reports the parsed value at each keystroke, and shows the text as typed until it loses focus. */
-function ParsedInput({
+export function ParsedInput({
   value,
   onChange,
   onBlur,
   parseText,
+  formattedValue,
   ...inputProps
-}: ValueInputProps & { parseText: (text: string) => NumberValue }): ReactElement {
+}: ParsedInputProps): ReactElement {
   const [typedText, setTypedText] = useState<string | null>(null);
   const isTypedTextCurrent = typedText !== null && parseText(typedText) === value;
   return (
     <TextInput
       autoComplete="off"
       {...inputProps}
-      value={isTypedTextCurrent ? typedText : (value ?? "")}
+      value={isTypedTextCurrent ? typedText : (formattedValue ?? value ?? "")}
       onChange={({ currentTarget }) => {
         setTypedText(currentTarget.value);
         onChange(parseText(currentTarget.value));

@@ -22,6 +22,11 @@
 :root {
   --control-height: 2.75rem;
   --title-font: Poppins, sans-serif;
+  --closed-pattern: repeating-linear-gradient(
+    135deg,
+    var(--mantine-color-gray-0) 0 4px,
+    var(--mantine-color-gray-2) 4px 8px
+  );
 }
 
 body {

@@ -1,1 +1,85 @@
-export const sessions = {};
+export const sessions = {
+  description: "The dates, times and places of events, family packages and boats.",
+  noEvents: {
+    description: "Sessions belong to an event, a family package or a boat. Add one first.",
+    action: "Go to Events",
+  },
+  empty: {
+    title: "No sessions planned",
+    description: "There are none in the year from {{date}}. Add one, or a whole season at once.",
+  },
+  event: "Event, package or boat",
+  from: "Show from",
+  time: "Time",
+  booked: "Booked",
+  startTime: "Start time",
+  duration: "Length (min)",
+  capacity: "Places",
+  statuses: {
+    onSale: "Open",
+    soldOut: "Sold out",
+    inProgress: "Under way",
+    ended: "Ended",
+    cancelled: "Cancelled",
+  },
+  moreActions: "More actions: {{name}}",
+  viewBookings: "View that day’s bookings",
+  keep: "Keep session",
+  pages: {
+    range: "{{first}}–{{last}} of {{total, number}} sessions",
+    previous: "Previous page",
+    next: "Next page",
+  },
+  create: {
+    action: "Add sessions",
+    title: "Add sessions: {{name}}",
+    recurrence: "How often",
+    single: "One date",
+    repeating: "Repeating",
+    firstDate: "First date",
+    lastDate: "Last date",
+    startTimes: "Start times",
+    addTime: "Add a time",
+    submit_one: "Add {{count}} session",
+    submit_other: "Add {{count, number}} sessions",
+    success: "Added to the calendar",
+    skipped_one: "{{count}} start time was skipped: it has passed or already has a session.",
+    skipped_other:
+      "{{count}} start times were skipped: they have passed or already have a session.",
+  },
+  edit: {
+    title: "Edit session",
+    locked_one:
+      "{{count}} guest has booked this time, so only the places can change. To move it, cancel it and add a new session.",
+    locked_other:
+      "{{count}} guests have booked this time, so only the places can change. To move it, cancel it and add a new session.",
+  },
+  cancel: {
+    action: "Cancel session",
+    title: "Cancel this session?",
+    noBookings: "Nobody has booked it. It leaves the app and can’t be reopened.",
+    affected_one: "{{count}} booking for {{guests}} will be cancelled",
+    affected_other: "{{count}} bookings for {{guests}} will be cancelled",
+    allNotified: "Everyone is notified, in their own language.",
+    phoneGuests_one:
+      "{{count}} booking has no app account, so note the number and phone the guest.",
+    phoneGuests_other:
+      "{{count}} bookings have no app account, so note the numbers and phone those guests.",
+    list: "Affected bookings",
+    guest: "Guest",
+    noName: "No name",
+    notification: "Notification",
+    automatic: "Automatic",
+    manual: "Phone them",
+    reason: "Reason (optional)",
+    reasonHint: "Guests read this exactly as you write it.",
+    success: "Session cancelled",
+  },
+  delete: {
+    title: "Delete this session?",
+    success: "Session deleted",
+    refusedTitle: "This session can’t be deleted",
+    cancelInstead: "You can cancel it instead, after seeing who is affected.",
+    reviewCancellation: "See who is affected",
+  },
+};

@@ -1,1 +1,78 @@
-export const tables = {};
+export const tables = {
+  description: "When guests can book a table, and how many can arrive at once.",
+  noVenue: {
+    title: "No restaurant yet",
+    description: "Tables belong to a restaurant. Add or restore one in Venues first.",
+  },
+  empty: {
+    title: "No schedule yet",
+    description: "Choose your meals and days, and visitors can book a table straight away.",
+  },
+  saved: "Schedule saved",
+  outside: {
+    title_one: "{{count}} booking is outside the schedule",
+    title_other: "{{count}} bookings are outside the schedule",
+    description: "Closing a time cancels nothing. Move or cancel any that you can’t seat.",
+  },
+  hours: {
+    firstTime: "First arrival",
+    lastTime: "Last arrival",
+    intervalMinutes: "Slot every (min)",
+    capacity: "Guests per slot",
+    durationMinutes: "Table time (min)",
+    range: "{{firstTime}}–{{lastTime}}",
+    pacing: "{{capacity}} per {{intervalMinutes}} min",
+    order: "Can’t be before the first arrival. Only dinner can pass midnight, until 05:59.",
+  },
+  setup: {
+    title: "Set up the schedule",
+    meals: "Meals",
+    mealsHint: "You can change the times of each meal and day afterwards.",
+    capacityHint: "How many guests can arrive at each time. There is a slot every half hour.",
+    submit: "Open for bookings",
+  },
+  weekly: {
+    title: "Weekly schedule",
+    description: "Arrival times, and guests per slot.",
+    addMeal: "Add {{meal}}",
+    editTitle: "{{meal}}: weekly schedule",
+    firstGroup: "Hours",
+    otherGroup: "Other hours {{index}}",
+    addGroup: "Add hours for other days",
+    closedOn: "Closed on {{weekdays, list}}.",
+    removed: "Saving takes this meal off the weekly schedule. Existing bookings stay.",
+  },
+  day: {
+    title: "Guests by time",
+    date: "Date shown",
+    edit: "Change this date",
+    booked_one: "{{count}} guest booked",
+    booked_other: "{{count}} guests booked",
+    closedSlot: "Closed, {{bookedCount}}\u00a0booked",
+    empty: {
+      title: "No slots on this date",
+      description: "The restaurant is closed, or the date is outside the next 90 days.",
+    },
+  },
+  exceptions: {
+    title: "Special dates",
+    description: "These replace the weekly schedule.",
+    empty: "None coming up. Close a date for a holiday or private party, or give it its own hours.",
+    add: "Add a special date",
+    editTitle: "Change or close a date",
+    closeDay: "Close the whole day",
+    closedAllDay: "Closed all day",
+    usually: "Usually {{firstTime}}–{{lastTime}}",
+    usuallyClosed: "Usually closed",
+    modes: { weekly: "As usual", custom: "Special", closed: "Closed" },
+    booked_one:
+      "{{count}} guest has already booked. The booking stays unless you move or cancel it in Bookings.",
+    booked_other:
+      "{{count}} guests have already booked. Their bookings stay unless you move or cancel them in Bookings.",
+    remove: {
+      title: "Remove this special date?",
+      description: "{{date}} will follow the weekly schedule again.",
+      confirm: "Remove",
+    },
+  },
+};

@@ -1,6 +1,7 @@
 import { amenities } from "./amenities";
 import { articles } from "./articles";
 import { audit } from "./audit";
+import { availability } from "./availability";
 import { bookings } from "./bookings";
 import { catalogue } from "./catalogue";
 import { checkIn } from "./checkIn";
@@ -28,6 +29,7 @@ export const tr = {
   amenities,
   articles,
   audit,
+  availability,
   bookings,
   catalogue,
   checkIn,

@@ -1,3 +1,71 @@
 import type { rooms as en } from "../en/rooms";
 
-export const rooms: typeof en = {};
+export const rooms: typeof en = {
+  description: "Her gece satıştaki oda sayısı ve fiyatı.",
+  noVenue: {
+    title: "Henüz otel yok",
+    description:
+      "Odalar bir otele bağlıdır. Önce Mekânlar’dan bir otel ekleyin veya arşivden çıkarın.",
+  },
+  statuses: { available: "Satışta", lastRoom: "Son oda", soldOut: "Dolu", closed: "Kapalı" },
+  notOnSale: {
+    title: "{{name}} satışta değil",
+    description: "Önümüzdeki bir yıl için kontenjanı olmadığından ziyaretçiler ayırtamıyor.",
+    action: "Kontenjan gir",
+  },
+  grid: {
+    label: "Gecelere göre müsaitlik ve fiyatlar",
+    firstDate: "Gösterilen ilk gece",
+    period: "Gösterilen dönem",
+    dayCount: "{{count}} gün",
+    night: "Gece",
+    free: "Müsait",
+    booked: "Satılan",
+    rate: "Fiyat",
+    occupancy: "Doluluk",
+    percent: "%{{percent}}",
+    standardRate: "Standart fiyat {{rate}}",
+    datedRate: "₺ Özel fiyat",
+    hint: "Düzenlemek için bir geceye tıklayın veya sürükleyerek seçin.",
+    cell: "{{name}}, {{date}}: {{status}}, kontenjan {{capacity}}, satılan {{bookedCount}}, {{rate}}",
+  },
+  edit: {
+    action: "Tarih aralığını düzenle",
+    title: "Kontenjan ve fiyat",
+    roomType: "Oda tipi",
+    firstNight: "İlk gece",
+    lastNight: "Son gece",
+    allotment: "Kontenjan",
+    allotmentHint: "Satılanlar dahil oda sayısı. 0 geceyi kapatır. Boş bırakırsanız değişmez.",
+    rate: "Gecelik fiyat",
+    rateHint: "Mevcut rezervasyonların fiyatı korunur. Boş bırakırsanız değişmez.",
+    current: "Şu an {{value}}",
+    resetRate: "Standart fiyata dön ({{rate}})",
+    booked_one: "Seçilen en yoğun gecede 1 oda satıldığı için kontenjan 0 olamaz.",
+    booked_other:
+      "Seçilen en yoğun gecede {{count}} oda satıldığı için kontenjan bunun altına inemez.",
+    noChanges: "Kontenjan, fiyat veya ikisini birden girin.",
+    submit_one: "{{count}} geceyi güncelle",
+    submit_other: "{{count}} geceyi güncelle",
+  },
+  types: {
+    title: "Oda tipleri",
+    add: "Oda tipi ekle",
+    new: "Yeni oda tipi",
+    empty: {
+      title: "Henüz oda tipi yok",
+      description: "Otelin oda, süit ve loftlarını ekleyin, ardından satışa açın.",
+    },
+    view: "Manzara",
+    sizeAndRate: "Büyüklük ve fiyat",
+    maxGuests: "En fazla misafir",
+    size: "Büyüklük (m²)",
+    rate: "Standart gecelik fiyat",
+    rateHint: "Standart fiyat, özel fiyatı olmayan tüm gecelerde geçerlidir.",
+    amenities: "Oda olanakları",
+    amenitiesHint: "Ziyaretçiler odaları karşılaştırırken bunları görür.",
+    deleteWarning: "Kontenjanları ve özel fiyatları da silinir.",
+    nextStep: "Sırada satışa açmak var",
+    openGrid: "Müsaitliğe git",
+  },
+};

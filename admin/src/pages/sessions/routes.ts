@@ -1,3 +1,5 @@
 import type { RouteObject } from "react-router";
 
-export const sessionsRoutes: RouteObject[] = [];
+export const sessionsRoutes: RouteObject[] = [
+  { index: true, lazy: { Component: async () => (await import("./SessionsPage")).SessionsPage } },
+];

@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { VENUE_TYPE_STYLES } from "@/components/content/venueTypeStyles";
+import { EmptyState } from "@/components/EmptyState";
+import { AddRoomTypeButton } from "./AddRoomTypeButton";
+
+export function NoRoomTypesState({ venueId }: { venueId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      {...VENUE_TYPE_STYLES.hotel}
+      title={t("rooms.types.empty.title")}
+      description={t("rooms.types.empty.description")}
+      action={<AddRoomTypeButton venueId={venueId} />}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { Badge, Group, Text } from "@mantine/core";
+import type { StaffRoomType } from "@meltem/api-client";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { getContentStatus } from "@/components/content/filters";
+import { CardGrid, CardLink } from "@/components/content/links";
+import { VENUE_TYPE_STYLES } from "@/components/content/venueTypeStyles";
+import { PageHeader } from "@/components/PageHeader";
+import { QueryView } from "@/components/QueryView";
+import { useFormatters } from "@/hooks/useFormatters";
+import { useLocale } from "@/hooks/useLocale";
+import { getInventoryPath } from "../roomPaths";
+import { useRoomTypesQuery } from "../roomQueries";
+import { AddRoomTypeButton } from "./AddRoomTypeButton";
+import { useHotel } from "./HotelGate";
+import { NoRoomTypesState } from "./NoRoomTypesState";
+
+export function RoomTypesPage(): ReactElement {
+  const { t } = useTranslation();
+  const hotel = useHotel();
+  const query = useRoomTypesQuery(hotel.id);
+  return (
+    <>
+      <PageHeader
+        title={t("rooms.types.title")}
+        description={hotel.name}
+        backPath={getInventoryPath(hotel.id)}
+        actions={<AddRoomTypeButton venueId={hotel.id} />}
+      />
+      <QueryView query={query}>
+        {roomTypes =>
+          roomTypes.length === 0 ? (
+            <NoRoomTypesState venueId={hotel.id} />
+          ) : (
+            <CardGrid>
+              {roomTypes.map(roomType => (
+                <RoomTypeCard key={roomType.id} roomType={roomType} />
+              ))}
+            </CardGrid>
+          )
+        }
+      </QueryView>
+    </>
+  );
+}
+
+function RoomTypeCard({ roomType }: { roomType: StaffRoomType }): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { formatPrice } = useFormatters();
+  const { id, name, kind, photos, sizeM2, maxGuests, nightlyRate, archivedAt } = roomType;
+  return (
+    <CardLink id={id} name={name[locale]} photo={photos[0]} {...VENUE_TYPE_STYLES.hotel}>
+      <Text size="sm" c="dimmed">
+        {t(`catalogue.roomKinds.${kind}`)} · {sizeM2} m² ·{" "}
+        {t("bookings.guestCount", { count: maxGuests })}
+      </Text>
+      <Group justify="space-between" gap="xs" mt={4}>
+        <Text fw={600}>{formatPrice(nightlyRate)}</Text>
+        <Badge color={archivedAt ? "gray" : "green"}>
+          {t(`content.statuses.${getContentStatus(roomType)}`)}
+        </Badge>
+      </Group>
+    </CardLink>
+  );
+}
