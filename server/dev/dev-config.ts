@@ -18,6 +18,7 @@ const environmentSchema = z.object({
   MAIL_INBOX_WEB_PORT: portSchema.default(1080),
   PORT: portSchema.default(3000),
   PUBLIC_URL: z.string().optional(),
+  SEED_DEMO_DATA: z.stringbool().default(true),
   SMTP_URL: z.string().optional(),
 });
 
@@ -29,6 +30,7 @@ export interface MailInboxPorts {
 export interface DevConfig extends AppConfig {
   /** Null when `SMTP_URL` names another mail server. */
   mailInbox: MailInboxPorts | null;
+  seedsDemoData: boolean;
 }
 
 export function parseDevConfig(environment: NodeJS.ProcessEnv): DevConfig {
@@ -50,5 +52,6 @@ export function parseDevConfig(environment: NodeJS.ProcessEnv): DevConfig {
     ],
     corsOrigins: [PREVIEW_ORIGIN_PATTERN],
     mailInbox: variables.SMTP_URL ? null : { smtpPort, webPort },
+    seedsDemoData: variables.SEED_DEMO_DATA,
   };
 }

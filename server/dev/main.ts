@@ -26,7 +26,9 @@ await runEntryPoint(async () => {
   }
 
   const app = await createApp({ ...config, logStream: prettyLogStream });
-  await seedDatabase(app);
+  if (config.seedsDemoData) {
+    await seedDatabase(app);
+  }
   app.enableShutdownHooks();
   await app.listen(config.port, config.host).catch(error => {
     throw convertListenError(error, "PORT");

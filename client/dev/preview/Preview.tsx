@@ -9,10 +9,14 @@ import { browserTokenStorage } from "./browserTokenStorage";
 import { previewNotificationCenter } from "./previewNotificationCenter";
 import { SvgMapCanvas } from "./SvgMapCanvas";
 
+// The client is compiled without the DOM's types, which a phone lacks.
+declare const localStorage: { getItem(key: string): string | null };
+
 const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
 const services: Services = {
-  apiUrl: getDevApiUrl(),
+  // Read at run time, so that one export works with any server.
+  apiUrl: localStorage.getItem("apiUrl") ?? getDevApiUrl(),
   tokenStorage: browserTokenStorage,
   pushGateway: createFakePushGateway(),
   notificationCenter: previewNotificationCenter,
