@@ -12,7 +12,8 @@ export function useUrlParameters(): [Record<string, string | undefined>, UpdateP
       if (value) nextParams.set(name, value);
       else nextParams.delete(name);
     }
-    setSearchParams(nextParams, { replace: true, preventScrollReset: true });
+    // Without flushSync the router renders in a transition, and the next click can see old values.
+    setSearchParams(nextParams, { replace: true, preventScrollReset: true, flushSync: true });
   };
 
   return [Object.fromEntries(searchParams), updateParameters];

@@ -72,6 +72,11 @@ h1 {
   --input-placeholder-color: var(--mantine-color-placeholder);
 }
 
+/* Directly on the grey page, a grey field would look disabled. */
+main .mantine-Input-wrapper[data-variant="default"]:not(.mantine-Card-root *) {
+  --input-bg: var(--mantine-color-white);
+}
+
 .mantine-Input-input[data-variant="default"]:focus-within {
   background: var(--mantine-color-white);
   box-shadow: inset 0 0 0 1px var(--input-bd);

@@ -47,7 +47,7 @@ export const bookings = {
     searchHint: "Guest’s name or code",
     dates: "Arrival",
     anyDate: "Any date",
-    fromToday: "From today",
+    fromToday: "Upcoming",
     presets: {
       today: "Today",
       tomorrow: "Tomorrow",
@@ -161,7 +161,7 @@ export const bookings = {
   modify: {
     action: "Modify",
     title: "Modify booking",
-    noteHint: "The guest can read this note in the app.",
+    noteHint: "The guest can read this note in the app. Changing only the note sends no message.",
     success: "Booking updated",
   },
   create: {

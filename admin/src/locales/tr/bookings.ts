@@ -50,7 +50,7 @@ export const bookings: typeof en = {
     searchHint: "Misafir adı veya kod",
     dates: "Geliş tarihi",
     anyDate: "Tüm tarihler",
-    fromToday: "Bugünden itibaren",
+    fromToday: "Yaklaşanlar",
     presets: {
       today: "Bugün",
       tomorrow: "Yarın",
@@ -162,7 +162,7 @@ export const bookings: typeof en = {
   modify: {
     action: "Değiştir",
     title: "Rezervasyonu değiştir",
-    noteHint: "Misafir bu notu uygulamada görebilir.",
+    noteHint: "Misafir bu notu uygulamada görebilir. Yalnızca not değişirse bildirim gitmez.",
     success: "Rezervasyon güncellendi",
   },
   create: {

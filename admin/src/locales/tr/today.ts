@@ -2,7 +2,7 @@ import type { today as en } from "../en/today";
 
 export const today: typeof en = {
   updated: "{{date}} · Son güncelleme {{time}}",
-  viewAll: "Tümünü gör",
+  viewAll: "Tümü",
   showMore: "{{count}} kayıt daha göster",
   showFewer: "Daha az göster",
   figures: {

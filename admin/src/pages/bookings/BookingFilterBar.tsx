@@ -41,7 +41,7 @@ export function BookingFilterBar({
         label={t("bookings.filters.dates")}
         placeholder={filters.search ? t("bookings.filters.anyDate") : defaultDatesLabel}
         leftSection={<CalendarDays size={18} />}
-        flex="1 1 12.5rem"
+        miw={{ sm: 200 }}
         valueFormat="D MMM"
         clearable
         allowSingleDateInRange
@@ -54,7 +54,7 @@ export function BookingFilterBar({
         value={[filters.startDate ?? null, filters.endDate ?? null]}
         onChange={([startDate, endDate]) => updateParameters({ startDate, endDate })}
       />
-      <VenueFilter label={t("common.venue")} flex="1 1 11rem" />
+      <VenueFilter label={t("common.venue")} miw={{ sm: 190 }} />
       <Select
         label={t("bookings.fields.kind")}
         data={zBookingKind.options.map(value => ({ value, label: t(`bookings.kinds.${value}`) }))}

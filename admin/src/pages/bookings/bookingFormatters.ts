@@ -18,6 +18,8 @@ export interface BookingFormatters {
   formatDates(booking: Schedule): string;
   /** "19:30", or "00:30 (after midnight)" if it is on the day after the service date. */
   formatStartTime(booking: Schedule): string;
+  /** The dates of a stay, or else the date and start time. */
+  formatSchedule(booking: Schedule): string;
   /** The room type, the meal or the event. */
   formatTitle(booking: Pick<StaffBooking, "title" | "meal">): string;
 }
@@ -50,15 +52,23 @@ export function createBookingFormatters(
     return getIstanbulDate(startAt) === serviceDate ? time : t("bookings.afterMidnight", { time });
   }
 
+  function formatDates({ kind, serviceDate, endAt }: Schedule): string {
+    if (kind !== "room") return formatDay(serviceDate);
+    return formatDateRange(serviceDate, getIstanbulDate(endAt));
+  }
+
+  function formatSchedule(booking: Schedule): string {
+    const dates = formatDates(booking);
+    return booking.kind === "room" ? dates : `${dates}, ${formatStartTime(booking)}`;
+  }
+
   return {
     formatGuestName: ({ guestName }) => guestName ?? t("bookings.deletedGuest"),
     formatParty,
     formatDay,
     formatDateRange,
-    formatDates: ({ kind, serviceDate, endAt }) =>
-      kind === "room"
-        ? formatDateRange(serviceDate, getIstanbulDate(endAt))
-        : formatDay(serviceDate),
+    formatDates,
+    formatSchedule,
     formatStartTime,
     formatTitle: ({ title, meal }) => (meal ? t(`catalogue.meals.${meal}`) : title),
   };

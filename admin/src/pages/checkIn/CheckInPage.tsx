@@ -1,9 +1,9 @@
-import { Button, Stack } from "@mantine/core";
+import { Stack } from "@mantine/core";
 import { checkInBooking } from "@meltem/api-client";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Notice } from "@/components/Notice";
+import { ConfirmDialog } from "@/components/ConfirmDialog";
 import { PageHeader } from "@/components/PageHeader";
 import { VenueFilter } from "@/components/VenueFilter";
 import { describeError } from "@/core/problems";
@@ -31,20 +31,7 @@ export function CheckInPage(): ReactElement {
       <PageHeader title={t("shell.sections.checkIn")} />
       <Stack gap="sm" flex={1} mt="-sm">
         <VenueFilter aria-label={t("checkIn.entrance")} />
-        <Scanner isPaused={checkIn.isPending || checkIn.isSuccess} onScan={checkIn.mutate} />
-        {checkIn.isError && (
-          <Notice tone="error" title={t("checkIn.failed")}>
-            {describeError(checkIn.error)}
-            <Button
-              variant="default"
-              fullWidth
-              mt="xs"
-              onClick={() => checkIn.mutate(checkIn.variables)}
-            >
-              {t("common.retry")}
-            </Button>
-          </Notice>
-        )}
+        <Scanner isPaused={!checkIn.isIdle} onScan={checkIn.mutate} />
         <CodeForm
           code={typedCode}
           isSubmitting={checkIn.isPending}
@@ -53,6 +40,16 @@ export function CheckInPage(): ReactElement {
         />
       </Stack>
       {checkIn.data && <OutcomeDialog result={checkIn.data} onClose={checkIn.reset} />}
+      {checkIn.isError && (
+        <ConfirmDialog
+          title={t("checkIn.failed")}
+          confirmLabel={t("common.retry")}
+          onConfirm={() => checkIn.mutate(checkIn.variables)}
+          onClose={checkIn.reset}
+        >
+          {describeError(checkIn.error)}
+        </ConfirmDialog>
+      )}
     </div>
   );
 }

@@ -13,6 +13,7 @@
 
 .content .header {
   position: static;
+  border-radius: 0;
   flex: 1 0 auto;
   align-items: flex-end;
   justify-content: center;

@@ -55,7 +55,7 @@ export function EnquiryDetail({ id, onBack }: EnquiryDetailProps): ReactElement 
             <EnquiryReply
               enquiry={enquiry}
               onSuccess={answeredEnquiry => queryClient.setQueryData(queryKey, answeredEnquiry)}
-              onError={() => query.refetch()}
+              onError={() => queryClient.invalidateQueries()}
             />
           </SectionCard>
         )}

@@ -17,7 +17,7 @@ import { getRequestInstant, listOpenRequests } from "./dashboard";
 import { ExpandableList } from "./ExpandableList";
 import classes from "./Today.module.css";
 
-const COLLAPSED_ROW_COUNT = 4;
+const COLLAPSED_ROW_COUNT = 5;
 
 export function RequestsCard({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { useBookingFormatters } from "../useBookingFormatters";
 
 /** Names the booking that a dialog acts on. */
 export function BookingSummary({ booking }: { booking: StaffBooking }): ReactElement {
-  const { formatDates, formatGuestName, formatParty, formatStartTime } = useBookingFormatters();
+  const { formatGuestName, formatParty, formatSchedule } = useBookingFormatters();
   return (
     <Group gap="sm" p="sm" bd="1px solid gray.2" bdrs="md">
       <BookingKindIcon kind={booking.kind} />
@@ -17,8 +17,7 @@ export function BookingSummary({ booking }: { booking: StaffBooking }): ReactEle
           {formatGuestName(booking)} · {booking.title}
         </Text>
         <Text size="xs" c="dimmed">
-          {formatDates(booking)}
-          {booking.kind !== "room" && `, ${formatStartTime(booking)}`} · {formatParty(booking)}
+          {formatSchedule(booking)} · {formatParty(booking)}
         </Text>
       </Box>
       <BookingStatusBadge booking={booking} />

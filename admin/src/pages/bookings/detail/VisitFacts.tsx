@@ -14,7 +14,7 @@ interface VisitFactsProps {
 /** The facts that door staff may see too. */
 export function VisitFacts({ booking, venueName }: VisitFactsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDates, formatParty, formatStartTime } = useBookingFormatters();
+  const { formatParty, formatSchedule } = useBookingFormatters();
   const { kind, title, note } = booking;
   return (
     <>
@@ -22,8 +22,7 @@ export function VisitFacts({ booking, venueName }: VisitFactsProps): ReactElemen
         {venueName && venueName !== title ? `${title} · ${venueName}` : title}
       </FactRow>
       <FactRow icon={CalendarDays} label={t("bookings.fields.when")}>
-        {formatDates(booking)}
-        {kind !== "room" && `, ${formatStartTime(booking)}`}
+        {formatSchedule(booking)}
       </FactRow>
       <FactRow icon={Users} label={t("bookings.fields.party")}>
         {formatParty(booking)}

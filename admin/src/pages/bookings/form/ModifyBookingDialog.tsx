@@ -67,13 +67,13 @@ export function ModifyBookingDialog({
       onClose={onClose}
     >
       <BookingSummary booking={booking} />
+      <NotificationNotice booking={booking} />
       <SelectionFields
         form={form}
         catalogue={catalogue}
         optionsQuery={optionsQuery}
         noteHint={booking.userId ? t("bookings.modify.noteHint") : undefined}
       />
-      {isSelectionChanged(form.values, booking) && <NotificationNotice booking={booking} />}
     </FormDialog>
   );
 }
