@@ -23,6 +23,14 @@ it("trims text before validating it", () => {
   expect(result).toEqual({ isValid: true, request: invitation });
 });
 
+it("explains text that is not a number", () => {
+  const result = validateRequest(z.object({ distance: z.number() }), { distance: "1.250 km" }, t);
+
+  expect(result).toMatchObject({
+    errors: { distance: "Enter just the number, with no unit or thousands separator." },
+  });
+});
+
 it.each([
   [{ name: "  " }, { name: "Fill in this field." }],
   [{ role: null }, { role: "Fill in this field." }],

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useNavigate } from "react-router";
 import { getProblem } from "@/core/problems";
 import { showSuccessToast } from "@/core/toasts";
+import { DISCARD_CHANGES_STATE } from "@/forms/unsavedChanges";
 import { ConfirmDialog } from "../ConfirmDialog";
 import { Dialog } from "../Dialog";
 import { ErrorNotice } from "../ErrorNotice";
@@ -39,7 +40,7 @@ export function DeleteDialog({
     onSuccess: () => {
       showSuccessToast(t("content.delete.success", { name }));
       onClose();
-      navigate(listPath, { replace: true });
+      navigate(listPath, { replace: true, state: DISCARD_CHANGES_STATE });
     },
     meta: { showsErrorInline: true },
   });

@@ -9,6 +9,8 @@
 
 .photo {
   position: relative;
+  display: flex;
+  flex-direction: column;
   overflow: hidden;
   border: 1px solid var(--mantine-color-gray-2);
   border-radius: var(--mantine-radius-md);
@@ -21,7 +23,7 @@
 }
 
 .photo img {
-  display: block;
+  flex-grow: 1;
   width: 100%;
   aspect-ratio: 3 / 2;
   background: var(--mantine-color-gray-1);

@@ -11,7 +11,7 @@ export const content: typeof en = {
   type: "Tür",
   allTypes: "Tüm türler",
   status: "Durum",
-  anyStatus: "Tüm durumlar",
+  anyStatus: "Durum",
   statuses: { published: "Yayında", archived: "Arşivde" },
   chooseDate: "Tarih seçin",
   created: "Uygulamaya eklendi",
@@ -27,7 +27,7 @@ export const content: typeof en = {
     moveDown: "Aşağı taşı: {{name}}",
     remove: "Kaldır: {{name}}",
   },
-  missing: { title: "Kayıt bulunamadı", action: "Listeye dön" },
+  missing: { title: "Aradığınız burada değil", action: "Listeye dön" },
   archive: {
     action: "Arşivle",
     title: "{{name}} arşivlensin mi?",

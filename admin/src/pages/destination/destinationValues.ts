@@ -1,4 +1,5 @@
 import type { SaveDestinationRequest, StaffDestination } from "@meltem/api-client";
+import { formatPhoneNumber } from "@/domain/phone";
 import type { PositionValues } from "@/forms/location/LocationPicker";
 import { EMPTY_TEXT } from "@/forms/values";
 
@@ -16,5 +17,6 @@ const EMPTY_DETAILS = {
 };
 
 export function toDestinationValues({ details, version }: StaffDestination): DestinationValues {
-  return { ...(details ?? EMPTY_DETAILS), version };
+  if (!details) return { ...EMPTY_DETAILS, version };
+  return { ...details, phone: formatPhoneNumber(details.phone), version };
 }

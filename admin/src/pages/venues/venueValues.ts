@@ -1,4 +1,5 @@
 import type { StaffPhoto, StaffVenue, UpdateVenueRequest, VenueType } from "@meltem/api-client";
+import { formatPhoneNumber } from "@/domain/phone";
 import type { NumberValue } from "@/forms/ParsedInputs";
 import { addPhotoIds } from "@/forms/photos/photoFiles";
 import { EMPTY_TEXT, type LocalizedText, toOptionalText } from "@/forms/values";
@@ -66,6 +67,7 @@ export const EMPTY_VENUE: VenueValues = {
 export function toVenueValues(venue: StaffVenue): VenueValues {
   return {
     ...venue,
+    phone: formatPhoneNumber(venue.phone),
     news: venue.news ?? EMPTY_TEXT,
     residence: venue.residence ?? EMPTY_VENUE.residence,
   };
