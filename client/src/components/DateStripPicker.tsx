@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { SectionHeader } from "@/ui/components/SectionHeader";
 import { spacing } from "@/ui/tokens";
 import { CalendarSheet } from "./CalendarSheet";

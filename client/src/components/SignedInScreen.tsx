@@ -1,9 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ComponentProps, ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useIsSignedIn } from "@/hooks/session";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { Screen } from "@/ui/components/Screen";
+import { ScreenHeader } from "./ScreenHeader";
 import { SignedOutPrompt } from "./SignedOutPrompt";
 
 type SignedInScreenProps = {
@@ -20,18 +18,11 @@ export function SignedInScreen({
   prompt,
   children,
 }: SignedInScreenProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
 
   return (
     <Screen>
-      <BackHeader
-        title={title}
-        backLabel={t("common.back")}
-        onBack={navigation.goBack}
-        actions={isSignedIn && actions}
-      />
+      <ScreenHeader title={title} actions={isSignedIn && actions} />
       {isSignedIn ? children : <SignedOutPrompt {...prompt} />}
     </Screen>
   );

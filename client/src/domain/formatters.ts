@@ -14,6 +14,7 @@ import {
 } from "./time";
 
 const EVENING_START_TIME = "18:00";
+const METERS_PER_KILOMETER = 1000;
 
 const DATE_LOCALES = { en: enGB, tr };
 
@@ -62,10 +63,20 @@ export interface Formatters {
   formatTimeRange(start: Instant, end: Instant): string;
   /** "45 min", "2 h" or "1 h 15 min" */
   formatDuration(minuteCount: number): string;
+  /** "45 m", "410 m", "1.2 km" or "252 km" */
+  formatDistance(meters: number): string;
   /** "1,250.5" */
   formatNumber(value: number): string;
   /** "₺37,000" or "₺8,500.50" */
   formatPrice(amount: string | number): string;
+}
+
+/** Coarser as the distance grows, so that no figure claims more precision than it has. */
+function getRoundingMeters(meters: number): number {
+  if (meters < 10) return 1;
+  if (meters < 100) return 5;
+  if (meters < METERS_PER_KILOMETER) return 10;
+  return meters < 10 * METERS_PER_KILOMETER ? 100 : METERS_PER_KILOMETER;
 }
 
 export function createFormatters(locale: Locale, t: TFunction): Formatters {
@@ -117,6 +128,13 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
     return t("common.duration.hoursAndMinutes", { hours, minutes });
   }
 
+  function formatDistance(meters: number): string {
+    const roundingMeters = getRoundingMeters(meters);
+    const roundedMeters = Math.round(meters / roundingMeters) * roundingMeters;
+    if (roundedMeters < METERS_PER_KILOMETER) return `${roundedMeters} m`;
+    return `${NUMBER_FORMATS[locale].format(roundedMeters / METERS_PER_KILOMETER)} km`;
+  }
+
   // Hermes formats currencies inconsistently, so the sign is added to a plain number.
   function formatPrice(amount: string | number): string {
     const value = Number(amount);
@@ -141,6 +159,7 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
     formatRelativeDateTime,
     formatTimeRange: (start, end) => `${getIstanbulTime(start)}–${getIstanbulTime(end)}`,
     formatDuration,
+    formatDistance,
     formatNumber: value => NUMBER_FORMATS[locale].format(value),
     formatPrice,
   };

@@ -1,7 +1,7 @@
 import type { Booking } from "@meltem/api-client";
 import { type InfiniteData, type QueryKey, useQueryClient } from "@tanstack/react-query";
 import { useAtomValue, useStore } from "jotai";
-import { compareStartTimes, isUpcoming } from "@/domain/bookings";
+import { compareStartTimes, isUpcoming } from "@/domain/bookings/bookingRules";
 import { sessionAtom } from "@/state/session";
 import { useUserQueryScope } from "./useUserQueryScope";
 

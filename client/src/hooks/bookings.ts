@@ -17,7 +17,9 @@ import {
   useQueryClient,
 } from "@tanstack/react-query";
 import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
+import { useTranslation } from "react-i18next";
 import { isRetryableError } from "@/services/ApiError";
+import { showToast } from "@/ui/showToast";
 import { mergePastPages, useBookingCache } from "./bookingCache";
 
 const PAST_PAGE_SIZE = 20;
@@ -124,4 +126,20 @@ export function useWithdrawChangeRequestMutation(
     sendRequest: async () => (await withdrawChangeRequest({ path: { id } })).data,
     getBookings: booking => [booking],
   });
+}
+
+/** Stops at the first failure. Each result is cached at once, so a retry sends only the rest. */
+export function useCancelBookingsMutation(): UseMutationResult<void, Error, Booking[]> {
+  const { t } = useTranslation();
+  const { storeBooking } = useBookingCache();
+
+  async function cancelBookings(bookings: Booking[]): Promise<void> {
+    for (const { id } of bookings) {
+      const { data } = await updateBooking({ path: { id }, body: { status: "cancelled" } });
+      storeBooking(data);
+    }
+    showToast({ message: t("account.cancellation.done", { count: bookings.length }) });
+  }
+
+  return useBookingMutation({ sendRequest: cancelBookings, getBookings: () => [] });
 }

@@ -14,8 +14,7 @@ import {
   type Venue,
 } from "@meltem/api-client";
 import { queryOptions, type UseQueryResult, useQuery } from "@tanstack/react-query";
-import { findRoomType, type HotelRoomType } from "@/domain/roomTypes";
-import { useMapGraphQuery } from "./map";
+import { findRoomType, type HotelRoomType } from "@/domain/stay/roomTypes";
 
 const venuesQuery = queryOptions({
   queryKey: ["catalogue", "venues"],
@@ -117,7 +116,7 @@ export function useArticleQuery(articleId: string): UseQueryResult<Article | nul
   });
 }
 
-/** Keeps the whole catalogue cached and current, so that unvisited screens work offline too. */
+/** Keeps the catalogue cached and current, so that unvisited screens work offline too. */
 export function useCatalogueSync(): void {
   useDestinationQuery();
   useVenuesQuery();
@@ -125,5 +124,4 @@ export function useCatalogueSync(): void {
   useProgrammesQuery();
   useAmenitiesQuery();
   useArticlesQuery();
-  useMapGraphQuery();
 }

@@ -9,7 +9,7 @@ import {
 } from "expo-location";
 import { useEffect, useMemo, useState } from "react";
 import { type DeviceLocation, getSiteLocation, type SiteLocation } from "@/domain/map/location";
-import { usePois } from "./usePois";
+import { usePois } from "./map";
 
 const FIRST_POSITION_TIMEOUT_MS = 15_000;
 const UPDATE_INTERVAL_METERS = 5;

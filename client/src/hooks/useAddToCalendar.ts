@@ -1,7 +1,7 @@
 import type { Booking } from "@meltem/api-client";
 import { openSettings } from "expo-linking";
 import { useTranslation } from "react-i18next";
-import { createCalendarEvent } from "@/domain/calendarEvent";
+import { createCalendarEvent } from "@/domain/bookings/calendarEvent";
 import { addCalendarEvent } from "@/services/addCalendarEvent";
 import type { Action } from "@/ui/components/Button";
 import { showToast } from "@/ui/showToast";

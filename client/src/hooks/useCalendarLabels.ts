@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { listDates } from "@/domain/time";
 import type { CalendarLabels } from "@/ui/components/calendar/calendarDates";
-import { useFormatters } from "./useFormatters";
+import { useFormatters } from "./formatters";
 
 // Any week from Monday and any year give the same names.
 const WEEK_DATES = listDates("2024-01-01", 7);

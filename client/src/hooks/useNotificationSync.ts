@@ -2,7 +2,7 @@ import { onlineManager, useQueryClient } from "@tanstack/react-query";
 import { useAtomValue, useStore } from "jotai";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { listReminders } from "@/domain/reminders";
+import { listReminders } from "@/domain/bookings/reminders";
 import { logNotificationError } from "@/services/NotificationCenter";
 import { isPushRegisteredAtom, reminderSettingsAtom } from "@/state/notifications";
 import { useUpcomingBookingsQuery } from "./bookings";

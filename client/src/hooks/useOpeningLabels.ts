@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { getOpeningStatus, type OpeningSchedule } from "@/domain/openingHours";
-import { getOpeningLabels, type OpeningLabels } from "@/domain/openingLabels";
-import { useFormatters } from "./useFormatters";
+import { getOpeningStatus, type OpeningSchedule } from "@/domain/venues/openingHours";
+import { getOpeningLabels, type OpeningLabels } from "@/domain/venues/openingLabels";
+import { useFormatters } from "./formatters";
 import { useNow } from "./useNow";
 
 /** The venue's opening status in words, updated every minute. */

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { type StayDates, validateStayDates } from "@/domain/stay";
+import { type StayDates, validateStayDates } from "@/domain/stay/stayRules";
 import { getIstanbulDate } from "@/domain/time";
 import { useDestinationQuery } from "./catalogue";
 import { useNow } from "./useNow";

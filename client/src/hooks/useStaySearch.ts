@@ -1,6 +1,6 @@
 import type { RoomAvailability } from "@meltem/api-client";
 import type { UseQueryResult } from "@tanstack/react-query";
-import type { StayDates, StayParams, StayParty } from "@/domain/stay";
+import type { StayDates, StayParams, StayParty } from "@/domain/stay/stayRules";
 import { useRoomAvailabilityQuery } from "./availability";
 import { useDestinationQuery } from "./catalogue";
 import { useStayDatesError } from "./useStayDatesError";

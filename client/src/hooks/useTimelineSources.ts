@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import type { TimelineSources } from "@/domain/plan/timeline";
 import { useUpcomingBookingsQuery } from "./bookings";
 import { useEventsQuery, useVenuesQuery } from "./catalogue";
-import { useFindWalk } from "./useFindWalk";
+import { useFindWalk } from "./map";
 
 /** What a timeline looks its details up in. A list is empty until it has loaded. */
 export function useTimelineSources(): TimelineSources {

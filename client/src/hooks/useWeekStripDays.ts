@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { countNights, type IsoDate, listDates } from "@/domain/time";
 import type { WeekStripDay } from "@/ui/components/WeekStripCell";
-import { useFormatters } from "./useFormatters";
+import { useFormatters } from "./formatters";
 
 /** The `days` of a `WeekStrip`. Both dates are included. */
 export function useWeekStripDays(startDate: IsoDate, endDate: IsoDate): WeekStripDay[] {

@@ -3,6 +3,7 @@ import { useAccountLocaleSync } from "@/hooks/account";
 import { useUpcomingBookingsQuery } from "@/hooks/bookings";
 import { useCatalogueSync } from "@/hooks/catalogue";
 import { useEventScheduleQuery } from "@/hooks/eventSchedule";
+import { useMapGraphQuery } from "@/hooks/map";
 import { usePlanQuery } from "@/hooks/plan";
 import { useCoverPrefetch } from "@/hooks/useCoverPrefetch";
 import { useNotificationSync } from "@/hooks/useNotificationSync";
@@ -25,6 +26,7 @@ function BackgroundTasks(): null {
   useCatalogueSync();
   useCoverPrefetch();
   useEventScheduleQuery();
+  useMapGraphQuery();
   useUpcomingBookingsQuery();
   usePlanQuery();
   return null;

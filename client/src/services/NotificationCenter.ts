@@ -1,4 +1,4 @@
-import type { Reminder } from "@/domain/reminders";
+import type { Reminder } from "@/domain/bookings/reminders";
 
 /** `blocked` can be changed only in the system settings. */
 export type NotificationPermission = "granted" | "requestable" | "blocked";

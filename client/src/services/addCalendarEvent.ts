@@ -1,6 +1,6 @@
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from "expo-calendar/legacy";
 import { Platform } from "react-native";
-import type { CalendarEvent } from "@/domain/calendarEvent";
+import type { CalendarEvent } from "@/domain/bookings/calendarEvent";
 
 /** From this version, as on Android, the system's event editor needs no permission. */
 const PERMISSIONLESS_EDITOR_IOS_VERSION = 17;

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { REMINDER_KINDS } from "@/domain/reminders";
+import { REMINDER_KINDS } from "@/domain/bookings/reminders";
 import { createPersistedAtom } from "./persistedAtom";
 
 export const reminderSettingsAtom = createPersistedAtom(

@@ -4,7 +4,7 @@ import { renderWithProviders } from "@test/renderWithProviders";
 import { screen } from "@testing-library/react-native";
 import { useAtom, useSetAtom } from "jotai";
 import { Text } from "react-native";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { Button } from "@/ui/components/Button";
 import { localeAtom } from "./locale";
 import { stepFreeAtom } from "./stepFree";

@@ -1,6 +1,6 @@
 import { atom } from "jotai";
-import { DEFAULT_TABLE_PREFERENCES, type TablePreferences } from "@/domain/tableSearch";
-import { EMPTY_VENUE_FILTERS } from "@/domain/venueFilters";
+import { DEFAULT_TABLE_PREFERENCES, type TablePreferences } from "@/domain/tables/tableSearch";
+import { EMPTY_VENUE_FILTERS } from "@/domain/venues/venueFilters";
 import { createVisitorAtom } from "./visitorAtom";
 
 export const shopFiltersAtom = createVisitorAtom(EMPTY_VENUE_FILTERS);

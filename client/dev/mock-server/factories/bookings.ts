@@ -8,7 +8,7 @@ import type {
   TableSlot,
   Venue,
 } from "@meltem/api-client";
-import { getChangeDeadline } from "@/domain/bookings";
+import { getChangeDeadline } from "@/domain/bookings/bookingRules";
 import {
   addMinutes,
   countNights,

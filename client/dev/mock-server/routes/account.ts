@@ -1,7 +1,7 @@
 import type { Account } from "@meltem/api-client";
 import { zUpdateAccountRequest } from "@meltem/api-client/zod";
 import { type Response, Router } from "express";
-import { isUpcoming } from "@/domain/bookings";
+import { isUpcoming } from "@/domain/bookings/bookingRules";
 import { createAccount } from "../factories/account";
 import { ProblemError } from "../problems";
 import type { MockState } from "../state";

@@ -14,7 +14,7 @@ import {
 } from "@meltem/api-client/zod";
 import { type Request, type Response, Router } from "express";
 import { z } from "zod";
-import { compareStartTimes, isUpcoming } from "@/domain/bookings";
+import { compareStartTimes, isUpcoming } from "@/domain/bookings/bookingRules";
 import { copyCounters, releaseCapacity, reserveCapacity } from "../capacity";
 import { ProblemError } from "../problems";
 import { getById, resolveBooking } from "../resolveBooking";

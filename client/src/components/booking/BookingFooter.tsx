@@ -8,7 +8,7 @@ import {
 import { CommonActions, StackActions, useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { isNoteValid, isSameInventory } from "@/domain/bookings";
+import { isNoteValid, isSameInventory } from "@/domain/bookings/bookingRules";
 import type { SignInReason } from "@/domain/signInReason";
 import { useUpcomingBookingsQuery } from "@/hooks/bookings";
 import { useConfirmFlow } from "@/hooks/useConfirmFlow";

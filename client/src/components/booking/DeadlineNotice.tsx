@@ -1,10 +1,10 @@
 import type { BookingKind } from "@meltem/api-client";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getChangeDeadline, hasDeadlinePassed } from "@/domain/bookings";
+import { getChangeDeadline, hasDeadlinePassed } from "@/domain/bookings/bookingRules";
 import type { Instant } from "@/domain/time";
 import { useDestinationQuery } from "@/hooks/catalogue";
-import { useBookingFormatters } from "@/hooks/useBookingFormatters";
+import { useBookingFormatters } from "@/hooks/formatters";
 import { useNow } from "@/hooks/useNow";
 import { Notice } from "@/ui/components/Notice";
 

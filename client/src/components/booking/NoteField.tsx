@@ -1,7 +1,7 @@
 import type { BookingKind } from "@meltem/api-client";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { isNoteValid } from "@/domain/bookings";
+import { isNoteValid } from "@/domain/bookings/bookingRules";
 import { useDestinationQuery } from "@/hooks/catalogue";
 import { TextField } from "@/ui/components/TextField";
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { isDateInSpan } from "@/domain/events/sessions";
 import { getIstanbulDate } from "@/domain/time";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { useNow } from "@/hooks/useNow";
 import { useResolvePhoto } from "@/hooks/useResolvePhoto";
 import { Badge } from "@/ui/components/Badge";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { ScheduledSession } from "@/domain/events/sessions";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { useNow } from "@/hooks/useNow";
 
 /** "Tonight · 21:00", or "No upcoming dates". */

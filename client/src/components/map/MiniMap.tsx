@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
-import { usePois } from "@/hooks/usePois";
+import { usePois } from "@/hooks/map";
 import { Touchable } from "@/ui/components/Touchable";
 import { layout, radii } from "@/ui/tokens";
 import { createPoiPin } from "./pins";

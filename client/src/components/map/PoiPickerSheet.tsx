@@ -4,15 +4,15 @@ import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import type { Poi } from "@/domain/map/poi";
+import { describePoi } from "@/domain/map/poiLabels";
 import { createPoiSearch } from "@/domain/map/poiSearch";
-import { usePois } from "@/hooks/usePois";
+import { usePois } from "@/hooks/map";
 import { EmptyState } from "@/ui/components/EmptyState";
 import { ListRow } from "@/ui/components/ListRow";
 import { SearchField } from "@/ui/components/SearchField";
 import { Sheet } from "@/ui/components/Sheet";
 import { spacing } from "@/ui/tokens";
 import { getPoiStyle } from "../poiStyles";
-import { describePoi } from "./poiText";
 
 /** The sheet's list is not virtualised. Typing narrows it, so every POI stays within reach. */
 const MAX_ROW_COUNT = 120;

@@ -16,8 +16,7 @@ import {
   type Size,
 } from "@/domain/map/camera";
 import type { Coordinates } from "@/domain/map/coordinates";
-import { useMapGraphQuery } from "@/hooks/map";
-import { useRoutingGraph } from "@/hooks/useRoutingGraph";
+import { useMapGraphQuery, useRoutingGraph } from "@/hooks/map";
 import { useServices } from "@/hooks/useServices";
 import type { MapLine, MapPolygon } from "@/services/MapCanvas";
 import { mapColors } from "@/ui/tokens";

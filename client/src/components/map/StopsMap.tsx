@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import type { FindWalk } from "@/domain/routing/walk";
 import type { Instant } from "@/domain/time";
-import { useFindWalk } from "@/hooks/useFindWalk";
+import { useFindWalk } from "@/hooks/map";
 import type { MapLine } from "@/services/MapCanvas";
 import { layout, radii } from "@/ui/tokens";
 import type { MapPin } from "./pins";

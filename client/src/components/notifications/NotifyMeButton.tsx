@@ -3,7 +3,7 @@ import Bell from "lucide-react-native/icons/bell";
 import BellOff from "lucide-react-native/icons/bell-off";
 import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { findWaitlistEntry } from "@/domain/waitlist";
+import { findWaitlistEntry } from "@/domain/bookings/waitlist";
 import { useRequestNotificationPermission } from "@/hooks/notificationPermission";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { useRequireSignIn } from "@/hooks/useRequireSignIn";

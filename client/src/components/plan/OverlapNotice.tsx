@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Overlap } from "@/domain/plan/items";
-import { usePlanFormatters } from "@/hooks/usePlanFormatters";
+import { usePlanFormatters } from "@/hooks/formatters";
 import type { Action } from "@/ui/components/Button";
 import { Notice } from "@/ui/components/Notice";
 

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { TimelineStop } from "@/domain/plan/timeline";
-import { usePlanFormatters } from "@/hooks/usePlanFormatters";
+import { usePlanFormatters } from "@/hooks/formatters";
 import { Badge } from "@/ui/components/Badge";
 import { Card } from "@/ui/components/Card";
 import { Icon } from "@/ui/components/Icon";

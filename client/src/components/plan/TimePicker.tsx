@@ -9,7 +9,7 @@ import {
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
 } from "@/domain/time";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { Text } from "@/ui/components/Text";
 import { joinLabels } from "@/ui/joinLabels";
 import { spacing } from "@/ui/tokens";

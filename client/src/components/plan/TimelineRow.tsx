@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { isStopActive, type TimelineStop } from "@/domain/plan/timeline";
-import { usePlanFormatters } from "@/hooks/usePlanFormatters";
+import { usePlanFormatters } from "@/hooks/formatters";
 import { Text } from "@/ui/components/Text";
 import { colors, layout, radii, spacing } from "@/ui/tokens";
 import { WalkLink } from "./WalkLink";

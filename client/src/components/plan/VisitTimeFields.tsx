@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { type TimeRange, toMinuteRange, toTimeRange } from "@/domain/plan/minuteRange";
 import { isClosedDuring } from "@/domain/plan/visitTimes";
 import type { IsoDate } from "@/domain/time";
-import { usePlanFormatters } from "@/hooks/usePlanFormatters";
+import { usePlanFormatters } from "@/hooks/formatters";
 import { Notice } from "@/ui/components/Notice";
 import { TimeRangePicker } from "./TimeRangePicker";
 

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { isGapTooShort, type Leg } from "@/domain/plan/timeline";
-import { usePlanFormatters } from "@/hooks/usePlanFormatters";
+import { usePlanFormatters } from "@/hooks/formatters";
 import { Icon } from "@/ui/components/Icon";
 import { Text } from "@/ui/components/Text";
 import { Touchable } from "@/ui/components/Touchable";

@@ -1,5 +1,5 @@
 import { getStopPhoto, type TimelineStop } from "@/domain/plan/timeline";
-import { usePlanFormatters } from "@/hooks/usePlanFormatters";
+import { usePlanFormatters } from "@/hooks/formatters";
 import type { StopSummaryProps } from "./StopSummary";
 
 /** Returns a function that gives the picture and the two lines of text for a stop. */

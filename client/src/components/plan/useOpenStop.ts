@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { TimelineStop } from "@/domain/plan/timeline";
-import { useOpenVenue } from "@/hooks/useOpenVenue";
+import { useOpenVenue } from "@/hooks/navigation";
 
 /** Returns a function that opens a stop's booking, event or venue. */
 export function useOpenStop(): (stop: TimelineStop) => void {

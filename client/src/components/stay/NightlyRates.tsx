@@ -2,7 +2,7 @@ import type { PricedNight } from "@meltem/api-client";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { Divider } from "@/ui/components/Divider";
 import { Text } from "@/ui/components/Text";
 import { joinLabels } from "@/ui/joinLabels";

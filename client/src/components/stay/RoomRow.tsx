@@ -1,7 +1,7 @@
 import type { RoomType } from "@meltem/api-client";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
-import { useStayFormatters } from "@/hooks/useStayFormatters";
+import { useStayFormatters } from "@/hooks/formatters";
 import { Icon } from "@/ui/components/Icon";
 import { Text } from "@/ui/components/Text";
 import { Touchable } from "@/ui/components/Touchable";

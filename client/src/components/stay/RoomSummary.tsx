@@ -1,8 +1,8 @@
 import type { RoomType } from "@meltem/api-client";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useStayFormatters } from "@/hooks/formatters";
 import { useResolvePhoto } from "@/hooks/useResolvePhoto";
-import { useStayFormatters } from "@/hooks/useStayFormatters";
 import { Picture } from "@/ui/components/Picture";
 import { TextPair } from "@/ui/components/TextPair";
 import { layout, radii } from "@/ui/tokens";

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { SectionHeader } from "@/ui/components/SectionHeader";
 import { spacing } from "@/ui/tokens";
 import { RoomRow } from "./RoomRow";

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { StayDates } from "@/domain/stay";
+import type { StayDates } from "@/domain/stay/stayRules";
 import { addDays, countNights, getIstanbulDate, type IsoDate } from "@/domain/time";
 import { useDestinationQuery } from "@/hooks/catalogue";
+import { useFormatters } from "@/hooks/formatters";
 import { useCalendarLabels } from "@/hooks/useCalendarLabels";
-import { useFormatters } from "@/hooks/useFormatters";
 import { useNow } from "@/hooks/useNow";
 import { useStayDatesError } from "@/hooks/useStayDatesError";
 import { Button } from "@/ui/components/Button";

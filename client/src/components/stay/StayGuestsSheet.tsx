@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { listRoomTypes } from "@/domain/roomTypes";
-import type { StayParty } from "@/domain/stay";
+import { listRoomTypes } from "@/domain/stay/roomTypes";
+import type { StayParty } from "@/domain/stay/stayRules";
 import { useDestinationQuery, useVenuesQuery } from "@/hooks/catalogue";
 import { Button } from "@/ui/components/Button";
 import { Divider } from "@/ui/components/Divider";

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import type { StayCriteria } from "@/domain/stay";
+import type { StayCriteria } from "@/domain/stay/stayRules";
 import type { StaySearch } from "@/hooks/useStaySearch";
 import { StayDatesSheet } from "./StayDatesSheet";
 import { StayGuestsSheet } from "./StayGuestsSheet";

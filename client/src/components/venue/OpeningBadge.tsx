@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import type { OpeningLabels } from "@/domain/openingLabels";
+import type { OpeningLabels } from "@/domain/venues/openingLabels";
 import { Badge } from "@/ui/components/Badge";
 import type { Tone } from "@/ui/tokens";
 

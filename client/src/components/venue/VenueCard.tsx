@@ -3,9 +3,13 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { joinFacts } from "@/domain/joinFacts";
-import { formatPriceLevel, hasListedOpeningStatus, listVenueTags } from "@/domain/venueLabels";
+import {
+  formatPriceLevel,
+  hasListedOpeningStatus,
+  listVenueTags,
+} from "@/domain/venues/venueLabels";
+import { useOpenVenue } from "@/hooks/navigation";
 import { useOpeningLabels } from "@/hooks/useOpeningLabels";
-import { useOpenVenue } from "@/hooks/useOpenVenue";
 import { useResolvePhoto } from "@/hooks/useResolvePhoto";
 import { Card } from "@/ui/components/Card";
 import { Picture } from "@/ui/components/Picture";

@@ -1,5 +1,5 @@
 import type { Origin } from "@meltem/api-client";
-import { listSearchWords } from "../searchText";
+import { listSearchWords } from "../search/searchText";
 
 const MIN_PREFIX_LENGTH = 3;
 /** Streets are often named after other towns: "İzmir Caddesi" is not in İzmir. */

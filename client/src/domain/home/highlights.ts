@@ -1,8 +1,6 @@
 import type { Programme } from "@meltem/api-client";
-import type { EventListing } from "../events/listings";
-import { getFamilyActivityType, sortByNextSession } from "../events/listings";
-import type { IsoDate } from "../time";
-import { addDays } from "../time";
+import { type EventListing, getFamilyActivityType, sortByNextSession } from "../events/listings";
+import { addDays, type IsoDate } from "../time";
 
 const WEEK_DAY_COUNT = 7;
 

@@ -1,5 +1,5 @@
 import type { Booking } from "@meltem/api-client";
-import { compareStartTimes, isUpcoming } from "../bookings";
+import { compareStartTimes, isUpcoming } from "../bookings/bookingRules";
 import { getMinutesBetween } from "../time";
 
 /** For this long after the start, a visitor may still be on the way and need the QR code. */

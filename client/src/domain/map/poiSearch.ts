@@ -1,5 +1,5 @@
 import MiniSearch from "minisearch";
-import { listSearchWords } from "../searchText";
+import { listSearchWords } from "../search/searchText";
 import type { Poi } from "./poi";
 
 const MIN_FUZZY_WORD_LENGTH = 5;

@@ -1,11 +1,11 @@
 import type { Venue } from "@meltem/api-client";
 import type { TFunction } from "i18next";
-import { createBookingFormatters } from "../bookingFormatters";
+import { createBookingFormatters } from "../bookings/bookingFormatters";
 import type { Formatters } from "../formatters";
 import { joinFacts } from "../joinFacts";
-import { listOpeningPeriods } from "../openingHours";
 import { addMinutes, getIstanbulTime, type IsoDate } from "../time";
-import { listVenueTags } from "../venueLabels";
+import { listOpeningPeriods } from "../venues/openingHours";
+import { listVenueTags } from "../venues/venueLabels";
 import type { Overlap } from "./items";
 import type { TimeRange } from "./minuteRange";
 import {

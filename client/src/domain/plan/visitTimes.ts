@@ -1,6 +1,6 @@
 import type { PlanItem, Venue } from "@meltem/api-client";
-import { isOpenThroughout } from "../openingHours";
 import { type IsoDate, MINUTES_PER_DAY, MINUTES_PER_HOUR } from "../time";
+import { isOpenThroughout } from "../venues/openingHours";
 import {
   type MinuteRange,
   roundUpToStep,

@@ -1,6 +1,6 @@
 import MiniSearch, { type Query } from "minisearch";
-import { listSearchWords } from "../searchText";
 import type { SearchEntry } from "./searchEntries";
+import { listSearchWords } from "./searchText";
 
 /** A shorter word begins too many keywords, so it is a prefix in titles only. */
 const MIN_PREFIX_LENGTH = 3;

@@ -1,4 +1,4 @@
-import { listSearchWords } from "../searchText";
+import { listSearchWords } from "./searchText";
 
 const MAX_RECENT_SEARCHES = 5;
 

@@ -4,7 +4,7 @@ import { LOCALES, type Locale } from "@/core/i18n";
 import { formatEventType } from "../events/eventLabels";
 import { createEventListings } from "../events/listings";
 import { joinFacts } from "../joinFacts";
-import { listVenueTags } from "../venueLabels";
+import { listVenueTags } from "../venues/venueLabels";
 
 export interface SearchCatalogue {
   venues: Venue[];

@@ -5,8 +5,8 @@ import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
+import { ScreenHeader } from "@/components/ScreenHeader";
 import { useIsSignedIn } from "@/hooks/session";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { ListCard } from "@/ui/components/ListCard";
 import { ListRow } from "@/ui/components/ListRow";
 import { Screen } from "@/ui/components/Screen";
@@ -27,11 +27,7 @@ export function AccountScreen(): ReactElement {
 
   return (
     <Screen>
-      <BackHeader
-        title={t("account.title")}
-        backLabel={t("common.back")}
-        onBack={navigation.goBack}
-      />
+      <ScreenHeader title={t("account.title")} />
       <ScrollView contentContainerStyle={[layout.content, bottomPadding]}>
         {isSignedIn ? <ProfileCard /> : <GuestCard />}
         <Shortcuts />

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BookingCard } from "@/components/booking/BookingCard";
 import { MutationNotice } from "@/components/MutationNotice";
-import { useCancelBookingsMutation } from "@/hooks/useCancelBookingsMutation";
+import { useCancelBookingsMutation } from "@/hooks/bookings";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { Button } from "@/ui/components/Button";
 import { ConfirmSheet } from "@/ui/components/ConfirmSheet";

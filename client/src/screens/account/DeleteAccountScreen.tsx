@@ -7,7 +7,7 @@ import { CardSkeletons } from "@/components/CardSkeletons";
 import { QueryState } from "@/components/QueryState";
 import { SignedInScreen } from "@/components/SignedInScreen";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
-import { findBlockingBookings } from "@/domain/accountDeletion";
+import { findBlockingBookings } from "@/domain/bookings/accountDeletion";
 import { useUpcomingBookingsQuery } from "@/hooks/bookings";
 import { useNow } from "@/hooks/useNow";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";

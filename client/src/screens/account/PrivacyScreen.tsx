@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import Bug from "lucide-react-native/icons/bug";
 import Database from "lucide-react-native/icons/database";
 import Eye from "lucide-react-native/icons/eye";
@@ -9,9 +8,9 @@ import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
+import { ScreenHeader } from "@/components/ScreenHeader";
 import { ContactRows } from "@/components/venue/ContactRows";
 import { useDestinationQuery } from "@/hooks/catalogue";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { Notice } from "@/ui/components/Notice";
 import { Screen } from "@/ui/components/Screen";
 import { useBottomPadding } from "@/ui/hooks/useBottomPadding";
@@ -28,17 +27,12 @@ const TOPICS = [
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const bottomPadding = useBottomPadding();
   const { phone, email } = useDestinationQuery().data ?? {};
 
   return (
     <Screen>
-      <BackHeader
-        title={t("privacy.title")}
-        backLabel={t("common.back")}
-        onBack={navigation.goBack}
-      />
+      <ScreenHeader title={t("privacy.title")} />
       <ScrollView contentContainerStyle={[layout.content, bottomPadding]}>
         <Notice
           tone="success"

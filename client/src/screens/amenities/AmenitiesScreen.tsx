@@ -5,12 +5,12 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { QueryState } from "@/components/QueryState";
+import { ScreenHeader } from "@/components/ScreenHeader";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { useAmenitiesQuery } from "@/hooks/catalogue";
 import { useSiteLocation } from "@/hooks/location";
 import { useMapGraphQuery } from "@/hooks/map";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { EmptyState } from "@/ui/components/EmptyState";
 import { Screen } from "@/ui/components/Screen";
 import { SkeletonList } from "@/ui/components/SkeletonList";
@@ -26,15 +26,10 @@ export function AmenitiesScreen({
   route,
 }: StaticScreenProps<{ kind?: AmenityKind } | undefined>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   return (
     <Screen>
-      <BackHeader
-        title={t("amenities.title")}
-        backLabel={t("common.back")}
-        onBack={navigation.goBack}
-      />
+      <ScreenHeader title={t("amenities.title")} />
       <QueryState
         query={useAmenitiesQuery()}
         skeleton={<SkeletonList variant="thumbnail" aria-label={t("common.loading")} />}

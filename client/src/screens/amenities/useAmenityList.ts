@@ -3,9 +3,7 @@ import { useMemo } from "react";
 import type { SiteLocation } from "@/domain/map/location";
 import { type RouteEndpoint, resolveEndpoint } from "@/domain/routing/endpoint";
 import { sortByWalkingDistance } from "@/domain/routing/nearest";
-import { usePois } from "@/hooks/usePois";
-import { useRouteConstraints } from "@/hooks/useRouteConstraints";
-import { useRoutingGraph } from "@/hooks/useRoutingGraph";
+import { usePois, useRouteConstraints, useRoutingGraph } from "@/hooks/map";
 
 /** What visitors look for most urgently comes first. */
 const KIND_RANKS: Record<AmenityKind, number> = {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { createPoiPin } from "@/components/map/pins";
 import { SiteMap } from "@/components/map/SiteMap";
-import { usePois } from "@/hooks/usePois";
+import { usePois } from "@/hooks/map";
 import { Card } from "@/ui/components/Card";
 import { Text } from "@/ui/components/Text";
 import { spacing } from "@/ui/tokens";

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { match } from "ts-pattern";
 import type { DrivingEstimate } from "@/domain/driving/estimate";
-import { useFormatDistance } from "@/hooks/useFormatDistance";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { Text } from "@/ui/components/Text";
 import { useAnnouncement } from "@/ui/hooks/useAnnouncement";
 import { joinLabels } from "@/ui/joinLabels";
@@ -14,8 +13,7 @@ type EstimateSummaryProps = { estimate: DrivingEstimate; startName: string | und
 
 export function EstimateSummary({ estimate, startName }: EstimateSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
-  const formatDistance = useFormatDistance();
+  const { formatDistance, formatDuration } = useFormatters();
 
   const { title, detail } = match(estimate)
     .with({ type: "road" }, ({ meters, minutes }) => ({

@@ -1,14 +1,13 @@
 import type { Destination } from "@meltem/api-client";
-import { useNavigation } from "@react-navigation/native";
 import CarFront from "lucide-react-native/icons/car-front";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
 import { QueryState } from "@/components/QueryState";
+import { ScreenHeader } from "@/components/ScreenHeader";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { useAmenitiesQuery, useDestinationQuery } from "@/hooks/catalogue";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { EmptyState } from "@/ui/components/EmptyState";
 import { FormScrollView } from "@/ui/components/FormScrollView";
 import { Screen } from "@/ui/components/Screen";
@@ -21,15 +20,10 @@ import { DrivingCard } from "./DrivingCard";
 
 export function GettingHereScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   return (
     <Screen>
-      <BackHeader
-        title={t("arrival.title")}
-        backLabel={t("common.back")}
-        onBack={navigation.goBack}
-      />
+      <ScreenHeader title={t("arrival.title")} />
       <QueryState
         query={useDestinationQuery()}
         skeleton={<SkeletonList aria-label={t("common.loading")} />}

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
-import { isUpcoming } from "@/domain/bookings";
+import { isUpcoming } from "@/domain/bookings/bookingRules";
 import { getIstanbulTime } from "@/domain/time";
 import { useNow } from "@/hooks/useNow";
 import { Text } from "@/ui/components/Text";

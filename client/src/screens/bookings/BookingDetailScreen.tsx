@@ -1,12 +1,12 @@
 import type { Booking } from "@meltem/api-client";
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BookingQueryState } from "@/components/booking/BookingQueryState";
-import { getBookingCategory } from "@/domain/bookingFormatters";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { getBookingCategory } from "@/domain/bookings/bookingFormatters";
 import { joinFacts } from "@/domain/joinFacts";
 import { useBookingQuery } from "@/hooks/bookings";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { Screen } from "@/ui/components/Screen";
 import { BookingDetails } from "./BookingDetails";
 import { BookingDetailsSkeleton } from "./BookingDetailsSkeleton";
@@ -17,7 +17,6 @@ type BookingDetailScreenProps = StaticScreenProps<{ bookingId: string }>;
 export function BookingDetailScreen({ route }: BookingDetailScreenProps): ReactElement {
   const { bookingId } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const query = useBookingQuery(bookingId);
 
   function formatSubtitle(booking: Booking): string {
@@ -27,11 +26,9 @@ export function BookingDetailScreen({ route }: BookingDetailScreenProps): ReactE
 
   return (
     <Screen>
-      <BackHeader
+      <ScreenHeader
         title={t("bookings.detail.title")}
         subtitle={query.data && formatSubtitle(query.data)}
-        backLabel={t("common.back")}
-        onBack={navigation.goBack}
         actions={query.data && <ShareBookingButton booking={query.data} />}
       />
       <BookingQueryState bookingId={bookingId} skeleton={<BookingDetailsSkeleton />}>

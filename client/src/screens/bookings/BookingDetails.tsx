@@ -7,7 +7,7 @@ import { MiniMap } from "@/components/map/MiniMap";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { ChangeRequestPanel } from "@/components/stay/ChangeRequestPanel";
 import { StayPanel } from "@/components/stay/StayPanel";
-import { isUpcoming } from "@/domain/bookings";
+import { isUpcoming } from "@/domain/bookings/bookingRules";
 import { useVenueQuery } from "@/hooks/catalogue";
 import { useNow } from "@/hooks/useNow";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";

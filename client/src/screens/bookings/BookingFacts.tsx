@@ -14,7 +14,7 @@ import { StyleSheet } from "react-native";
 import { joinFacts } from "@/domain/joinFacts";
 import { formatPhoneNumber } from "@/domain/phone";
 import { getIstanbulTime } from "@/domain/time";
-import { useBookingFormatters } from "@/hooks/useBookingFormatters";
+import { useBookingFormatters } from "@/hooks/formatters";
 import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { Card } from "@/ui/components/Card";
 import { FactRow } from "@/ui/components/FactRow";

@@ -3,7 +3,7 @@ import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { formatPhoneNumber } from "@/domain/phone";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { Button } from "@/ui/components/Button";
 import { Sheet } from "@/ui/components/Sheet";

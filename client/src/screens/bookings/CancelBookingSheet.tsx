@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { MutationNotice } from "@/components/MutationNotice";
 import { useUpdateBookingMutation } from "@/hooks/bookings";
-import { useBookingFormatters } from "@/hooks/useBookingFormatters";
+import { useBookingFormatters } from "@/hooks/formatters";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { getErrorCode } from "@/services/ApiError";
 import { ConfirmSheet } from "@/ui/components/ConfirmSheet";

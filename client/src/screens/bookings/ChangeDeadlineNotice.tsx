@@ -2,9 +2,9 @@ import type { Booking } from "@meltem/api-client";
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { hasDeadlinePassed } from "@/domain/bookings";
+import { hasDeadlinePassed } from "@/domain/bookings/bookingRules";
 import { formatPhoneNumber } from "@/domain/phone";
-import { useBookingFormatters } from "@/hooks/useBookingFormatters";
+import { useBookingFormatters } from "@/hooks/formatters";
 import { useNow } from "@/hooks/useNow";
 import { Notice } from "@/ui/components/Notice";
 

@@ -1,7 +1,7 @@
 import type { Booking } from "@meltem/api-client";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { hasDeadlinePassed } from "@/domain/bookings";
+import { hasDeadlinePassed } from "@/domain/bookings/bookingRules";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { Button } from "@/ui/components/Button";
 import { Footer } from "@/ui/components/Footer";

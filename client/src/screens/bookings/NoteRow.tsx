@@ -5,7 +5,7 @@ import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { NoteField } from "@/components/booking/NoteField";
 import { MutationNotice } from "@/components/MutationNotice";
-import { isNoteEditable, isNoteValid } from "@/domain/bookings";
+import { isNoteEditable, isNoteValid } from "@/domain/bookings/bookingRules";
 import { useUpdateBookingMutation } from "@/hooks/bookings";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { useNow } from "@/hooks/useNow";

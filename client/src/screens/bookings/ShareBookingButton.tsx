@@ -1,9 +1,9 @@
 import type { Booking } from "@meltem/api-client";
 import type { ReactElement } from "react";
 import { ShareButton } from "@/components/ShareButton";
-import { isUpcoming } from "@/domain/bookings";
+import { isUpcoming } from "@/domain/bookings/bookingRules";
 import { joinFacts } from "@/domain/joinFacts";
-import { useBookingFormatters } from "@/hooks/useBookingFormatters";
+import { useBookingFormatters } from "@/hooks/formatters";
 import { useNow } from "@/hooks/useNow";
 
 /** For companions: it links to the public page and omits the code, which would admit anyone. */

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { getMinutesBetween, MINUTES_PER_DAY } from "@/domain/time";
+import { useFormatters } from "@/hooks/formatters";
 import { useMapGraphQuery } from "@/hooks/map";
-import { useFormatters } from "@/hooks/useFormatters";
 import { useNow } from "@/hooks/useNow";
 
 /** Keeps the closures current while its screen is focused, and gives their age when offline. */

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { joinFacts } from "@/domain/joinFacts";
 import { getReopeningTime } from "@/domain/routing/closures";
 import type { Directions } from "@/domain/routing/directions";
-import { useActiveClosures } from "@/hooks/useActiveClosures";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
+import { useActiveClosures } from "@/hooks/map";
 import { Notice } from "@/ui/components/Notice";
 
 /** One notice for each closed lift or path that changed the route. */

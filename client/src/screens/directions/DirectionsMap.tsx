@@ -10,7 +10,7 @@ import type { Coordinates } from "@/domain/map/coordinates";
 import type { SiteLocation } from "@/domain/map/location";
 import { sampleLine } from "@/domain/map/outlines";
 import type { RouteStep } from "@/domain/routing/steps";
-import { usePois } from "@/hooks/usePois";
+import { usePois } from "@/hooks/map";
 import type { MapLine } from "@/services/MapCanvas";
 import { stepFreeAtom } from "@/state/stepFree";
 import { colors, layout, mapColors, radii, spacing } from "@/ui/tokens";

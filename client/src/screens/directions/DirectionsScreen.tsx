@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { MapDataState } from "@/components/map/MapDataState";
 import { PoiPickerSheet } from "@/components/map/PoiPickerSheet";
+import { ScreenHeader } from "@/components/ScreenHeader";
 import { useSiteLocation } from "@/hooks/location";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { radii } from "@/ui/tokens";
 import { DirectionsMap } from "./DirectionsMap";
 import { DirectionsPanel } from "./DirectionsPanel";
@@ -20,18 +20,9 @@ export function DirectionsScreen({
   route,
 }: StaticScreenProps<DirectionsParams | undefined>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   return (
-    <MapDataState
-      header={
-        <BackHeader
-          title={t("directions.title")}
-          backLabel={t("common.back")}
-          onBack={navigation.goBack}
-        />
-      }
-    >
+    <MapDataState header={<ScreenHeader title={t("directions.title")} />}>
       <DirectionsView params={route.params ?? {}} />
     </MapDataState>
   );

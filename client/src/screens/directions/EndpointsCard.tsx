@@ -8,7 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { getPoiStyle, type PoiStyle } from "@/components/poiStyles";
 import type { SiteLocation } from "@/domain/map/location";
-import { usePois } from "@/hooks/usePois";
+import { usePois } from "@/hooks/map";
 import { Divider } from "@/ui/components/Divider";
 import { Icon } from "@/ui/components/Icon";
 import { IconButton } from "@/ui/components/IconButton";

@@ -5,8 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { StepFreeSwitch } from "@/components/map/StepFreeSwitch";
 import type { Directions } from "@/domain/routing/directions";
 import { getWalkingMinutes } from "@/domain/routing/route";
-import { useFormatDistance } from "@/hooks/useFormatDistance";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { stepFreeAtom } from "@/state/stepFree";
 import { Text } from "@/ui/components/Text";
 import { useAnnouncement } from "@/ui/hooks/useAnnouncement";
@@ -16,8 +15,7 @@ import { layout, spacing } from "@/ui/tokens";
 /** The switch keeps its position whether or not there is a route, so it can be flipped back. */
 export function RouteSummary({ directions }: { directions: Directions }): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
-  const formatDistance = useFormatDistance();
+  const { formatDistance, formatDuration } = useFormatters();
   const isTextLarge = useIsTextLarge();
   const stepFree = useAtomValue(stepFreeAtom);
   const { route, stepFreeDetour } = directions;

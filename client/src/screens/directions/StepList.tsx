@@ -8,7 +8,7 @@ import type { RouteEndpoint } from "@/domain/routing/endpoint";
 import type { RouteSegment } from "@/domain/routing/route";
 import type { RouteStep } from "@/domain/routing/steps";
 import { getSide } from "@/domain/routing/turns";
-import { useFormatDistance } from "@/hooks/useFormatDistance";
+import { useFormatters } from "@/hooks/formatters";
 import { IconTile } from "@/ui/components/IconTile";
 import { Text } from "@/ui/components/Text";
 import { Touchable } from "@/ui/components/Touchable";
@@ -37,7 +37,7 @@ export function StepList({
   onStepPress,
 }: StepListProps): ReactElement {
   const { t } = useTranslation();
-  const formatDistance = useFormatDistance();
+  const { formatDistance } = useFormatters();
   const { from, to, route, steps } = directions;
 
   function describeSide(

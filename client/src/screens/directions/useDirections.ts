@@ -3,9 +3,7 @@ import type { SiteLocation } from "@/domain/map/location";
 import { type Directions, getDirections } from "@/domain/routing/directions";
 import { type RouteEndpoint, resolveEndpoint } from "@/domain/routing/endpoint";
 import { listRouteSteps, type RouteStep } from "@/domain/routing/steps";
-import { usePois } from "@/hooks/usePois";
-import { useRouteConstraints } from "@/hooks/useRouteConstraints";
-import { useRoutingGraph } from "@/hooks/useRoutingGraph";
+import { usePois, useRouteConstraints, useRoutingGraph } from "@/hooks/map";
 
 /** Venue or amenity ids. A missing one stands for the visitor's location. */
 export type DirectionsParams = { fromId?: string; toId?: string };

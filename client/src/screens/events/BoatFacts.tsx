@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { ScheduledSession } from "@/domain/events/sessions";
 import { getMinutesBetween } from "@/domain/time";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { stepFreeAtom } from "@/state/stepFree";
 import { FactRow } from "@/ui/components/FactRow";
 import { Notice } from "@/ui/components/Notice";

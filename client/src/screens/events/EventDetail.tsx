@@ -11,7 +11,7 @@ import { ShareButton } from "@/components/ShareButton";
 import { countGuests } from "@/domain/events/party";
 import { isSoldOut } from "@/domain/events/sessions";
 import { joinFacts } from "@/domain/joinFacts";
-import { useBookingFormatters } from "@/hooks/useBookingFormatters";
+import { useBookingFormatters } from "@/hooks/formatters";
 import { Button } from "@/ui/components/Button";
 import { CheckList } from "@/ui/components/CheckList";
 import { Divider } from "@/ui/components/Divider";

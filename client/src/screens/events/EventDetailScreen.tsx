@@ -1,13 +1,13 @@
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DetailQueryState } from "@/components/DetailQueryState";
+import { ScreenHeader } from "@/components/ScreenHeader";
 import { SignedOutPrompt } from "@/components/SignedOutPrompt";
 import { useBookingQuery } from "@/hooks/bookings";
 import { useDestinationQuery, useEventQuery, useVenueQuery } from "@/hooks/catalogue";
 import { combineQueries } from "@/hooks/combineQueries";
 import { useIsSignedIn } from "@/hooks/session";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { Screen } from "@/ui/components/Screen";
 import { EventDetail } from "./EventDetail";
 
@@ -57,15 +57,10 @@ export function EventDetailScreen({ route }: StaticScreenProps<EventDetailParams
 
 function SignedOutChange(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   return (
     <Screen background="surface">
-      <BackHeader
-        title={t("common.appName")}
-        backLabel={t("common.back")}
-        onBack={navigation.goBack}
-      />
+      <ScreenHeader title={t("common.appName")} />
       <SignedOutPrompt
         reason="bookings"
         title={t("bookings.detail.signedOutTitle")}

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MiniMap } from "@/components/map/MiniMap";
 import { joinFacts } from "@/domain/joinFacts";
-import { useOpenVenue } from "@/hooks/useOpenVenue";
+import { useOpenVenue } from "@/hooks/navigation";
 import { Button } from "@/ui/components/Button";
 import { ButtonRow } from "@/ui/components/ButtonRow";
 import { FactRow } from "@/ui/components/FactRow";

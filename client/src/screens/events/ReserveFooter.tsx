@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { match } from "ts-pattern";
 import { BookingFooter } from "@/components/booking/BookingFooter";
-import { getChangeDeadline, hasDeadlinePassed } from "@/domain/bookings";
+import { getChangeDeadline, hasDeadlinePassed } from "@/domain/bookings/bookingRules";
 import { formatAgeRange } from "@/domain/events/eventLabels";
 import {
   countGuests,
@@ -12,8 +12,7 @@ import {
   type Party,
 } from "@/domain/events/party";
 import { joinFacts } from "@/domain/joinFacts";
-import { useBookingFormatters } from "@/hooks/useBookingFormatters";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useBookingFormatters, useFormatters } from "@/hooks/formatters";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { useNow } from "@/hooks/useNow";
 import type { SessionSelection } from "./useSessionSelection";

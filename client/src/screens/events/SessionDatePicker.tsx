@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { DateStripPicker } from "@/components/DateStripPicker";
 import { listSessionDates, type ScheduledSession } from "@/domain/events/sessions";
 import { addDays, countNights, type IsoDate } from "@/domain/time";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { Notice } from "@/ui/components/Notice";
 
 type SessionDatePickerProps = {

@@ -7,7 +7,7 @@ import { formatCapacity } from "@/domain/events/eventLabels";
 import { isSoldOut, type ScheduledSession } from "@/domain/events/sessions";
 import { joinFacts } from "@/domain/joinFacts";
 import { addMinutes, getIstanbulTime } from "@/domain/time";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { ChoiceCard } from "@/ui/components/ChoiceCard";
 import { joinLabels } from "@/ui/joinLabels";
 

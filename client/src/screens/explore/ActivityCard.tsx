@@ -7,7 +7,7 @@ import { formatEventType } from "@/domain/events/eventLabels";
 import { findDefaultSession } from "@/domain/events/sessions";
 import { joinFacts } from "@/domain/joinFacts";
 import { getMinutesBetween } from "@/domain/time";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { useResolvePhoto } from "@/hooks/useResolvePhoto";
 import { Badge } from "@/ui/components/Badge";
 import { Card } from "@/ui/components/Card";

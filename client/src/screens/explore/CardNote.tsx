@@ -3,8 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/ui/components/Icon";
 import { Text } from "@/ui/components/Text";
-import type { ColorName } from "@/ui/tokens";
-import { sizes, spacing, typography } from "@/ui/tokens";
+import { type ColorName, sizes, spacing, typography } from "@/ui/tokens";
 
 type CardNoteProps = { icon: LucideIcon; color: ColorName; text: string };
 

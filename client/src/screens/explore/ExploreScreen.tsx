@@ -8,7 +8,7 @@ import {
   EXPLORE_SECTIONS,
   type ExploreSection,
 } from "@/domain/exploreSections";
-import { useOpenExplore } from "@/hooks/useOpenExplore";
+import { useOpenExplore } from "@/hooks/navigation";
 import { IconButton } from "@/ui/components/IconButton";
 import { Screen } from "@/ui/components/Screen";
 import { Tabs } from "@/ui/components/Tabs";

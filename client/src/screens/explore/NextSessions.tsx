@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import type { EventListing } from "@/domain/events/listings";
 import { isSoldOut, lacksCapacity, type ScheduledSession } from "@/domain/events/sessions";
 import { addDays, getIstanbulDate, getIstanbulTime } from "@/domain/time";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { useNow } from "@/hooks/useNow";
 import { ChoiceTile } from "@/ui/components/ChoiceTile";
 import { Grid } from "@/ui/components/Grid";

@@ -8,8 +8,8 @@ import type { EventListing } from "@/domain/events/listings";
 import { findCurrentProgramme, listWeekEvents } from "@/domain/home/highlights";
 import { getIstanbulDate } from "@/domain/time";
 import { useProgrammesQuery } from "@/hooks/catalogue";
+import { useOpenExplore } from "@/hooks/navigation";
 import { useNow } from "@/hooks/useNow";
-import { useOpenExplore } from "@/hooks/useOpenExplore";
 import { HomeSection } from "./HomeSection";
 
 export function EventHighlights({ listings }: { listings: EventListing[] }): ReactElement {

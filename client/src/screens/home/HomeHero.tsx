@@ -8,7 +8,7 @@ import { InboxButton } from "@/components/notifications/InboxButton";
 import { getDayPeriod } from "@/domain/home/dayPeriod";
 import { getIstanbulDate } from "@/domain/time";
 import { useAccountQuery } from "@/hooks/account";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { useNow } from "@/hooks/useNow";
 import { IconButton } from "@/ui/components/IconButton";
 import { Picture } from "@/ui/components/Picture";

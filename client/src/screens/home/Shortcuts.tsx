@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SECTION_ICONS } from "@/components/categoryIcons";
 import type { ExploreSection } from "@/domain/exploreSections";
-import { useOpenExplore } from "@/hooks/useOpenExplore";
+import { useOpenExplore } from "@/hooks/navigation";
 import { startTableSearchAtom } from "@/state/venueFilters";
 import { ActionTile } from "@/ui/components/ActionTile";
 import { Grid } from "@/ui/components/Grid";

@@ -7,7 +7,7 @@ import { QueryState } from "@/components/QueryState";
 import { SignedInScreen } from "@/components/SignedInScreen";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { useEnquiriesQuery } from "@/hooks/enquiries";
-import { useOpenExplore } from "@/hooks/useOpenExplore";
+import { useOpenExplore } from "@/hooks/navigation";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { EmptyState } from "@/ui/components/EmptyState";
 import { SkeletonList } from "@/ui/components/SkeletonList";

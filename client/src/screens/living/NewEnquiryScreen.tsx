@@ -1,13 +1,13 @@
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { QueryState } from "@/components/QueryState";
+import { ScreenHeader } from "@/components/ScreenHeader";
 import { SignedOutPrompt } from "@/components/SignedOutPrompt";
 import { useAccountQuery } from "@/hooks/account";
 import { useResidenceQuery } from "@/hooks/catalogue";
 import { useIsSignedIn } from "@/hooks/session";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { Screen } from "@/ui/components/Screen";
 import { Skeleton } from "@/ui/components/Skeleton";
 import { layout, radii, sizes } from "@/ui/tokens";
@@ -15,19 +15,13 @@ import { EnquiryForm } from "./EnquiryForm";
 
 export function NewEnquiryScreen({ route }: StaticScreenProps<{ venueId: string }>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
   const residenceQuery = useResidenceQuery(route.params.venueId);
   const accountQuery = useAccountQuery();
 
   return (
     <Screen background="surface">
-      <BackHeader
-        title={t("living.form.title")}
-        subtitle={residenceQuery.data?.venue.name}
-        backLabel={t("common.back")}
-        onBack={navigation.goBack}
-      />
+      <ScreenHeader title={t("living.form.title")} subtitle={residenceQuery.data?.venue.name} />
       {isSignedIn ? (
         <QueryState query={residenceQuery} skeleton={<FormSkeleton />}>
           {({ venue }) => (

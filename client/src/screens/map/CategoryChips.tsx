@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SECTION_ICONS } from "@/components/categoryIcons";
 import { getPoiCategory, POI_CATEGORIES, type PoiCategory } from "@/domain/map/poi";
-import { usePois } from "@/hooks/usePois";
+import { usePois } from "@/hooks/map";
 import { Chip } from "@/ui/components/Chip";
 import { ChipRow } from "@/ui/components/ChipRow";
 

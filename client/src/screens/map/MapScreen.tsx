@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { MapDataState } from "@/components/map/MapDataState";
-import { BackHeader } from "@/ui/components/BackHeader";
+import { ScreenHeader } from "@/components/ScreenHeader";
 import { TitleHeader } from "@/ui/components/TitleHeader";
 import { MapExplorer } from "./MapExplorer";
 import type { MapParams } from "./useMapSelection";
@@ -25,11 +25,7 @@ export function FocusedMapScreen({ route }: MapScreenProps): ReactElement {
   const { goBack } = useNavigation();
 
   return (
-    <MapDataState
-      header={
-        <BackHeader title={t("common.tabs.map")} backLabel={t("common.back")} onBack={goBack} />
-      }
-    >
+    <MapDataState header={<ScreenHeader title={t("common.tabs.map")} />}>
       <MapExplorer params={route.params} onBack={goBack} />
     </MapDataState>
   );

@@ -6,7 +6,7 @@ import { listCentralPositions } from "@/domain/map/camera";
 import type { Coordinates } from "@/domain/map/coordinates";
 import type { SiteLocation } from "@/domain/map/location";
 import { getPoiCategory, type Poi } from "@/domain/map/poi";
-import { usePois } from "@/hooks/usePois";
+import { usePois } from "@/hooks/map";
 import type { MapLine } from "@/services/MapCanvas";
 import type { CameraTarget, LabelledPoint, MapSelection } from "./useMapSelection";
 

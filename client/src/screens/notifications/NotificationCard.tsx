@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { joinFacts } from "@/domain/joinFacts";
 import { getIstanbulDate, getIstanbulTime } from "@/domain/time";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { useNow } from "@/hooks/useNow";
 import { Card } from "@/ui/components/Card";
 import { IconTile } from "@/ui/components/IconTile";

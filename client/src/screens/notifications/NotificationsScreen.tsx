@@ -3,15 +3,15 @@ import { useNavigation } from "@react-navigation/native";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { QueryList } from "@/components/QueryList";
+import { useOpenExplore } from "@/hooks/navigation";
 import { useInboxQuery, useMarkReadMutation } from "@/hooks/notifications";
-import { useOpenExplore } from "@/hooks/useOpenExplore";
 import { EmptyState } from "@/ui/components/EmptyState";
 import { IconButton } from "@/ui/components/IconButton";
 import { illustrations } from "@/ui/tokens";
 import { InboxHeader } from "./InboxHeader";
 import { NotificationCard } from "./NotificationCard";
 import { NotificationsFrame } from "./NotificationsFrame";
-import { QueryList } from "./QueryList";
 import { useOpenTarget } from "./useOpenTarget";
 
 export function NotificationsScreen(): ReactElement {

@@ -3,7 +3,7 @@ import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import Sunset from "lucide-react-native/icons/sunset";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DAY_BEFORE_REMINDER_TIME, REMINDER_KINDS } from "@/domain/reminders";
+import { DAY_BEFORE_REMINDER_TIME, REMINDER_KINDS } from "@/domain/bookings/reminders";
 import { reminderSettingsAtom } from "@/state/notifications";
 import { ListCard } from "@/ui/components/ListCard";
 import { SwitchRow } from "@/ui/components/SwitchRow";

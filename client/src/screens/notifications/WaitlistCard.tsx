@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { joinFacts } from "@/domain/joinFacts";
 import { useEventsQuery, useVenuesQuery } from "@/hooks/catalogue";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { useResolvePhoto } from "@/hooks/useResolvePhoto";
 import { useLeaveWaitlistMutation } from "@/hooks/waitlist";

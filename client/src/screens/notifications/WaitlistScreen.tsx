@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useOpenExplore } from "@/hooks/useOpenExplore";
+import { QueryList } from "@/components/QueryList";
+import { useOpenExplore } from "@/hooks/navigation";
 import { useWaitlistQuery } from "@/hooks/waitlist";
 import { EmptyState } from "@/ui/components/EmptyState";
 import { Notice } from "@/ui/components/Notice";
 import { illustrations, spacing } from "@/ui/tokens";
 import { NotificationsFrame } from "./NotificationsFrame";
-import { QueryList } from "./QueryList";
 import { WaitlistCard } from "./WaitlistCard";
 
 export function WaitlistScreen(): ReactElement {

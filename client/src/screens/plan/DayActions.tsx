@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ShareButton } from "@/components/ShareButton";
 import { isStopActive, type TimelineStop } from "@/domain/plan/timeline";
 import type { IsoDate } from "@/domain/time";
-import { usePlanFormatters } from "@/hooks/usePlanFormatters";
+import { usePlanFormatters } from "@/hooks/formatters";
 import { IconButton } from "@/ui/components/IconButton";
 
 type DayActionsProps = { date: IsoDate; stops: TimelineStop[] };

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StopOption } from "@/components/plan/StopOption";
 import { useDescribeStop } from "@/components/plan/useDescribeStop";
 import { createStop } from "@/domain/plan/timeline";
-import { usePlanFormatters } from "@/hooks/usePlanFormatters";
+import { usePlanFormatters } from "@/hooks/formatters";
 import { useTimelineSources } from "@/hooks/useTimelineSources";
 
 type ItemOptionsProps = { items: PlanItem[]; onSelect(item: PlanItem): void };

@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
@@ -8,14 +8,13 @@ import { StopSummary } from "@/components/plan/StopSummary";
 import { TimelineMap } from "@/components/plan/TimelineMap";
 import { useDescribeStop } from "@/components/plan/useDescribeStop";
 import { useOpenStop } from "@/components/plan/useOpenStop";
+import { ScreenHeader } from "@/components/ScreenHeader";
 import { buildTimeline, listMappedStops, type TimelineStop } from "@/domain/plan/timeline";
 import type { IsoDate } from "@/domain/time";
-import { useFormatters } from "@/hooks/useFormatters";
-import { useOpenPlan } from "@/hooks/useOpenPlan";
+import { useFormatters, usePlanFormatters } from "@/hooks/formatters";
+import { useOpenPlan } from "@/hooks/navigation";
 import { usePlanDraft } from "@/hooks/usePlanDraft";
-import { usePlanFormatters } from "@/hooks/usePlanFormatters";
 import { useTimelineSources } from "@/hooks/useTimelineSources";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { EmptyState } from "@/ui/components/EmptyState";
 import { Screen } from "@/ui/components/Screen";
 import { Touchable } from "@/ui/components/Touchable";
@@ -30,7 +29,6 @@ export function PlanMapScreen({
   route,
 }: StaticScreenProps<{ date?: IsoDate } | undefined>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { formatLongDate } = useFormatters();
   const { formatSummary, formatTimes } = usePlanFormatters();
@@ -61,12 +59,7 @@ export function PlanMapScreen({
 
   return (
     <Screen background="surface">
-      <BackHeader
-        title={formatLongDate(date)}
-        subtitle={formatSummary(stops)}
-        backLabel={t("common.back")}
-        onBack={navigation.goBack}
-      />
+      <ScreenHeader title={formatLongDate(date)} subtitle={formatSummary(stops)} />
       <MapDataState header={null}>
         {mappedStops.length > 0 ? (
           <TimelineMap interactive stops={stops} />

@@ -6,8 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { TimelineStop } from "@/domain/plan/timeline";
 import type { IsoDate } from "@/domain/time";
-import { useFormatters } from "@/hooks/useFormatters";
-import { usePlanFormatters } from "@/hooks/usePlanFormatters";
+import { useFormatters, usePlanFormatters } from "@/hooks/formatters";
 import { Notice } from "@/ui/components/Notice";
 
 type StopProblemNoticeProps = { date: IsoDate; stop: TimelineStop; onRemove(): void };

@@ -15,7 +15,7 @@ import { isFlexible, listNewOverlaps } from "@/domain/plan/items";
 import { listStepMoves } from "@/domain/plan/reorder";
 import { isStopActive, type TimelineStop } from "@/domain/plan/timeline";
 import type { IsoDate } from "@/domain/time";
-import { usePlanFormatters } from "@/hooks/usePlanFormatters";
+import { usePlanFormatters } from "@/hooks/formatters";
 import { Button } from "@/ui/components/Button";
 import { ListRow } from "@/ui/components/ListRow";
 import { Notice } from "@/ui/components/Notice";

@@ -4,9 +4,9 @@ import { AccessibilityInfo } from "react-native";
 import { removeItem, upsertItem } from "@/domain/plan/items";
 import { moveItem } from "@/domain/plan/reorder";
 import { findLeg, getLegMinutes } from "@/domain/plan/timeline";
-import { useOpenPlan } from "@/hooks/useOpenPlan";
+import { usePlanFormatters } from "@/hooks/formatters";
+import { useOpenPlan } from "@/hooks/navigation";
 import type { PlanDraft } from "@/hooks/usePlanDraft";
-import { usePlanFormatters } from "@/hooks/usePlanFormatters";
 import { useTimelineSources } from "@/hooks/useTimelineSources";
 import { showToast } from "@/ui/showToast";
 

@@ -1,16 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { CardList } from "@/components/CardList";
 import { QueryState } from "@/components/QueryState";
+import { ScreenHeader } from "@/components/ScreenHeader";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { VenueCard } from "@/components/venue/VenueCard";
 import { useVenuesQuery } from "@/hooks/catalogue";
-import { useOpenExplore } from "@/hooks/useOpenExplore";
+import { useOpenExplore } from "@/hooks/navigation";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { useSavedVenues } from "@/hooks/useSavedVenues";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { EmptyState } from "@/ui/components/EmptyState";
 import { Screen } from "@/ui/components/Screen";
 import { SkeletonList } from "@/ui/components/SkeletonList";
@@ -18,7 +17,6 @@ import { illustrations, layout, spacing } from "@/ui/tokens";
 
 export function SavedScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const openExplore = useOpenExplore();
   const query = useVenuesQuery();
   const savedVenues = useSavedVenues();
@@ -26,11 +24,7 @@ export function SavedScreen(): ReactElement {
 
   return (
     <Screen>
-      <BackHeader
-        title={t("venue.saved.title")}
-        backLabel={t("common.back")}
-        onBack={navigation.goBack}
-      />
+      <ScreenHeader title={t("venue.saved.title")} />
       <QueryState
         query={query}
         skeleton={<SkeletonList aria-label={t("common.loading")} style={layout.content} />}

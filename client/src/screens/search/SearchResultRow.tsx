@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AMENITY_ICONS } from "@/components/poiStyles";
 import { OpeningBadge } from "@/components/venue/OpeningBadge";
 import type { SearchEntry } from "@/domain/search/searchEntries";
-import { hasListedOpeningStatus } from "@/domain/venueLabels";
+import { hasListedOpeningStatus } from "@/domain/venues/venueLabels";
 import { useOpeningLabels } from "@/hooks/useOpeningLabels";
 import { useResolvePhoto } from "@/hooks/useResolvePhoto";
 import { IconTile } from "@/ui/components/IconTile";

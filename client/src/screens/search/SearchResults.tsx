@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
-import { useEffect, useRef, useState } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Keyboard } from "react-native";
 import { match } from "ts-pattern";
 import { joinFacts } from "@/domain/joinFacts";
 import type { SearchEntry } from "@/domain/search/searchEntries";
-import { useOpenVenue } from "@/hooks/useOpenVenue";
+import { useOpenVenue } from "@/hooks/navigation";
 import { Chip } from "@/ui/components/Chip";
 import { ChipRow } from "@/ui/components/ChipRow";
 import { useBottomPadding } from "@/ui/hooks/useBottomPadding";

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtom } from "jotai";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import type { ReactElement } from "react";
-import { useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";

@@ -1,8 +1,7 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { createSearch } from "@/domain/search/createSearch";
-import type { SearchEntry } from "@/domain/search/searchEntries";
-import { listSearchEntries } from "@/domain/search/searchEntries";
+import { listSearchEntries, type SearchEntry } from "@/domain/search/searchEntries";
 import {
   useAmenitiesQuery,
   useArticlesQuery,

@@ -6,7 +6,7 @@ import { ScrollView } from "react-native";
 import { RoomRow } from "@/components/stay/RoomRow";
 import { joinFacts } from "@/domain/joinFacts";
 import { useVenuesQuery } from "@/hooks/catalogue";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { TextPair } from "@/ui/components/TextPair";
 import { layout } from "@/ui/tokens";
 import { StayFields } from "./StayFields";

@@ -1,14 +1,14 @@
 import type { RoomAvailability } from "@meltem/api-client";
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { ScreenHeader } from "@/components/ScreenHeader";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { joinFacts } from "@/domain/joinFacts";
-import { MAX_COMPARED_ROOMS } from "@/domain/roomTypes";
-import type { StayParams } from "@/domain/stay";
-import { useStayFormatters } from "@/hooks/useStayFormatters";
-import { BackHeader } from "@/ui/components/BackHeader";
+import { MAX_COMPARED_ROOMS } from "@/domain/stay/roomTypes";
+import type { StayParams } from "@/domain/stay/stayRules";
+import { useStayFormatters } from "@/hooks/formatters";
 import { Button } from "@/ui/components/Button";
 import { Footer } from "@/ui/components/Footer";
 import { Notice } from "@/ui/components/Notice";
@@ -25,7 +25,6 @@ type RoomCompareScreenProps = StaticScreenProps<StayParams & { roomTypeIds: stri
 
 export function RoomCompareScreen({ route }: RoomCompareScreenProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatStayDates, formatPartySize } = useStayFormatters();
   const search = useRouteStaySearch(route.params);
   const chooseRoom = useChooseRoom(search.params);
@@ -67,14 +66,12 @@ export function RoomCompareScreen({ route }: RoomCompareScreenProps): ReactEleme
 
   return (
     <Screen background="surface">
-      <BackHeader
+      <ScreenHeader
         title={t("stay.compare.title")}
         subtitle={joinFacts(
           search.dates && formatStayDates(search.dates),
           formatPartySize(search.party),
         )}
-        backLabel={t("common.back")}
-        onBack={navigation.goBack}
       />
       <StaySearchState search={search} skeleton={<ComparisonSkeleton roomTypeIds={roomTypeIds} />}>
         {renderComparison}

@@ -4,7 +4,7 @@ import { NoteField } from "@/components/booking/NoteField";
 import { DiscardGuard } from "@/components/DiscardGuard";
 import { QueryState } from "@/components/QueryState";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
-import type { StayParams } from "@/domain/stay";
+import type { StayParams } from "@/domain/stay/stayRules";
 import { useRoomTypeQuery } from "@/hooks/catalogue";
 import type { StaySearch } from "@/hooks/useStaySearch";
 import { FormScrollView } from "@/ui/components/FormScrollView";

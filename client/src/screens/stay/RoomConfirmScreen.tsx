@@ -1,9 +1,9 @@
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BookingQueryState } from "@/components/booking/BookingQueryState";
+import { ScreenHeader } from "@/components/ScreenHeader";
 import { useRoomTypeQuery } from "@/hooks/catalogue";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { Screen } from "@/ui/components/Screen";
 import { RoomConfirmForm, type RoomConfirmParams } from "./RoomConfirmForm";
 import { StayReviewSkeleton } from "./StayReview";
@@ -12,16 +12,13 @@ export function RoomConfirmScreen({
   route: { params },
 }: StaticScreenProps<RoomConfirmParams>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const venue = useRoomTypeQuery(params.roomTypeId).data?.venue;
 
   return (
     <Screen background="surface">
-      <BackHeader
+      <ScreenHeader
         title={t(params.bookingId ? "stay.confirm.changeTitle" : "stay.confirm.title")}
         subtitle={venue?.name}
-        backLabel={t("common.back")}
-        onBack={navigation.goBack}
       />
       {params.bookingId ? (
         <BookingQueryState bookingId={params.bookingId} skeleton={<StayReviewSkeleton />}>

@@ -1,12 +1,12 @@
 import type { Booking } from "@meltem/api-client";
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BookingQueryState } from "@/components/booking/BookingQueryState";
-import { getBookedStayParams, type StayParams } from "@/domain/stay";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { getBookedStayParams, type StayParams } from "@/domain/stay/stayRules";
 import { useBookingQuery } from "@/hooks/bookings";
 import { useVenuesQuery } from "@/hooks/catalogue";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { Screen } from "@/ui/components/Screen";
 import { SkeletonList } from "@/ui/components/SkeletonList";
 import { layout } from "@/ui/tokens";
@@ -55,19 +55,16 @@ type ResultsHeaderProps = { params: StayParams; children?: ReactNode };
 
 function ResultsHeader({ params, children }: ResultsHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const hotel = useVenuesQuery().data?.find(venue => venue.id === params.venueId);
   const isOneHotel = Boolean(params.venueId ?? params.bookingId);
 
   return (
-    <BackHeader
+    <ScreenHeader
       title={t(params.bookingId ? "stay.results.changeTitle" : "stay.results.title")}
       subtitle={isOneHotel ? hotel?.name : t("stay.results.allHotels")}
-      backLabel={t("common.back")}
-      onBack={navigation.goBack}
     >
       {children}
-    </BackHeader>
+    </ScreenHeader>
   );
 }
 

@@ -2,9 +2,9 @@ import type { Booking, StayBookingRequest } from "@meltem/api-client";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BookingFooter } from "@/components/booking/BookingFooter";
-import { getStayChangeKind } from "@/domain/stay";
+import { getStayChangeKind } from "@/domain/stay/stayRules";
 import { countNights } from "@/domain/time";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { getErrorCode } from "@/services/ApiError";
 
 type StayConfirmFooterProps = {

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { StaySheet, type StaySheetName } from "@/components/stay/StaySheet";
-import { useStayFormatters } from "@/hooks/useStayFormatters";
+import { useStayFormatters } from "@/hooks/formatters";
 import { SelectField } from "@/ui/components/SelectField";
 import { spacing } from "@/ui/tokens";
 import type { RouteStaySearch } from "./useRouteStaySearch";

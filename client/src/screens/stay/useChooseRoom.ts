@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { StayParams } from "@/domain/stay";
+import type { StayParams } from "@/domain/stay/stayRules";
 import { useRequireSignIn } from "@/hooks/useRequireSignIn";
 
 /** Returns a function that opens the confirm step, after sign-in for a guest. */

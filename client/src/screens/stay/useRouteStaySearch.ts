@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useAtom } from "jotai";
-import type { StayCriteria, StayParams } from "@/domain/stay";
+import type { StayCriteria, StayParams } from "@/domain/stay/stayRules";
 import { type StaySearch, useStaySearch } from "@/hooks/useStaySearch";
 import { stayCriteriaAtom } from "@/state/stayCriteria";
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { getStopPhoto } from "@/domain/plan/timeline";
 import { listHighlights } from "@/domain/suggestions/themes";
 import type { SuggestedStop } from "@/domain/suggestions/types";
-import { usePlanFormatters } from "@/hooks/usePlanFormatters";
+import { usePlanFormatters } from "@/hooks/formatters";
 import { useResolvePhoto } from "@/hooks/useResolvePhoto";
 import { Icon } from "@/ui/components/Icon";
 import { Picture } from "@/ui/components/Picture";

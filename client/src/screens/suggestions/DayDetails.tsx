@@ -12,7 +12,7 @@ import { isStillAvailable } from "@/domain/suggestions/alternatives";
 import type { Planner } from "@/domain/suggestions/planner";
 import type { SuggestedTimelineStop } from "@/domain/suggestions/suggestedPlan";
 import type { SuggestedStop } from "@/domain/suggestions/types";
-import { useOpenPlan } from "@/hooks/useOpenPlan";
+import { useOpenPlan } from "@/hooks/navigation";
 import { Notice } from "@/ui/components/Notice";
 import { SectionHeader } from "@/ui/components/SectionHeader";
 import { layout, spacing } from "@/ui/tokens";

@@ -11,7 +11,7 @@ import { TimeRangePicker } from "@/components/plan/TimeRangePicker";
 import type { ChildAge } from "@/domain/events/ageRange";
 import { toMinute } from "@/domain/plan/minuteRange";
 import { parseVisitChoices, type VisitChoices } from "@/domain/suggestions/visitChoices";
-import { getTableDateRange } from "@/domain/tableDates";
+import { getTableDateRange } from "@/domain/tables/tableDates";
 import { getIstanbulDate, type IsoDate } from "@/domain/time";
 import { useNow } from "@/hooks/useNow";
 import { childAgesAtom } from "@/state/childAges";

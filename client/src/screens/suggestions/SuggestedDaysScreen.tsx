@@ -3,15 +3,14 @@ import { useAtomValue } from "jotai";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ScreenHeader } from "@/components/ScreenHeader";
 import { formatAges } from "@/domain/events/eventLabels";
 import { joinFacts } from "@/domain/joinFacts";
 import { toTimeRange } from "@/domain/plan/minuteRange";
 import { parseVisitChoices, type VisitChoices } from "@/domain/suggestions/visitChoices";
-import { useFormatters } from "@/hooks/useFormatters";
-import { usePlanFormatters } from "@/hooks/usePlanFormatters";
+import { useFormatters, usePlanFormatters } from "@/hooks/formatters";
 import { childAgesAtom } from "@/state/childAges";
 import { stepFreeAtom } from "@/state/stepFree";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { IconButton } from "@/ui/components/IconButton";
 import { Screen } from "@/ui/components/Screen";
 import { SuggestionResults } from "./SuggestionResults";
@@ -38,15 +37,13 @@ export function SuggestedDaysScreen({ route }: SuggestedDaysScreenProps): ReactE
 
   return (
     <Screen>
-      <BackHeader
+      <ScreenHeader
         title={formatLongDate(date)}
         subtitle={joinFacts(
           formatTimes(toTimeRange(date, criteria)),
           t("common.adultCount", { count: adultCount }),
           childAges.length > 0 ? formatAges(childAges, t) : undefined,
         )}
-        backLabel={t("common.back")}
-        onBack={navigation.goBack}
         actions={
           <IconButton
             icon={SlidersHorizontal}

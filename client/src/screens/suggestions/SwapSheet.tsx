@@ -9,8 +9,8 @@ import { isStillAvailable, listAlternatives } from "@/domain/suggestions/alterna
 import type { Planner } from "@/domain/suggestions/planner";
 import { getStopName } from "@/domain/suggestions/stopTypes";
 import type { SuggestedStop } from "@/domain/suggestions/types";
-import { formatPriceLevel, listVenueTags } from "@/domain/venueLabels";
-import { usePlanFormatters } from "@/hooks/usePlanFormatters";
+import { formatPriceLevel, listVenueTags } from "@/domain/venues/venueLabels";
+import { usePlanFormatters } from "@/hooks/formatters";
 import { Button } from "@/ui/components/Button";
 import { Notice } from "@/ui/components/Notice";
 import { Sheet } from "@/ui/components/Sheet";

@@ -1,9 +1,9 @@
 import { type BookedPlan, type BookPlanRequest, bookPlan } from "@meltem/api-client";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useOpenPlan } from "@/hooks/navigation";
 import { useStorePlanDay } from "@/hooks/plan";
 import { type ConfirmFlow, useConfirmFlow } from "@/hooks/useConfirmFlow";
-import { useOpenPlan } from "@/hooks/useOpenPlan";
 import { ApiError, isRetryableError } from "@/services/ApiError";
 import { showToast } from "@/ui/showToast";
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { NotifyMeButton } from "@/components/notifications/NotifyMeButton";
 import { useNextTableDateQuery, useOpenMealsQuery } from "@/hooks/availability";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { Button } from "@/ui/components/Button";
 import { IconTile } from "@/ui/components/IconTile";
 import { Skeleton } from "@/ui/components/Skeleton";

@@ -1,11 +1,11 @@
 import type { Booking } from "@meltem/api-client";
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BookingQueryState } from "@/components/booking/BookingQueryState";
 import { QueryState } from "@/components/QueryState";
+import { ScreenHeader } from "@/components/ScreenHeader";
 import { useDestinationQuery, useVenueQuery } from "@/hooks/catalogue";
-import { BackHeader } from "@/ui/components/BackHeader";
 import { Screen } from "@/ui/components/Screen";
 import { NoTableService } from "./NoTableService";
 import { TableBookingForm } from "./TableBookingForm";
@@ -24,7 +24,6 @@ function getBookedChoices({ serviceDate, guests, meal, refId }: Booking): TableC
 export function TableBookingScreen({ route }: TableBookingScreenProps): ReactElement {
   const { venueId, bookingId, ...linkedChoices } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const venueQuery = useVenueQuery(venueId);
   const destinationQuery = useDestinationQuery();
   const skeleton = <TableBookingSkeleton />;
@@ -54,11 +53,9 @@ export function TableBookingScreen({ route }: TableBookingScreenProps): ReactEle
 
   return (
     <Screen background="surface">
-      <BackHeader
+      <ScreenHeader
         title={t(bookingId ? "tables.changeTitle" : "tables.title")}
         subtitle={venueQuery.data?.name}
-        backLabel={t("common.back")}
-        onBack={navigation.goBack}
       />
       {bookingId ? (
         <BookingQueryState bookingId={bookingId} skeleton={skeleton}>

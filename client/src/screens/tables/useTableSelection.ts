@@ -2,7 +2,7 @@ import type { BookingLimits, Meal, TableSlot, Venue } from "@meltem/api-client";
 import { zMeal } from "@meltem/api-client/zod";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
-import { getTableDateRange, type TableDateRange } from "@/domain/tableDates";
+import { getTableDateRange, type TableDateRange } from "@/domain/tables/tableDates";
 import { getIstanbulDate, type IsoDate } from "@/domain/time";
 import { type TableSearch, useTableSlotsQuery } from "@/hooks/availability";
 import { useNow } from "@/hooks/useNow";

@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { ContactRows } from "@/components/venue/ContactRows";
 import { OpeningHoursRow } from "@/components/venue/OpeningHoursRow";
 import { formatAgeRange } from "@/domain/events/eventLabels";
-import { hasOpeningHours } from "@/domain/openingHours";
+import { hasOpeningHours } from "@/domain/venues/openingHours";
 import { FactRow } from "@/ui/components/FactRow";
 
 export function VenueFacts({ venue }: { venue: Venue }): ReactElement {

@@ -1,15 +1,13 @@
 import type { Venue } from "@meltem/api-client";
 import { useNavigation } from "@react-navigation/native";
 import Navigation from "lucide-react-native/icons/navigation";
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { match } from "ts-pattern";
 import { EventRow } from "@/components/event/EventRow";
 import type { EventListing } from "@/domain/events/listings";
 import { useRequireSignIn } from "@/hooks/useRequireSignIn";
-import type { Action } from "@/ui/components/Button";
-import { Button } from "@/ui/components/Button";
+import { type Action, Button } from "@/ui/components/Button";
 import { Footer } from "@/ui/components/Footer";
 import { Sheet } from "@/ui/components/Sheet";
 

@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import type { Reminder } from "@/domain/reminders";
+import type { Reminder } from "@/domain/bookings/reminders";
 import type { NotificationCenter, NotificationPermission } from "../NotificationCenter";
 import { getNotificationUrl } from "./getNotificationUrl";
 

@@ -5,8 +5,7 @@ import { useTranslation } from "react-i18next";
 import { VENUE_FEATURE_ICONS } from "@/components/categoryIcons";
 import { MultiFilterChip } from "@/components/filters/MultiFilterChip";
 import { VENUE_TYPE_STYLES } from "@/components/poiStyles";
-import type { VenueFilters } from "@/domain/venueFilters";
-import { DINING_TYPES } from "@/domain/venueFilters";
+import { DINING_TYPES, type VenueFilters } from "@/domain/venues/venueFilters";
 import { Chip } from "@/ui/components/Chip";
 
 type DineFilterChipsProps = {

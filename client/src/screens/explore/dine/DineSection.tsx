@@ -3,13 +3,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtom } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { sortByAvailability } from "@/domain/tableSearch";
+import { sortByAvailability } from "@/domain/tables/tableSearch";
 import {
   DINING_TYPES,
   EMPTY_VENUE_FILTERS,
   filterVenues,
   hasActiveFilter,
-} from "@/domain/venueFilters";
+} from "@/domain/venues/venueFilters";
 import { useVenuesQuery } from "@/hooks/catalogue";
 import { useNow } from "@/hooks/useNow";
 import { useRequireSignIn } from "@/hooks/useRequireSignIn";

@@ -1,13 +1,11 @@
 import Users from "lucide-react-native/icons/users";
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { joinFacts } from "@/domain/joinFacts";
-import type { TablePreferences } from "@/domain/tableSearch";
-import { DEFAULT_TABLE_PREFERENCES } from "@/domain/tableSearch";
+import { DEFAULT_TABLE_PREFERENCES, type TablePreferences } from "@/domain/tables/tableSearch";
 import { getIstanbulDate } from "@/domain/time";
 import { useDestinationQuery } from "@/hooks/catalogue";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { useNow } from "@/hooks/useNow";
 import { Chip } from "@/ui/components/Chip";
 import { joinLabels } from "@/ui/joinLabels";

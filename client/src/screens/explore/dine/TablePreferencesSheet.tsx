@@ -1,12 +1,16 @@
 import type { BookingLimits } from "@meltem/api-client";
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DateStripPicker } from "@/components/DateStripPicker";
-import type { TablePreferences } from "@/domain/tableSearch";
-import type { ClockTime, IsoDate } from "@/domain/time";
-import { addDays, createInstant, getIstanbulDate } from "@/domain/time";
+import type { TablePreferences } from "@/domain/tables/tableSearch";
+import {
+  addDays,
+  type ClockTime,
+  createInstant,
+  getIstanbulDate,
+  type IsoDate,
+} from "@/domain/time";
 import { useNow } from "@/hooks/useNow";
 import { Button } from "@/ui/components/Button";
 import { ChoiceGrid } from "@/ui/components/ChoiceGrid";

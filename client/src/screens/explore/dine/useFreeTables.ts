@@ -1,10 +1,8 @@
 import type { Meal, TableSlot, Venue } from "@meltem/api-client";
 import type { UseQueryResult } from "@tanstack/react-query";
-import type { TablePreferences } from "@/domain/tableSearch";
-import { groupNearestSlots } from "@/domain/tableSearch";
-import type { IsoDate } from "@/domain/time";
-import { addDays, createInstant, getIstanbulDate } from "@/domain/time";
-import { matchesAny, takesTableBookings } from "@/domain/venueFilters";
+import { groupNearestSlots, type TablePreferences } from "@/domain/tables/tableSearch";
+import { addDays, createInstant, getIstanbulDate, type IsoDate } from "@/domain/time";
+import { matchesAny, takesTableBookings } from "@/domain/venues/venueFilters";
 import { useTableSlotsQuery } from "@/hooks/availability";
 import { useNow } from "@/hooks/useNow";
 

@@ -2,7 +2,7 @@ import Anchor from "lucide-react-native/icons/anchor";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { EventListing } from "@/domain/events/listings";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { ActivityCard } from "../ActivityCard";
 import { CardNote } from "../CardNote";
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { EVENT_CATEGORY_ICONS } from "@/components/categoryIcons";
 import { MultiFilterChip } from "@/components/filters/MultiFilterChip";
 import type { AgendaFilters, DateFilter } from "@/domain/events/agenda";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { Chip } from "@/ui/components/Chip";
 import { ChipRow } from "@/ui/components/ChipRow";
 import type { ListOption } from "@/ui/components/OptionRow";

@@ -9,7 +9,7 @@ import { EventRow } from "@/components/event/EventRow";
 import type { AgendaItem } from "@/domain/events/agenda";
 import type { EventListing } from "@/domain/events/listings";
 import { getIstanbulTime, type IsoDate } from "@/domain/time";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { useNow } from "@/hooks/useNow";
 import { Card } from "@/ui/components/Card";
 import { Icon } from "@/ui/components/Icon";

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { DateFilter } from "@/domain/events/agenda";
 import { addDays, type IsoDate } from "@/domain/time";
 import { SCHEDULE_DAYS_AHEAD } from "@/hooks/eventSchedule";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import { useWeekStripDays } from "@/hooks/useWeekStripDays";
 import { SectionHeader } from "@/ui/components/SectionHeader";
 import { WeekStrip } from "@/ui/components/WeekStrip";

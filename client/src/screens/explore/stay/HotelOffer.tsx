@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { joinFacts } from "@/domain/joinFacts";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFormatters } from "@/hooks/formatters";
 import type { StaySearch } from "@/hooks/useStaySearch";
 import { Button } from "@/ui/components/Button";
 import { Skeleton } from "@/ui/components/Skeleton";

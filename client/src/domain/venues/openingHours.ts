@@ -10,7 +10,7 @@ import {
   type Instant,
   type IsoDate,
   MINUTES_PER_DAY,
-} from "./time";
+} from "../time";
 
 export const CLOSES_SOON_MINUTES = 30;
 const MAX_LOOKAHEAD_DAYS = 366;

@@ -2,13 +2,13 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { CardList } from "@/components/CardList";
-import { QueryState } from "@/components/QueryState";
-import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { SkeletonList } from "@/ui/components/SkeletonList";
 import { useBottomPadding } from "@/ui/hooks/useBottomPadding";
 import { layout, spacing } from "@/ui/tokens";
+import { CardList } from "./CardList";
+import { QueryState } from "./QueryState";
+import { StaleDataBanner } from "./StaleDataBanner";
 
 type QueryListProps<Item> = {
   query: UseQueryResult<Item[]>;

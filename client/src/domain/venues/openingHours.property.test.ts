@@ -1,11 +1,5 @@
 import fc from "fast-check";
 import {
-  CLOSES_SOON_MINUTES,
-  createOpenPredicate,
-  getOpeningStatus,
-  type OpeningSchedule,
-} from "./openingHours";
-import {
   addDays,
   addMinutes,
   createInstant,
@@ -14,7 +8,13 @@ import {
   getWeekday,
   listDates,
   MINUTES_PER_DAY,
-} from "./time";
+} from "../time";
+import {
+  CLOSES_SOON_MINUTES,
+  createOpenPredicate,
+  getOpeningStatus,
+  type OpeningSchedule,
+} from "./openingHours";
 
 const RUN_OPTIONS = { seed: 20270610, numRuns: 500 };
 // The generated week includes 14 March, when New York changes its clocks.

@@ -1,7 +1,7 @@
 import type { Booking, BookingKind } from "@meltem/api-client";
 import type { TFunction } from "i18next";
-import type { Formatters } from "./formatters";
-import { getIstanbulDate, getIstanbulTime, type Instant, type IsoDate } from "./time";
+import type { Formatters } from "../formatters";
+import { getIstanbulDate, getIstanbulTime, type Instant, type IsoDate } from "../time";
 
 /** A booking's kind as visitors see it: an event for children is a workshop. */
 export type BookingCategory = BookingKind | "workshop";

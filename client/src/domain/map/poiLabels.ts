@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
-import { joinFacts } from "@/domain/joinFacts";
-import type { Poi } from "@/domain/map/poi";
+import { joinFacts } from "../joinFacts";
+import type { Poi } from "./poi";
 
 /** "Upper Terrace · Level 1". The ground level goes unsaid. */
 export function describeLocation(

@@ -1,9 +1,9 @@
 import type { PricedNight, RoomType } from "@meltem/api-client";
 import type { TFunction } from "i18next";
-import type { Formatters } from "./formatters";
-import { joinFacts } from "./joinFacts";
-import type { StayDates, StayParty } from "./stay";
-import { countNights } from "./time";
+import type { Formatters } from "../formatters";
+import { joinFacts } from "../joinFacts";
+import { countNights } from "../time";
+import type { StayDates, StayParty } from "./stayRules";
 
 export interface StayFormatters {
   /** "18–20 June · 2 nights" */

@@ -1,5 +1,5 @@
 import type { Booking, BookingLimits, StayBookingRequest } from "@meltem/api-client";
-import { addDays, countNights, type IsoDate } from "./time";
+import { addDays, countNights, type IsoDate } from "../time";
 
 export type StayDates = { checkIn: IsoDate; checkOut: IsoDate };
 export type StayParty = { adults: number; children: number };

@@ -1,6 +1,6 @@
 import { createDailyHours, createVenue } from "@dev/mock-server/factories/catalogue";
 import type { Venue } from "@meltem/api-client";
-import { createInstant } from "./time";
+import { createInstant } from "../time";
 import { EMPTY_VENUE_FILTERS, filterVenues, type VenueFilters } from "./venueFilters";
 
 function applyFilters(venues: Venue[], filters: Partial<VenueFilters>, time = "12:00") {

@@ -1,7 +1,7 @@
 import { createTableSlot } from "@dev/mock-server/factories/availability";
 import { createVenue } from "@dev/mock-server/factories/catalogue";
+import { createInstant } from "../time";
 import { groupNearestSlots, sortByAvailability } from "./tableSearch";
-import { createInstant } from "./time";
 
 const DATE = "2027-06-12";
 

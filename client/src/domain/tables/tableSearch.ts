@@ -1,6 +1,6 @@
 import type { TableSlot, Venue } from "@meltem/api-client";
-import type { ClockTime, IsoDate } from "./time";
-import { isWalkInOnly } from "./venueFilters";
+import type { ClockTime, IsoDate } from "../time";
+import { isWalkInOnly } from "../venues/venueFilters";
 
 export const MAX_SLOTS_PER_VENUE = 4;
 

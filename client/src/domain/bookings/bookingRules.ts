@@ -1,6 +1,6 @@
 import type { Booking, BookingKind, BookingLimits, CreateBookingRequest } from "@meltem/api-client";
 import { zUpdateBookingRequest } from "@meltem/api-client/zod";
-import { addMinutes, getMinutesBetween, type Instant, MINUTES_PER_HOUR } from "./time";
+import { addMinutes, getMinutesBetween, type Instant, MINUTES_PER_HOUR } from "../time";
 
 /** A booking in progress is still upcoming. */
 export function isUpcoming({ status, endAt }: Booking, now: Date): boolean {

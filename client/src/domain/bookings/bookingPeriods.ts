@@ -1,6 +1,6 @@
 import { isSameMonth } from "date-fns/isSameMonth";
 import { parseISO } from "date-fns/parseISO";
-import { addDays, getWeekStart, type IsoDate } from "./time";
+import { addDays, getWeekStart, type IsoDate } from "../time";
 
 const DAYS_PER_WEEK = 7;
 

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
-import type { Formatters } from "./formatters";
+import type { Formatters } from "../formatters";
+import { addDays, getIstanbulDate, getIstanbulTime, type IsoDate } from "../time";
 import { listOpeningPeriods, type OpeningSchedule, type OpeningStatus } from "./openingHours";
-import { addDays, getIstanbulDate, getIstanbulTime, type IsoDate } from "./time";
 
 export interface OpeningLabels {
   state: "open" | "closesSoon" | "closed";

@@ -4,7 +4,7 @@ import {
   createHotel,
   createRoomType,
 } from "@dev/mock-server/factories/catalogue";
-import { getStayChangeKind, validateStayDates } from "./stay";
+import { getStayChangeKind, validateStayDates } from "./stayRules";
 
 test.each([
   ["2027-06-10", "2027-06-11", undefined],

@@ -1,6 +1,6 @@
 import type { Booking } from "@meltem/api-client";
 import type { TFunction } from "i18next";
-import { getIstanbulTime } from "./time";
+import { getIstanbulTime } from "../time";
 
 /** A booking as it appears outside the app, in a reminder or a calendar. */
 interface BookingSummary {

@@ -1,8 +1,8 @@
 import type { Booking } from "@meltem/api-client";
 import type { TFunction } from "i18next";
+import { joinFacts } from "../joinFacts";
+import { addDays, addMinutes, createInstant } from "../time";
 import { summariseBooking } from "./bookingSummary";
-import { joinFacts } from "./joinFacts";
-import { addDays, addMinutes, createInstant } from "./time";
 
 export const REMINDER_KINDS = ["dayBefore", "hourBefore"] as const;
 export const DAY_BEFORE_REMINDER_TIME = "18:00";

@@ -1,5 +1,5 @@
 import type { Booking } from "@meltem/api-client";
-import { hasDeadlinePassed, isUpcoming } from "./bookings";
+import { hasDeadlinePassed, isUpcoming } from "./bookingRules";
 
 export interface BlockingBookings {
   cancellable: Booking[];

@@ -2,8 +2,8 @@ import { createBooking, createStayBooking } from "@dev/mock-server/factories/boo
 import { createHotel, createRoomType } from "@dev/mock-server/factories/catalogue";
 import { setTimeZone } from "@test/timeZone";
 import { createI18n } from "@/core/i18n";
+import { createInstant, listDates } from "../time";
 import { listReminders } from "./reminders";
-import { createInstant, listDates } from "./time";
 
 const { t } = createI18n("en");
 const NOW = createInstant("2027-06-10", "12:00");

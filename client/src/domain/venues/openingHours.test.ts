@@ -1,7 +1,7 @@
 import { createDailyHours } from "@dev/mock-server/factories/catalogue";
 import type { OpeningException, OpeningHour } from "@meltem/api-client";
+import { createInstant, getWeekday, listDates } from "../time";
 import { getOpeningStatus, isOpenThroughout, listOpeningPeriods } from "./openingHours";
-import { createInstant, getWeekday, listDates } from "./time";
 
 const THURSDAY = "2027-06-10";
 const FRIDAY = "2027-06-11";
