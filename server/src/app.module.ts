@@ -2,7 +2,7 @@ import { type DynamicModule, Module } from "@nestjs/common";
 import { ConfigModule } from "@nestjs/config";
 import { APP_FILTER, APP_PIPE } from "@nestjs/core";
 import { LoggerModule } from "nestjs-pino";
-import { createLoggerOptions } from "./common/logger-options.js";
+import { createLoggerOptions } from "./common/logging.js";
 import { ProblemFilter } from "./common/problem.filter.js";
 import { validationPipe } from "./common/validation.pipe.js";
 import type { AppConfig } from "./config/app-config.js";

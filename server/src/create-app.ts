@@ -1,15 +1,19 @@
+import { constants as zlibConstants } from "node:zlib";
 import fastifyCompress from "@fastify/compress";
 import fastifyCookie from "@fastify/cookie";
-import fastifyHelmet from "@fastify/helmet";
 import fastifyMultipart from "@fastify/multipart";
 import { NestFactory } from "@nestjs/core";
 import { FastifyAdapter, type NestFastifyApplication } from "@nestjs/platform-fastify";
 import { Logger } from "nestjs-pino";
 import { AppModule } from "./app.module.js";
+import { logResponse } from "./common/logging.js";
+import { createSecurityHeadersHook } from "./common/security-headers.js";
 import type { AppConfig } from "./config/app-config.js";
 
 /** File uploads have their own limits. */
 const MAX_BODY_BYTES = 256 * 1024;
+/** Up to this size, setting up a zlib stream costs more than compressing in one call. */
+const MAX_SYNC_COMPRESSION_BYTES = 128 * 1024;
 
 /** Builds the application without listening. Entry points differ only in `config`. */
 export async function createApp(config: AppConfig): Promise<NestFastifyApplication> {
@@ -23,19 +27,15 @@ export async function createApp(config: AppConfig): Promise<NestFastifyApplicati
   });
   app.useLogger(app.get(Logger));
 
-  const isHttps = config.publicUrl.startsWith("https:");
-  await app.register(fastifyHelmet, {
-    strictTransportSecurity: isHttps,
-    contentSecurityPolicy: {
-      directives: {
-        upgradeInsecureRequests: isHttps ? [] : null,
-        // The console previews uploads, and decodes QR codes in a worker, through blob: URLs.
-        imgSrc: ["'self'", "data:", "blob:"],
-        workerSrc: ["'self'", "blob:"],
-      },
-    },
+  const fastify = app.getHttpAdapter().getInstance();
+  fastify.addHook("onRequest", createSecurityHeadersHook(config));
+  fastify.addHook("onResponse", logResponse);
+  await app.register(fastifyCompress, {
+    encodings: ["gzip"],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+    zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
   });
-  await app.register(fastifyCompress, { encodings: ["gzip"], globalDecompression: false });
   await app.register(fastifyCookie);
   await app.register(fastifyMultipart);
   if (config.corsOrigins.length > 0) {

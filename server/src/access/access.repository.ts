@@ -1,20 +1,30 @@
 import { Inject, Injectable } from "@nestjs/common";
-import { and, eq, gt, isNull } from "drizzle-orm";
+import { and, eq, gt, isNull, sql } from "drizzle-orm";
 import type { Database } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
+import { PreparedStatement } from "../database/prepared-statement.js";
 import { staffMembers, staffSessions, staffVenues } from "../database/schema/staff.js";
 import { userSessions } from "../database/schema/users.js";
 import type { Staff, Visitor } from "./principals.js";
+
+const findVisitorStatement = new PreparedStatement("find_visitor", executor =>
+  executor
+    .select({ id: userSessions.userId, sessionId: userSessions.id })
+    .from(userSessions)
+    .where(
+      and(
+        eq(userSessions.tokenHash, sql.placeholder("tokenHash")),
+        gt(userSessions.expiresAt, sql.placeholder("now")),
+      ),
+    ),
+);
 
 @Injectable()
 export class AccessRepository {
   constructor(@Inject(DATABASE) private readonly database: Database) {}
 
   async findVisitor(tokenHash: string, now: Date): Promise<Visitor | undefined> {
-    const [visitor] = await this.database
-      .select({ id: userSessions.userId, sessionId: userSessions.id })
-      .from(userSessions)
-      .where(and(eq(userSessions.tokenHash, tokenHash), gt(userSessions.expiresAt, now)));
+    const [visitor] = await findVisitorStatement.execute(this.database, { tokenHash, now });
     return visitor;
   }
 

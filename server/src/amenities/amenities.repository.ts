@@ -1,12 +1,12 @@
 import { Inject, Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import { type Database, type Executor, getOnlyRow } from "../database/database.js";
-import { DATABASE } from "../database/database.module.js";
+import { BROWSING_DATABASE } from "../database/database.module.js";
 import { amenities, type AmenityRow } from "../database/schema/amenities.js";
 
 @Injectable()
 export class AmenitiesRepository {
-  constructor(@Inject(DATABASE) private readonly database: Database) {}
+  constructor(@Inject(BROWSING_DATABASE) private readonly database: Database) {}
 
   listAmenities(): Promise<AmenityRow[]> {
     return this.database.select().from(amenities).orderBy(amenities.createdAt, amenities.id);

@@ -7,13 +7,13 @@ import { DATABASE } from "../database/database.module.js";
 import type { BookingRow } from "../database/schema/bookings.js";
 import { lockStaffAccount, lockVisitorAccount } from "./account-locks.js";
 import type { BookingContext } from "./booking-context.js";
+import { BookingCreationRepository, type NewBooking } from "./booking-creation.repository.js";
 import { MAX_UPCOMING_BOOKINGS } from "./booking-limits.js";
 import type {
   CreateBookingRequest,
   CreatePhoneBookingRequest,
 } from "./booking-requests.schemas.js";
 import { BookingTermsService } from "./booking-terms.service.js";
-import { BookingsRepository, type BookingValues } from "./bookings.repository.js";
 import { listCapacityChanges } from "./capacity-holds.js";
 import { CapacityRepository } from "./capacity.repository.js";
 import { recordBookingAction } from "./record-booking-action.js";
@@ -37,7 +37,7 @@ interface RequestHashes {
 export class BookingCreationService {
   constructor(
     @Inject(DATABASE) private readonly database: Database,
-    private readonly bookingsRepository: BookingsRepository,
+    private readonly creationRepository: BookingCreationRepository,
     private readonly capacityRepository: CapacityRepository,
     private readonly termsService: BookingTermsService,
   ) {}
@@ -102,7 +102,7 @@ export class BookingCreationService {
     transaction: Executor,
     { idempotencyKeyHash, requestHash }: RequestHashes,
   ): Promise<BookingRow[]> {
-    const rows = await this.bookingsRepository.listByIdempotencyKey(
+    const rows = await this.creationRepository.listByIdempotencyKey(
       transaction,
       idempotencyKeyHash,
     );
@@ -120,7 +120,7 @@ export class BookingCreationService {
     userId: string,
     newCount: number,
   ): Promise<void> {
-    const upcomingCount = await this.bookingsRepository.countUpcoming(transaction, userId, now);
+    const upcomingCount = await this.creationRepository.countUpcoming(transaction, userId, now);
     if (upcomingCount + newCount > MAX_UPCOMING_BOOKINGS) {
       throw new ProblemException(
         "booking_limit_reached",
@@ -132,7 +132,7 @@ export class BookingCreationService {
   private async insertBooking(
     context: BookingContext,
     request: CreateBookingRequest,
-    ownerValues: Partial<BookingValues>,
+    ownerValues: Partial<NewBooking>,
   ): Promise<BookingRow> {
     const { transaction, actor, now } = context;
     const terms = await this.termsService.resolveTerms(context, request);
@@ -142,7 +142,7 @@ export class BookingCreationService {
 
     // A room that the hotel enters itself needs no answer from the hotel.
     const needsAnswer = request.kind === "room" && actor.type === "visitor";
-    const booking = await this.bookingsRepository.insertBooking(transaction, {
+    const booking = await this.creationRepository.insertBooking(transaction, {
       ...ownerValues,
       ...terms,
       kind: request.kind,

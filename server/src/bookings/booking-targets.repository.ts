@@ -1,6 +1,7 @@
 import { Injectable } from "@nestjs/common";
 import { and, eq, gte, lt, sql } from "drizzle-orm";
 import type { Executor } from "../database/database.js";
+import { PreparedStatement } from "../database/prepared-statement.js";
 import type { BookingKind } from "../database/schema/bookings.js";
 import { eventSessions, events } from "../database/schema/events.js";
 import { roomNights, roomTypes } from "../database/schema/rooms.js";
@@ -38,6 +39,72 @@ interface SessionTarget extends SeatTarget, AdmissionRules {
 
 const isVenueBookable = sql<boolean>`${venues.bookable} and ${venues.archivedAt} is null`;
 
+const findRoomTypeStatement = new PreparedStatement("find_room_type_target", executor =>
+  executor
+    .select({
+      venueId: venues.id,
+      isBookable: sql<boolean>`${isVenueBookable} and ${roomTypes.archivedAt} is null`,
+      maxGuests: roomTypes.maxGuests,
+      nightlyRate: roomTypes.nightlyRate,
+      checkInTime: venues.checkInTime,
+      checkOutTime: venues.checkOutTime,
+    })
+    .from(roomTypes)
+    .innerJoin(venues, eq(venues.id, roomTypes.venueId))
+    .where(eq(roomTypes.id, sql.placeholder("id")))
+    .for("key share", { of: [venues, roomTypes] }),
+);
+
+const listDatedRatesStatement = new PreparedStatement("list_dated_rates", executor =>
+  executor
+    .select({ date: roomNights.date, rate: roomNights.rate })
+    .from(roomNights)
+    .where(
+      and(
+        eq(roomNights.roomTypeId, sql.placeholder("roomTypeId")),
+        gte(roomNights.date, sql.placeholder("checkIn")),
+        lt(roomNights.date, sql.placeholder("checkOut")),
+      ),
+    )
+    .orderBy(roomNights.date),
+);
+
+const findSlotStatement = new PreparedStatement("find_slot_target", executor =>
+  executor
+    .select({
+      venueId: venues.id,
+      isBookable: isVenueBookable,
+      date: tableSlots.date,
+      startAt: tableSlots.startsAt,
+      endAt: tableSlots.endsAt,
+    })
+    .from(tableSlots)
+    .innerJoin(venues, eq(venues.id, tableSlots.venueId))
+    .where(eq(tableSlots.id, sql.placeholder("id")))
+    .for("key share", { of: venues }),
+);
+
+const findSessionStatement = new PreparedStatement("find_session_target", executor =>
+  executor
+    .select({
+      venueId: venues.id,
+      // Any venue may host an event, also one that takes no bookings of its own.
+      isBookable: sql<boolean>`${venues.archivedAt} is null and ${events.archivedAt} is null`,
+      kind: events.kind,
+      category: events.category,
+      ageMin: events.ageMin,
+      ageMax: events.ageMax,
+      startAt: eventSessions.startsAt,
+      endAt: eventSessions.endsAt,
+      remainingCapacity: sql<number>`${eventSessions.capacity} - ${eventSessions.bookedCount}`,
+    })
+    .from(eventSessions)
+    .innerJoin(events, eq(events.id, eventSessions.eventId))
+    .innerJoin(venues, eq(venues.id, events.venueId))
+    .where(eq(eventSessions.id, sql.placeholder("id")))
+    .for("key share", { of: [venues, events] }),
+);
+
 /**
  * These reads lock no capacity. Their key share lock only keeps the venue, room type or event from
  * being deleted, and an event from changing its kind or venue, before the booking is stored.
@@ -45,19 +112,7 @@ const isVenueBookable = sql<boolean>`${venues.bookable} and ${venues.archivedAt}
 @Injectable()
 export class BookingTargetsRepository {
   async findRoomType(executor: Executor, id: string): Promise<RoomTypeTarget | undefined> {
-    const [roomType] = await executor
-      .select({
-        venueId: venues.id,
-        isBookable: sql<boolean>`${isVenueBookable} and ${roomTypes.archivedAt} is null`,
-        maxGuests: roomTypes.maxGuests,
-        nightlyRate: roomTypes.nightlyRate,
-        checkInTime: venues.checkInTime,
-        checkOutTime: venues.checkOutTime,
-      })
-      .from(roomTypes)
-      .innerJoin(venues, eq(venues.id, roomTypes.venueId))
-      .where(eq(roomTypes.id, id))
-      .for("key share", { of: [venues, roomTypes] });
+    const [roomType] = await findRoomTypeStatement.execute(executor, { id });
     return roomType;
   }
 
@@ -67,49 +122,16 @@ export class BookingTargetsRepository {
     roomTypeId: string,
     { checkIn, checkOut }: StayDates,
   ): Promise<{ date: string; rate: string | null }[]> {
-    const { date, rate } = roomNights;
-    return executor
-      .select({ date, rate })
-      .from(roomNights)
-      .where(and(eq(roomNights.roomTypeId, roomTypeId), gte(date, checkIn), lt(date, checkOut)))
-      .orderBy(date);
+    return listDatedRatesStatement.execute(executor, { roomTypeId, checkIn, checkOut });
   }
 
   async findSlot(executor: Executor, id: string): Promise<SlotTarget | undefined> {
-    const [slot] = await executor
-      .select({
-        venueId: venues.id,
-        isBookable: isVenueBookable,
-        date: tableSlots.date,
-        startAt: tableSlots.startsAt,
-        endAt: tableSlots.endsAt,
-      })
-      .from(tableSlots)
-      .innerJoin(venues, eq(venues.id, tableSlots.venueId))
-      .where(eq(tableSlots.id, id))
-      .for("key share", { of: venues });
+    const [slot] = await findSlotStatement.execute(executor, { id });
     return slot;
   }
 
   async findSession(executor: Executor, id: string): Promise<SessionTarget | undefined> {
-    const [session] = await executor
-      .select({
-        venueId: venues.id,
-        // Any venue may host an event, also one that takes no bookings of its own.
-        isBookable: sql<boolean>`${venues.archivedAt} is null and ${events.archivedAt} is null`,
-        kind: events.kind,
-        category: events.category,
-        ageMin: events.ageMin,
-        ageMax: events.ageMax,
-        startAt: eventSessions.startsAt,
-        endAt: eventSessions.endsAt,
-        remainingCapacity: sql<number>`${eventSessions.capacity} - ${eventSessions.bookedCount}`,
-      })
-      .from(eventSessions)
-      .innerJoin(events, eq(events.id, eventSessions.eventId))
-      .innerJoin(venues, eq(venues.id, events.venueId))
-      .where(eq(eventSessions.id, id))
-      .for("key share", { of: [venues, events] });
+    const [session] = await findSessionStatement.execute(executor, { id });
     return session;
   }
 }

@@ -3,6 +3,7 @@ import { RoomsModule } from "../rooms/rooms.module.js";
 import { TablesModule } from "../tables/tables.module.js";
 import { BookingAvailabilityService } from "./booking-availability.service.js";
 import { BookingChangesService } from "./booking-changes.service.js";
+import { BookingCreationRepository } from "./booking-creation.repository.js";
 import { BookingCreationService } from "./booking-creation.service.js";
 import { BookingDetailsRepository } from "./booking-details.repository.js";
 import { BookingEditsService } from "./booking-edits.service.js";
@@ -34,6 +35,7 @@ import { StaffBookingsService } from "./staff-bookings.service.js";
   providers: [
     BookingAvailabilityService,
     BookingChangesService,
+    BookingCreationRepository,
     BookingCreationService,
     BookingDetailsRepository,
     BookingEditsService,

@@ -8,36 +8,14 @@ import {
   bookings,
   type ChangeRequestRow,
 } from "../database/schema/bookings.js";
-import { generateBookingCode } from "./booking-code.js";
-import { createUpcomingCondition, IS_ACTIVE } from "./booking-conditions.js";
+import { IS_ACTIVE } from "./booking-conditions.js";
 import type { BookingState } from "./booking-context.js";
 
 export type BookingValues = Omit<typeof bookings.$inferInsert, "code">;
 
-/** The statements of booking transactions. `BookingDetailsRepository` reads for responses. */
+/** The statements that change a booking. `BookingDetailsRepository` reads for responses. */
 @Injectable()
 export class BookingsRepository {
-  listByIdempotencyKey(executor: Executor, keyHash: string): Promise<BookingRow[]> {
-    return executor.select().from(bookings).where(eq(bookings.idempotencyKeyHash, keyHash));
-  }
-
-  countUpcoming(executor: Executor, userId: string, now: Date): Promise<number> {
-    return executor.$count(
-      bookings,
-      and(eq(bookings.userId, userId), createUpcomingCondition(now)),
-    );
-  }
-
-  /** Draws another code if the first is taken: about once per million, at a million bookings. */
-  async insertBooking(transaction: Executor, values: BookingValues): Promise<BookingRow> {
-    const [booking] = await transaction
-      .insert(bookings)
-      .values({ ...values, code: generateBookingCode() })
-      .onConflictDoNothing({ target: bookings.code })
-      .returning();
-    return booking ?? this.insertBooking(transaction, values);
-  }
-
   async lockBooking(transaction: Executor, id: string): Promise<BookingState | undefined> {
     const [booking] = await transaction
       .select()

@@ -1,11 +1,52 @@
 import { Injectable } from "@nestjs/common";
-import { and, eq, inArray, isNull, lte, or, type SQL, sql } from "drizzle-orm";
+import { and, type Column, eq, inArray, isNull, lte, or, type SQL, sql } from "drizzle-orm";
 import type { Executor } from "../database/database.js";
+import { PreparedStatement } from "../database/prepared-statement.js";
 import { eventSessions } from "../database/schema/events.js";
 import { roomNights } from "../database/schema/rooms.js";
 import { tableSlots } from "../database/schema/tables.js";
 import type { CapacityChange, CapacityResource } from "./capacity-holds.js";
 import { createCapacityProblem } from "./capacity-problem.js";
+
+type CapacityTable = { capacity: Column; bookedCount: Column };
+
+// The placeholders of these three statements are the fields of a `CapacityChange`.
+const updateNightsStatement = new PreparedStatement("update_room_night_counts", executor =>
+  executor
+    .update(roomNights)
+    .set({ bookedCount: addCountDelta(roomNights) })
+    .where(
+      and(
+        eq(roomNights.roomTypeId, sql.placeholder("refId")),
+        sql`${roomNights.date} = any(${sql.placeholder("dates")})`,
+        createCapacityGuard(roomNights),
+      ),
+    ),
+);
+
+const updateSlotStatement = new PreparedStatement("update_table_slot_count", executor =>
+  executor
+    .update(tableSlots)
+    .set({ bookedCount: addCountDelta(tableSlots) })
+    .where(
+      and(
+        eq(tableSlots.id, sql.placeholder("refId")),
+        createCapacityGuard(tableSlots, eq(tableSlots.closed, false)),
+      ),
+    ),
+);
+
+const updateSessionStatement = new PreparedStatement("update_event_session_count", executor =>
+  executor
+    .update(eventSessions)
+    .set({ bookedCount: addCountDelta(eventSessions) })
+    .where(
+      and(
+        eq(eventSessions.id, sql.placeholder("refId")),
+        createCapacityGuard(eventSessions, createSessionCondition()),
+      ),
+    ),
+);
 
 /**
  * The only writer of booked counts. Transactions cannot deadlock because all of them lock in one
@@ -20,10 +61,10 @@ export class CapacityRepository {
   async applyChanges(transaction: Executor, changes: CapacityChange[]): Promise<void> {
     await this.updateRoomNights(transaction, selectChanges(changes, "roomNight"));
     for (const change of selectChanges(changes, "tableSlot")) {
-      await this.updateSeats(transaction, tableSlots, eq(tableSlots.closed, false), change);
+      await applyChange(transaction, updateSlotStatement, change, 1);
     }
     for (const change of selectChanges(changes, "eventSession")) {
-      await this.updateSeats(transaction, eventSessions, createSessionCondition(change), change);
+      await applyChange(transaction, updateSessionStatement, change, 1);
     }
   }
 
@@ -48,33 +89,31 @@ export class CapacityRepository {
       .for("no key update");
 
     for (const change of changes) {
-      const bookedCount = sql`${roomNights.bookedCount} + ${change.countDelta}`;
-      const { rowCount } = await transaction
-        .update(roomNights)
-        .set({ bookedCount })
-        .where(and(createNightsCondition(change), lte(bookedCount, roomNights.capacity)));
-      if (rowCount !== change.dates.length) {
-        throw createCapacityProblem(change.refId);
-      }
+      await applyChange(transaction, updateNightsStatement, change, change.dates.length);
     }
   }
+}
 
-  private async updateSeats(
-    transaction: Executor,
-    table: typeof tableSlots | typeof eventSessions,
-    isOpen: SQL | undefined,
-    { refId, countDelta }: CapacityChange,
-  ): Promise<void> {
-    const bookedCount = sql`${table.bookedCount} + ${countDelta}`;
-    const guard = countDelta > 0 ? and(isOpen, lte(bookedCount, table.capacity)) : undefined;
-    const { rowCount } = await transaction
-      .update(table)
-      .set({ bookedCount })
-      .where(and(eq(table.id, refId), guard));
-    if (rowCount !== 1) {
-      throw createCapacityProblem(refId);
-    }
+async function applyChange(
+  transaction: Executor,
+  statement: PreparedStatement<{ rowCount: number | null }>,
+  change: CapacityChange,
+  expectedRowCount: number,
+): Promise<void> {
+  const { rowCount } = await statement.execute(transaction, { ...change });
+  if (rowCount !== expectedRowCount) {
+    throw createCapacityProblem(change.refId);
   }
+}
+
+function addCountDelta(table: CapacityTable): SQL {
+  return sql`${table.bookedCount} + ${sql.placeholder("countDelta")}`;
+}
+
+/** A release always passes. A reservation needs an open row with enough free capacity. */
+function createCapacityGuard(table: CapacityTable, isOpen?: SQL): SQL | undefined {
+  const isRelease = sql`${sql.placeholder("countDelta")} < 0`;
+  return or(isRelease, and(isOpen, lte(addCountDelta(table), table.capacity)));
 }
 
 /** In lock order: lower-case UUIDs sort as text exactly as PostgreSQL sorts them. */
@@ -85,11 +124,15 @@ function selectChanges(changes: CapacityChange[], resource: CapacityResource): C
 }
 
 /** Staff may have cancelled or moved the session since the booking copied its times. */
-function createSessionCondition({ startAt, endAt }: CapacityChange): SQL | undefined {
+function createSessionCondition(): SQL | undefined {
   // PostgreSQL stores microseconds, which the copies in a Date have lost.
   const startsAt = sql`date_trunc('milliseconds', ${eventSessions.startsAt})`;
   const endsAt = sql`date_trunc('milliseconds', ${eventSessions.endsAt})`;
-  return and(isNull(eventSessions.cancelledAt), eq(startsAt, startAt), eq(endsAt, endAt));
+  return and(
+    isNull(eventSessions.cancelledAt),
+    eq(startsAt, sql.placeholder("startAt")),
+    eq(endsAt, sql.placeholder("endAt")),
+  );
 }
 
 function createNightsCondition({ refId, dates }: CapacityChange): SQL | undefined {

@@ -1,5 +1,7 @@
+import { sql } from "drizzle-orm";
 import { recordAuditEntry } from "../audit/record-audit-entry.js";
 import { getOnlyRow } from "../database/database.js";
+import { PreparedStatement } from "../database/prepared-statement.js";
 import type { auditEntries } from "../database/schema/audit.js";
 import {
   type BookingAction,
@@ -33,6 +35,23 @@ interface ActionRecord {
   changedFields?: string[];
 }
 
+const insertHistoryEntryStatement = new PreparedStatement(
+  "insert_booking_history_entry",
+  executor =>
+    executor
+      .insert(bookingHistory)
+      .values({
+        bookingId: sql.placeholder("bookingId"),
+        action: sql.placeholder("action"),
+        status: sql.placeholder("status"),
+        actor: sql.placeholder("actor"),
+        staffId: sql.placeholder("staffId"),
+        reason: sql.placeholder("reason"),
+        createdAt: sql.placeholder("createdAt"),
+      })
+      .returning({ historyEntryId: bookingHistory.id }),
+);
+
 /** Writes the history entry, its notification job and, for staff, the audit entry. */
 export async function recordBookingAction(
   { transaction, actor, now }: BookingContext,
@@ -40,18 +59,15 @@ export async function recordBookingAction(
   { action, reason, changedFields }: ActionRecord,
 ): Promise<void> {
   const staff = actor.type === "staff" ? actor.staff : undefined;
-  const entries = await transaction
-    .insert(bookingHistory)
-    .values({
-      bookingId: booking.id,
-      action,
-      status: booking.status,
-      actor: actor.type,
-      staffId: staff?.id,
-      reason,
-      createdAt: now,
-    })
-    .returning({ historyEntryId: bookingHistory.id });
+  const entries = await insertHistoryEntryStatement.execute(transaction, {
+    bookingId: booking.id,
+    action,
+    status: booking.status,
+    actor: actor.type,
+    staffId: staff?.id,
+    reason,
+    createdAt: now,
+  });
 
   if (!SILENT_BOOKING_ACTIONS.includes(action)) {
     await enqueueJob(transaction, BOOKING_CHANGED_JOB, getOnlyRow(entries));

@@ -6,7 +6,7 @@ import {
   HttpStatus,
   Logger,
 } from "@nestjs/common";
-import type { FastifyReply } from "fastify";
+import type { FastifyReply, FastifyRequest } from "fastify";
 import { isTransientDatabaseError, toLoggableError } from "../database/database-errors.js";
 import { ProblemException } from "./problem.js";
 
@@ -18,7 +18,8 @@ export class ProblemFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
     const problem = toProblemException(error).toProblem();
     if (problem.status >= HttpStatus.INTERNAL_SERVER_ERROR) {
-      this.logger.error({ error: toLoggableError(error) }, "Request failed");
+      const req = host.switchToHttp().getRequest<FastifyRequest>();
+      this.logger.error({ req, error: toLoggableError(error) }, "Request failed");
     }
 
     const reply = host.switchToHttp().getResponse<FastifyReply>();

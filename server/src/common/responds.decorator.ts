@@ -19,7 +19,7 @@ export function Responds(schema: z.ZodType, status = HttpStatus.OK): MethodDecor
     HttpCode(status),
     ApiResponse({ status, standardSchema: schema }),
     ApiProblemResponse(),
-    SerializeOptions({ schema: itemSchema }),
+    SerializeOptions({ schema: z.compile(itemSchema) }),
     UseInterceptors(StandardSchemaSerializerInterceptor),
   );
 }

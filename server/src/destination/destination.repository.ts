@@ -1,12 +1,12 @@
 import { Inject, Injectable } from "@nestjs/common";
 import { sql } from "drizzle-orm";
 import { type Database, type Executor, getOnlyRow } from "../database/database.js";
-import { DATABASE } from "../database/database.module.js";
+import { BROWSING_DATABASE } from "../database/database.module.js";
 import { destination, type DestinationRow } from "../database/schema/destination.js";
 
 @Injectable()
 export class DestinationRepository {
-  constructor(@Inject(DATABASE) private readonly database: Database) {}
+  constructor(@Inject(BROWSING_DATABASE) private readonly database: Database) {}
 
   async findDestination(): Promise<DestinationRow | undefined> {
     const [row] = await this.database.select().from(destination);

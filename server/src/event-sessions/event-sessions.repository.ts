@@ -2,7 +2,7 @@ import { Inject, Injectable } from "@nestjs/common";
 import { and, eq, getTableColumns, gt, gte, isNull, lt, sql } from "drizzle-orm";
 import { toInstantRange } from "../common/date-range.js";
 import type { Database } from "../database/database.js";
-import { DATABASE } from "../database/database.module.js";
+import { BROWSING_DATABASE } from "../database/database.module.js";
 import { createOptionalFilter } from "../database/optional-filter.js";
 import { events, type EventSessionRow, eventSessions } from "../database/schema/events.js";
 import { venues } from "../database/schema/venues.js";
@@ -12,7 +12,7 @@ import type { EventSessionsQuery } from "./event-sessions.schemas.js";
 export class EventSessionsRepository {
   private readonly sessionsQuery;
 
-  constructor(@Inject(DATABASE) database: Database) {
+  constructor(@Inject(BROWSING_DATABASE) database: Database) {
     this.sessionsQuery = database
       .select(getTableColumns(eventSessions))
       .from(eventSessions)

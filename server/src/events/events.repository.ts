@@ -1,7 +1,7 @@
 import { Inject, Injectable } from "@nestjs/common";
 import { and, eq, getTableColumns, isNull } from "drizzle-orm";
 import type { Database } from "../database/database.js";
-import { DATABASE } from "../database/database.module.js";
+import { BROWSING_DATABASE } from "../database/database.module.js";
 import type { LocalizedText } from "../database/schema/columns.js";
 import { type EventRow, events, programmes } from "../database/schema/events.js";
 import { venues } from "../database/schema/venues.js";
@@ -12,7 +12,7 @@ export interface EventWithProgramme extends EventRow {
 
 @Injectable()
 export class EventsRepository {
-  constructor(@Inject(DATABASE) private readonly database: Database) {}
+  constructor(@Inject(BROWSING_DATABASE) private readonly database: Database) {}
 
   /** Archiving a venue also hides its events. */
   listActiveEvents(): Promise<EventWithProgramme[]> {

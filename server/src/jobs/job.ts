@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import type { z } from "zod";
 import type { Executor } from "../database/database.js";
+import { PreparedStatement } from "../database/prepared-statement.js";
 
 /** A failed job is retried with exponential backoff, so its handler must be safe to repeat. */
 export interface Job<Payload> {
@@ -11,13 +12,19 @@ export interface Job<Payload> {
   hasDedicatedWorkers?: boolean;
 }
 
+const addJobStatement = new PreparedStatement("enqueue_job", executor =>
+  executor
+    .select({ id: sql`id` })
+    .from(
+      sql`graphile_worker.add_job(${sql.placeholder("name")}, ${sql.placeholder("payload")}::json)`,
+    ),
+);
+
 /** With a transaction as `executor`, the job exists only if the transaction commits. */
 export async function enqueueJob<Payload>(
   executor: Executor,
   job: Job<Payload>,
   payload: Payload,
 ): Promise<void> {
-  await executor.execute(
-    sql`select from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)`,
-  );
+  await addJobStatement.execute(executor, { name: job.name, payload: JSON.stringify(payload) });
 }

@@ -1,12 +1,27 @@
 import { Inject, Injectable } from "@nestjs/common";
-import { and, desc, eq, gt, inArray, isNull } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, isNull, sql } from "drizzle-orm";
 import type { Database, Executor } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
+import { PreparedStatement } from "../database/prepared-statement.js";
 import {
   type NewNotification,
   type NotificationRow,
   notifications,
 } from "../database/schema/notifications.js";
+
+const findStatement = new PreparedStatement("find_notification", executor =>
+  executor
+    .select()
+    .from(notifications)
+    .where(eq(notifications.id, sql.placeholder("id"))),
+);
+
+const clearPendingMailStatement = new PreparedStatement("clear_pending_mail", executor =>
+  executor
+    .update(notifications)
+    .set({ pendingMail: null })
+    .where(eq(notifications.id, sql.placeholder("id"))),
+);
 
 @Injectable()
 export class NotificationsRepository {
@@ -26,7 +41,7 @@ export class NotificationsRepository {
   }
 
   async findNotification(id: string): Promise<NotificationRow | undefined> {
-    const [row] = await this.database.select().from(notifications).where(eq(notifications.id, id));
+    const [row] = await findStatement.execute(this.database, { id });
     return row;
   }
 
@@ -74,9 +89,6 @@ export class NotificationsRepository {
   }
 
   async clearPendingMail(id: string): Promise<void> {
-    await this.database
-      .update(notifications)
-      .set({ pendingMail: null })
-      .where(eq(notifications.id, id));
+    await clearPendingMailStatement.execute(this.database, { id });
   }
 }

@@ -1,7 +1,7 @@
 import { Inject, Injectable } from "@nestjs/common";
 import { and, eq, inArray, isNotNull, isNull, lte, not, sql } from "drizzle-orm";
 import { type Database, type Executor, getOnlyRow } from "../database/database.js";
-import { DATABASE } from "../database/database.module.js";
+import { BROWSING_DATABASE, DATABASE } from "../database/database.module.js";
 import { articles } from "../database/schema/articles.js";
 import type { PhotoReference } from "../database/schema/columns.js";
 import { events, programmes } from "../database/schema/events.js";
@@ -29,7 +29,10 @@ const isUsed = sql`(${photos.id}::text in (${referencedIds})
 
 @Injectable()
 export class PhotosRepository {
-  constructor(@Inject(DATABASE) private readonly database: Database) {}
+  constructor(
+    @Inject(DATABASE) private readonly database: Database,
+    @Inject(BROWSING_DATABASE) private readonly browsingDatabase: Database,
+  ) {}
 
   async insertPhoto(executor: Executor, photo: EncodedPhoto): Promise<PhotoReference> {
     return getOnlyRow(await executor.insert(photos).values(photo).returning(REFERENCE_COLUMNS));
@@ -60,7 +63,7 @@ export class PhotosRepository {
   }
 
   async findImage(id: string, size: PhotoSize): Promise<Buffer | undefined> {
-    const [row] = await this.database
+    const [row] = await this.browsingDatabase
       .select({ image: IMAGE_COLUMNS[size] })
       .from(photos)
       .where(eq(photos.id, id));

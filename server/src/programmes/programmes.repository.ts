@@ -1,12 +1,12 @@
 import { Inject, Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import { type Database, type Executor, getOnlyRow } from "../database/database.js";
-import { DATABASE } from "../database/database.module.js";
+import { BROWSING_DATABASE } from "../database/database.module.js";
 import { type ProgrammeRow, programmes } from "../database/schema/events.js";
 
 @Injectable()
 export class ProgrammesRepository {
-  constructor(@Inject(DATABASE) private readonly database: Database) {}
+  constructor(@Inject(BROWSING_DATABASE) private readonly database: Database) {}
 
   listProgrammes(): Promise<ProgrammeRow[]> {
     return this.database.select().from(programmes).orderBy(programmes.startDate, programmes.id);

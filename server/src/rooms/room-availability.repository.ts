@@ -1,7 +1,7 @@
 import { Inject, Injectable } from "@nestjs/common";
 import { and, eq, gte, isNull, lt, sql } from "drizzle-orm";
 import type { Database } from "../database/database.js";
-import { DATABASE } from "../database/database.module.js";
+import { BROWSING_DATABASE } from "../database/database.module.js";
 import { createOptionalFilter } from "../database/optional-filter.js";
 import { roomNights, type RoomTypeRow, roomTypes } from "../database/schema/rooms.js";
 import { venues } from "../database/schema/venues.js";
@@ -23,7 +23,7 @@ export interface RoomTypeInventory {
 export class RoomAvailabilityRepository {
   private readonly inventoryQuery;
 
-  constructor(@Inject(DATABASE) database: Database) {
+  constructor(@Inject(BROWSING_DATABASE) database: Database) {
     this.inventoryQuery = database
       .select({
         roomType: roomTypes,

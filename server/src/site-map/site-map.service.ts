@@ -1,6 +1,6 @@
 import { Inject, Injectable } from "@nestjs/common";
 import type { Database, Executor } from "../database/database.js";
-import { DATABASE } from "../database/database.module.js";
+import { BROWSING_DATABASE } from "../database/database.module.js";
 import type { Locale } from "../database/schema/columns.js";
 import { ClosuresRepository } from "./closures/closures.repository.js";
 import { findNearestNode } from "./graph/nearest-node.js";
@@ -12,7 +12,7 @@ import type { MapLocation } from "./site-map.types.js";
 @Injectable()
 export class SiteMapService {
   constructor(
-    @Inject(DATABASE) private readonly database: Database,
+    @Inject(BROWSING_DATABASE) private readonly database: Database,
     private readonly closuresRepository: ClosuresRepository,
     private readonly siteMapRepository: SiteMapRepository,
   ) {}

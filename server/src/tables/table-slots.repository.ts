@@ -1,17 +1,32 @@
 import { Inject, Injectable } from "@nestjs/common";
-import { and, count, eq, gt, gte, inArray, isNull, or, type SQL, sql } from "drizzle-orm";
+import {
+  and,
+  type Column,
+  count,
+  eq,
+  gt,
+  gte,
+  inArray,
+  isNull,
+  or,
+  type SQL,
+  sql,
+} from "drizzle-orm";
 import { ACTIVE_STATUSES } from "../bookings/booking-status.js";
 import { type Database, type Executor, getOnlyRow } from "../database/database.js";
-import { DATABASE } from "../database/database.module.js";
+import { BROWSING_DATABASE } from "../database/database.module.js";
 import { createOptionalFilter } from "../database/optional-filter.js";
 import { bookings } from "../database/schema/bookings.js";
 import { type Meal, type TableSlotRow, tableSlots } from "../database/schema/tables.js";
 import { venues } from "../database/schema/venues.js";
 import type { SlotChange } from "./slot-changes.js";
 import { getFirstScheduleDate } from "./slot-schedule.js";
+import type { TableSlot } from "./table-slots.schemas.js";
 
 /** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
 const UPSERT_BATCH_SIZE = 1000;
+
+const ISO_INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 
 export type FreeSlotFilter = {
   date: string;
@@ -21,10 +36,6 @@ export type FreeSlotFilter = {
   earliestStartsAt: Date;
   heldSlotId: string | null;
   heldGuests: number;
-};
-
-type FreeSlotRow = Omit<TableSlotRow, "capacity" | "bookedCount" | "closed"> & {
-  remainingCapacity: number;
 };
 
 const heldGuests = sql`case when ${tableSlots.id} = ${sql.placeholder("heldSlotId")}
@@ -46,7 +57,7 @@ export class TableSlotsRepository {
   private readonly freeSlotsQuery;
   private readonly nextFreeDateQuery;
 
-  constructor(@Inject(DATABASE) database: Database) {
+  constructor(@Inject(BROWSING_DATABASE) database: Database) {
     this.freeSlotsQuery = database
       .select({
         id: tableSlots.id,
@@ -54,8 +65,8 @@ export class TableSlotsRepository {
         date: tableSlots.date,
         time: tableSlots.time,
         meal: tableSlots.meal,
-        startsAt: tableSlots.startsAt,
-        endsAt: tableSlots.endsAt,
+        startsAt: formatInstant(tableSlots.startsAt),
+        endsAt: formatInstant(tableSlots.endsAt),
         remainingCapacity,
       })
       .from(tableSlots)
@@ -74,7 +85,7 @@ export class TableSlotsRepository {
       .prepare("find_next_free_table_date");
   }
 
-  listFreeSlots(filter: FreeSlotFilter): Promise<FreeSlotRow[]> {
+  listFreeSlots(filter: FreeSlotFilter): Promise<TableSlot[]> {
     return this.freeSlotsQuery.execute(filter);
   }
 
@@ -148,6 +159,11 @@ export class TableSlotsRepository {
         });
     }
   }
+}
+
+/** The format of `Date.toISOString`. It saves parsing and formatting hundreds of dates in Node. */
+function formatInstant(column: Column): SQL<string> {
+  return sql`to_char(${column} at time zone 'UTC', ${ISO_INSTANT_FORMAT})`;
 }
 
 function createUpcomingSlotCondition(venueId: string, now: Date): SQL | undefined {

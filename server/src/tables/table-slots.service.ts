@@ -44,14 +44,8 @@ export class TableSlotsService implements OnModuleInit {
   }
 
   /** The slots that the party can book, in order of start. */
-  async listSlots(query: TableSlotsQuery, heldSlot?: HeldSlot): Promise<TableSlot[]> {
-    const filter = toFilter(query, heldSlot);
-    const slots = await this.slotsRepository.listFreeSlots(filter);
-    return slots.map(slot => ({
-      ...slot,
-      startsAt: slot.startsAt.toISOString(),
-      endsAt: slot.endsAt.toISOString(),
-    }));
+  listSlots(query: TableSlotsQuery, heldSlot?: HeldSlot): Promise<TableSlot[]> {
+    return this.slotsRepository.listFreeSlots(toFilter(query, heldSlot));
   }
 
   async findNextAvailableDate(

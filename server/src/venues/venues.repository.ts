@@ -3,14 +3,14 @@ import { and, between, eq, isNull, lt, sql } from "drizzle-orm";
 import { MAX_CHECK_IN_DAYS_AHEAD } from "../bookings/booking-limits.js";
 import { addDaysToDate } from "../common/istanbul-time.js";
 import type { Database } from "../database/database.js";
-import { DATABASE } from "../database/database.module.js";
+import { BROWSING_DATABASE } from "../database/database.module.js";
 import { roomNights, type RoomTypeRow, roomTypes } from "../database/schema/rooms.js";
 import { type Meal, tableSchedules } from "../database/schema/tables.js";
 import { type VenueRow, venues } from "../database/schema/venues.js";
 
 @Injectable()
 export class VenuesRepository {
-  constructor(@Inject(DATABASE) private readonly database: Database) {}
+  constructor(@Inject(BROWSING_DATABASE) private readonly database: Database) {}
 
   listActiveVenues(): Promise<VenueRow[]> {
     return this.database

@@ -57,5 +57,11 @@ export const auditEntries = pgTable(
     changedFields: jsonb().$type<string[]>().notNull().default([]),
     createdAt: createdAtColumn,
   },
-  table => [index().on(table.venueId, table.id)],
+  table => [
+    index().on(table.venueId, table.id),
+    index().on(table.staffId, table.id),
+    index().on(table.action, table.id),
+    index().on(table.entityType, table.id),
+    index().on(table.createdAt),
+  ],
 );

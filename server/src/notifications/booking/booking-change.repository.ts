@@ -1,8 +1,9 @@
 import { Inject, Injectable } from "@nestjs/common";
-import { and, eq, lt } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Database } from "../../database/database.js";
 import { DATABASE } from "../../database/database.module.js";
+import { PreparedStatement } from "../../database/prepared-statement.js";
 import {
   bookingChangeRequests,
   bookingHistory,
@@ -32,40 +33,43 @@ export interface BookingChange {
 
 const requestedRoomTypes = alias(roomTypes, "requested_room_types");
 
+const entryIndex = sql`(
+  select count(*) from ${bookingHistory} as earlier
+  where earlier.booking_id = ${bookings.id} and earlier.id < ${bookingHistory.id}
+)`.mapWith(Number);
+
+const findChangeStatement = new PreparedStatement("find_booking_change", executor =>
+  executor
+    .select({
+      entry: bookingHistory,
+      entryIndex,
+      booking: bookings,
+      user: users,
+      venue: venues,
+      roomType: roomTypes,
+      event: events,
+      changeRequest: bookingChangeRequests,
+      requestedRoomType: requestedRoomTypes,
+    })
+    .from(bookingHistory)
+    .innerJoin(bookings, eq(bookings.id, bookingHistory.bookingId))
+    .innerJoin(users, eq(users.id, bookings.userId))
+    .innerJoin(venues, eq(venues.id, bookings.venueId))
+    .leftJoin(roomTypes, eq(roomTypes.id, bookings.roomTypeId))
+    .leftJoin(eventSessions, eq(eventSessions.id, bookings.eventSessionId))
+    .leftJoin(events, eq(events.id, eventSessions.eventId))
+    .leftJoin(bookingChangeRequests, eq(bookingChangeRequests.bookingId, bookings.id))
+    .leftJoin(requestedRoomTypes, eq(requestedRoomTypes.id, bookingChangeRequests.roomTypeId))
+    .where(eq(bookingHistory.id, sql.placeholder("historyEntryId"))),
+);
+
 @Injectable()
 export class BookingChangeRepository {
   constructor(@Inject(DATABASE) private readonly database: Database) {}
 
   /** Undefined if the booking has no account: a phone booking, or an anonymised one. */
   async findChange(historyEntryId: number): Promise<BookingChange | undefined> {
-    const [row] = await this.database
-      .select({
-        entry: bookingHistory,
-        booking: bookings,
-        user: users,
-        venue: venues,
-        roomType: roomTypes,
-        event: events,
-        changeRequest: bookingChangeRequests,
-        requestedRoomType: requestedRoomTypes,
-      })
-      .from(bookingHistory)
-      .innerJoin(bookings, eq(bookings.id, bookingHistory.bookingId))
-      .innerJoin(users, eq(users.id, bookings.userId))
-      .innerJoin(venues, eq(venues.id, bookings.venueId))
-      .leftJoin(roomTypes, eq(roomTypes.id, bookings.roomTypeId))
-      .leftJoin(eventSessions, eq(eventSessions.id, bookings.eventSessionId))
-      .leftJoin(events, eq(events.id, eventSessions.eventId))
-      .leftJoin(bookingChangeRequests, eq(bookingChangeRequests.bookingId, bookings.id))
-      .leftJoin(requestedRoomTypes, eq(requestedRoomTypes.id, bookingChangeRequests.roomTypeId))
-      .where(eq(bookingHistory.id, historyEntryId));
-    if (!row) {
-      return undefined;
-    }
-    const entryIndex = await this.database.$count(
-      bookingHistory,
-      and(eq(bookingHistory.bookingId, row.booking.id), lt(bookingHistory.id, historyEntryId)),
-    );
-    return { ...row, entryIndex };
+    const [change] = await findChangeStatement.execute(this.database, { historyEntryId });
+    return change;
   }
 }
