@@ -485,6 +485,10 @@ ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_user_id_users_id
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_event_session_id_event_sessions_id_fk" FOREIGN KEY ("event_session_id") REFERENCES "public"."event_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_venue_id_id_index" ON "audit_entries" USING btree ("venue_id","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_staff_id_id_index" ON "audit_entries" USING btree ("staff_id","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_action_id_index" ON "audit_entries" USING btree ("action","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_entity_type_id_index" ON "audit_entries" USING btree ("entity_type","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_created_at_index" ON "audit_entries" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "booking_history_booking_id_index" ON "booking_history" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "bookings_user_id_start_at_id_index" ON "bookings" USING btree ("user_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_service_date_start_at_id_index" ON "bookings" USING btree ("service_date","start_at","id");--> statement-breakpoint
