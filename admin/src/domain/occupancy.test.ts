@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { getOccupancyPercent } from "./occupancy";
+import { getOccupancyPercentage, getPercentage } from "./occupancy";
 
 it("weights each item by its capacity", () => {
   const items = [
@@ -7,13 +7,19 @@ it("weights each item by its capacity", () => {
     { bookedCount: 0, capacity: 8 },
   ];
 
-  expect(getOccupancyPercent(items)).toBe(20);
+  expect(getOccupancyPercentage(items)).toBe(20);
 });
 
-it("stays below 100 while any capacity remains", () => {
-  expect(getOccupancyPercent([{ bookedCount: 999, capacity: 1000 }])).toBe(99);
+it.each([
+  [0, 10, 0],
+  [1, 1000, 1],
+  [1, 3, 33],
+  [999, 1000, 99],
+  [10, 10, 100],
+])("shows %i of %i as %i per cent", (count, total, expected) => {
+  expect(getPercentage(count, total)).toBe(expected);
 });
 
 it("has no percentage without capacity", () => {
-  expect(getOccupancyPercent([{ bookedCount: 0, capacity: 0 }])).toBeNull();
+  expect(getOccupancyPercentage([{ bookedCount: 0, capacity: 0 }])).toBeNull();
 });

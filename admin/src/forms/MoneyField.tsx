@@ -30,14 +30,15 @@ export function MoneyField(props: ValueInputProps): ReactElement {
 }
 
 /** Validates a `MoneyField`, with a message that names why its text could not be read. */
-export function createMoneySchema(locale: Locale, t: TFunction): z.ZodString {
+export function createMoneySchema(locale: Locale, t: TFunction): z.ZodType<string> {
   return z
     .string()
     .min(1)
-    .superRefine((text, context) => {
+    .transform((text, context) => {
       const result = parseMoney(text, locale);
-      if (result.isValid) return;
+      if (result.isValid) return result.amount;
       const digits = text.replace(/\D/g, "");
       context.addIssue(t(`availability.moneyErrors.${result.error}`, { text, digits }));
+      return z.NEVER;
     });
 }

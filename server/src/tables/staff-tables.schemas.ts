@@ -64,6 +64,7 @@ export const staffTableScheduleSchema = saveTableScheduleRequestSchema
     outsideBookingCount: z
       .int()
       .describe("Upcoming bookings at times that the schedule no longer has. They remain valid"),
+    firstOutsideBookingDate: z.string().nullable().describe("The earliest date of those bookings"),
   })
   .meta({ id: "StaffTableSchedule" });
 

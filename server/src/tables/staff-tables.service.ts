@@ -84,11 +84,16 @@ export class StaffTablesService {
     const version = await this.schedulesRepository.getVersion(executor, venueId);
     const firstDate = getFirstScheduleDate(now);
     const schedule = await this.schedulesRepository.getSchedule(executor, venueId, firstDate);
-    const outsideBookingCount = await this.slotsRepository.countBookingsInClosedSlots(
+    const outsideBookings = await this.slotsRepository.summarizeBookingsInClosedSlots(
       executor,
       venueId,
       now,
     );
-    return { ...schedule, version, outsideBookingCount };
+    return {
+      ...schedule,
+      version,
+      outsideBookingCount: outsideBookings.bookingCount,
+      firstOutsideBookingDate: outsideBookings.firstDate,
+    };
   }
 }

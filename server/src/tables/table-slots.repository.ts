@@ -8,6 +8,7 @@ import {
   gte,
   inArray,
   isNull,
+  min,
   or,
   type SQL,
   sql,
@@ -113,13 +114,13 @@ export class TableSlotsRepository {
       .orderBy(tableSlots.meal, tableSlots.startsAt);
   }
 
-  async countBookingsInClosedSlots(
+  async summarizeBookingsInClosedSlots(
     executor: Executor,
     venueId: string,
     now: Date,
-  ): Promise<number> {
+  ): Promise<{ bookingCount: number; firstDate: string | null }> {
     const rows = await executor
-      .select({ bookingCount: count() })
+      .select({ bookingCount: count(), firstDate: min(tableSlots.date) })
       .from(tableSlots)
       .innerJoin(bookings, eq(bookings.tableSlotId, tableSlots.id))
       .where(
@@ -129,7 +130,7 @@ export class TableSlotsRepository {
           inArray(bookings.status, ACTIVE_STATUSES),
         ),
       );
-    return getOnlyRow(rows).bookingCount;
+    return getOnlyRow(rows);
   }
 
   /** Locks in id order, as booking transactions do, so that the two cannot deadlock. */

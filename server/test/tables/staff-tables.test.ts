@@ -45,7 +45,13 @@ describe("GET /staff/table-schedules/:venueId", () => {
 
     await client
       .get(path)
-      .expect(200, { weekly: [], exceptions: [], version: 0, outsideBookingCount: 0 });
+      .expect(200, {
+        weekly: [],
+        exceptions: [],
+        version: 0,
+        outsideBookingCount: 0,
+        firstOutsideBookingDate: null,
+      });
   });
 
   it("returns the saved schedule without past exceptions", async () => {
@@ -57,6 +63,7 @@ describe("GET /staff/table-schedules/:venueId", () => {
       exceptions: [CLOSURE],
       version: 1,
       outsideBookingCount: 0,
+      firstOutsideBookingDate: null,
     });
   });
 });
@@ -92,6 +99,18 @@ describe("PUT /staff/table-schedules/:venueId", () => {
     const { body } = await saveSchedule();
 
     expect(body.outsideBookingCount).toBe(1);
+  });
+
+  it("reports the earliest date of the bookings outside the new schedule", async () => {
+    const { venueId, saveSchedule } = await setUpRestaurant();
+    const laterSlot = await createTableSlot(server, { venueId, date: "2027-06-15" });
+    const earlierSlot = await createTableSlot(server, { venueId, date: "2027-06-14" });
+    await bookTable(laterSlot.id);
+    await bookTable(earlierSlot.id);
+
+    const { body } = await saveSchedule();
+
+    expect(body.firstOutsideBookingDate).toBe("2027-06-14");
   });
 
   it("keeps a booking whose date is closed", async () => {

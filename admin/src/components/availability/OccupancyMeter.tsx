@@ -1,7 +1,7 @@
 import { Progress, Stack, Text } from "@mantine/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getOccupancyPercent, type Occupancy } from "@/domain/occupancy";
+import { getOccupancyPercentage, type Occupancy } from "@/domain/occupancy";
 
 export function OccupancyMeter({ bookedCount, capacity }: Occupancy): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export function OccupancyMeter({ bookedCount, capacity }: Occupancy): ReactEleme
         aria-hidden
         size="sm"
         color={bookedCount < capacity ? "blue" : "red"}
-        value={getOccupancyPercent([{ bookedCount, capacity }]) ?? 0}
+        value={getOccupancyPercentage([{ bookedCount, capacity }]) ?? 0}
       />
     </Stack>
   );

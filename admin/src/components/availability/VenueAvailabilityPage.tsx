@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
 import { useVenueSelection } from "@/hooks/useVenueSelection";
-import { venuesQuery } from "@/pages/venues/venueQueries";
+import { venuesQuery } from "@/queries/venueQueries";
 import { VENUE_TYPE_STYLES } from "../content/venueTypeStyles";
 import { EmptyState } from "../EmptyState";
 import { PageHeader } from "../PageHeader";

@@ -8,7 +8,7 @@ export const availability = {
   weekdays: "On these days",
   closed: "Closed",
   occupancy: "{{bookedCount, number}} of {{capacity, number}}",
-  viewBookings: "View bookings",
+  viewBookings: "View that day’s bookings",
   openVenues: "Go to Venues",
   notBookable: {
     title: "Bookings are turned off",

@@ -23,7 +23,6 @@ export const sessions = {
     cancelled: "Cancelled",
   },
   moreActions: "More actions: {{name}}",
-  viewBookings: "View that day’s bookings",
   keep: "Keep session",
   pages: {
     range: "{{first}}–{{last}} of {{total, number}} sessions",

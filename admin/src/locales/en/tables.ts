@@ -10,8 +10,8 @@ export const tables = {
   },
   saved: "Schedule saved",
   outside: {
-    title_one: "{{count}} booking is outside the schedule",
-    title_other: "{{count}} bookings are outside the schedule",
+    title_one: "{{count}} booking is outside the schedule, on {{date}}",
+    title_other: "{{count}} bookings are outside the schedule, the first on {{date}}",
     description: "Closing a time cancels nothing. Move or cancel any that you can’t seat.",
   },
   hours: {

@@ -10,7 +10,7 @@ export const availability: typeof en = {
   weekdays: "Geçerli günler",
   closed: "Kapalı",
   occupancy: "{{bookedCount, number}} / {{capacity, number}}",
-  viewBookings: "Rezervasyonları gör",
+  viewBookings: "O günün rezervasyonları",
   openVenues: "Mekânlara git",
   notBookable: {
     title: "Rezervasyon alımı kapalı",

@@ -27,7 +27,6 @@ export const sessions: typeof en = {
     cancelled: "İptal edildi",
   },
   moreActions: "Diğer işlemler: {{name}}",
-  viewBookings: "O günün rezervasyonlarını gör",
   keep: "Vazgeç",
   pages: {
     range: "{{total, number}} seanstan {{first}}–{{last}} arası",

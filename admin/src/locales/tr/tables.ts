@@ -13,8 +13,8 @@ export const tables: typeof en = {
   },
   saved: "Servis planı kaydedildi",
   outside: {
-    title_one: "{{count}} rezervasyon servis planının dışında",
-    title_other: "{{count}} rezervasyon servis planının dışında",
+    title_one: "{{count}} rezervasyon servis planının dışında: {{date}}",
+    title_other: "{{count}} rezervasyon servis planının dışında; ilki {{date}}",
     description:
       "Bir saati kapatmak rezervasyonları iptal etmez. Ağırlayamayacaklarınızı taşıyın veya iptal edin.",
   },

@@ -12,8 +12,8 @@ import { PhotoEditor } from "@/forms/photos/PhotoEditor";
 import { TextListField } from "@/forms/TextListField";
 import type { ApiForm } from "@/forms/useApiForm";
 import { useContentForm } from "@/forms/useContentForm";
+import { loadEvents } from "@/queries/eventQueries";
 import { ClassificationFields } from "./ClassificationFields";
-import { loadEvents } from "./eventQueries";
 import { EMPTY_EVENT, type EventValues, toEventRequest, toEventValues } from "./eventValues";
 
 export function EventForm({ event }: { event: StaffEvent | undefined }): ReactElement {

@@ -9,11 +9,11 @@ import { ContentActions } from "@/components/content/ContentActions";
 import { EditorPage } from "@/components/content/EditorPage";
 import { NextStepNotice } from "@/components/content/NextStepNotice";
 import { Notice } from "@/components/Notice";
+import { getEventStatus } from "@/domain/eventStatus";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useLocale } from "@/hooks/useLocale";
+import { eventsQuery } from "@/queries/eventQueries";
 import { EventForm } from "./EventForm";
-import { eventsQuery } from "./eventQueries";
-import { getEventStatus } from "./eventStatus";
 
 export function EventPage(): ReactElement {
   const { t } = useTranslation();

@@ -5,10 +5,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { EditLink, RowLink } from "@/components/content/links";
 import { type Column, DataTable } from "@/components/DataTable";
+import { getEventStatus } from "@/domain/eventStatus";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useLocale } from "@/hooks/useLocale";
-import { getEventStatus } from "./eventStatus";
 
 const KIND_STYLES = {
   event: { icon: Music, color: "pink" },

@@ -8,11 +8,11 @@ import { Link } from "react-router";
 import { StatusFilter, TypeFilter } from "@/components/content/filters";
 import { ListPage } from "@/components/content/ListPage";
 import { VenueSelect } from "@/components/VenueSelect";
+import { getEventStatus } from "@/domain/eventStatus";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useUrlParameters } from "@/hooks/useUrlParameters";
+import { eventsQuery } from "@/queries/eventQueries";
 import { EventTable } from "./EventTable";
-import { eventsQuery } from "./eventQueries";
-import { getEventStatus } from "./eventStatus";
 
 export function EventsPage(): ReactElement {
   const { t } = useTranslation();

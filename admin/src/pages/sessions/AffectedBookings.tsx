@@ -17,7 +17,7 @@ export function AffectedBookings({
   const columns: Column<AffectedBooking>[] = [
     {
       header: t("sessions.cancel.guest"),
-      renderCell: ({ guestName, code, guests }) => (
+      renderCell: ({ guestName, guestPhone, code, guests }) => (
         <>
           <Text size="sm" fw={600}>
             {guestName ?? t("sessions.cancel.noName")}
@@ -25,13 +25,9 @@ export function AffectedBookings({
           <Text size="xs" c="dimmed">
             {code} · {t("bookings.guestCount", { count: guests })}
           </Text>
+          {guestPhone && <ContactLinks phone={guestPhone} email={null} />}
         </>
       ),
-    },
-    {
-      header: t("content.phone"),
-      renderCell: ({ guestPhone }) =>
-        guestPhone && <ContactLinks phone={guestPhone} email={null} />,
     },
     {
       header: t("sessions.cancel.notification"),

@@ -3,6 +3,7 @@ import { Ban, ClipboardList, Ellipsis, Pencil, Trash2 } from "lucide-react";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
+import { getDayBookingsPath } from "@/components/availability/bookingsPath";
 import { useFormatters } from "@/hooks/useFormatters";
 import { CancelSessionDialog } from "./CancelSessionDialog";
 import { DeleteSessionDialog } from "./DeleteSessionDialog";
@@ -18,12 +19,6 @@ export function SessionActions({ event, session }: SessionProps): ReactElement {
   const name = `${formatShortDate(session.date)} ${session.startTime}`;
   const isActive = isSessionActive(session, new Date());
   const dialogProps = { event, session, onClose: () => setDialog(null) };
-  const bookingFilters = new URLSearchParams({
-    venueId: event.venueId,
-    kind: event.kind,
-    startDate: session.date,
-    endDate: session.date,
-  });
 
   /** A dialog returns the focus to its opener, which a menu item does not outlive. */
   function openMenuDialog(nextDialog: "cancel" | "delete"): void {
@@ -38,7 +33,12 @@ export function SessionActions({ event, session }: SessionProps): ReactElement {
           <Pencil size={18} />
         </ActionIcon>
       )}
-      <Menu position="bottom-end" returnFocus={dialog === null} withInitialFocusPlaceholder={false}>
+      <Menu
+        position="bottom-end"
+        portalProps={{ target: "main" }}
+        returnFocus={dialog === null}
+        withInitialFocusPlaceholder={false}
+      >
         <Menu.Target>
           <ActionIcon ref={menuButtonRef} aria-label={t("sessions.moreActions", { name })}>
             <Ellipsis size={18} />
@@ -47,10 +47,10 @@ export function SessionActions({ event, session }: SessionProps): ReactElement {
         <Menu.Dropdown>
           <Menu.Item
             component={Link}
-            to={`/bookings?${bookingFilters}`}
+            to={getDayBookingsPath(event.venueId, event.kind, session.date)}
             leftSection={<ClipboardList size={18} />}
           >
-            {t("sessions.viewBookings")}
+            {t("availability.viewBookings")}
           </Menu.Item>
           {isActive && (
             <Menu.Item leftSection={<Ban size={18} />} onClick={() => openMenuDialog("cancel")}>

@@ -32,7 +32,10 @@ export function SessionSummary({ event, session }: SessionProps): ReactElement {
           {event.title[locale]}
         </Text>
         <Text size="sm" c="dimmed">
-          {formatLongDate(session.date)}, {formatSessionTimes(session)}
+          {formatLongDate(session.date)},{" "}
+          <Text span inherit display="inline-block">
+            {formatSessionTimes(session)}
+          </Text>
         </Text>
       </div>
     </Group>

@@ -12,10 +12,10 @@ import { getSessionStatus, type SessionStatus } from "./sessionStatus";
 const PAGE_SIZE = 20;
 const STATUS_COLORS: Record<SessionStatus, string> = {
   onSale: "green",
-  soldOut: "yellow",
+  soldOut: "red",
   inProgress: "blue",
   ended: "gray",
-  cancelled: "red",
+  cancelled: "gray",
 };
 
 interface SessionTableProps {
@@ -43,7 +43,7 @@ export function SessionTable({ event, sessions }: SessionTableProps): ReactEleme
       header: t("availability.date"),
       width: "30%",
       renderCell: ({ date, cancelledAt }) => (
-        <Text size="sm" fw={600} c={cancelledAt ? "dimmed" : undefined}>
+        <Text size="sm" fw={600} td={cancelledAt ? "line-through" : undefined}>
           {formatLongDate(date)}
         </Text>
       ),

@@ -10,7 +10,7 @@ import { PageHeader } from "@/components/PageHeader";
 import { QueryView } from "@/components/QueryView";
 import { useLocale } from "@/hooks/useLocale";
 import { useUrlParameters } from "@/hooks/useUrlParameters";
-import { eventsQuery } from "../events/eventQueries";
+import { eventsQuery } from "@/queries/eventQueries";
 import { EventSessions } from "./EventSessions";
 
 export function SessionsPage(): ReactElement {

@@ -1,8 +1,6 @@
 import { Button, Grid } from "@mantine/core";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Link } from "react-router";
-import { ActionNotice } from "@/components/availability/ActionNotice";
 import { GridSkeleton } from "@/components/availability/GridSkeleton";
 import { VenueAvailabilityPage } from "@/components/availability/VenueAvailabilityPage";
 import { VENUE_TYPE_STYLES } from "@/components/content/venueTypeStyles";
@@ -11,6 +9,7 @@ import { QueryView } from "@/components/QueryView";
 import { DaySlotsCard } from "./dates/DaySlotsCard";
 import { ExceptionDialog } from "./dates/ExceptionDialog";
 import { ExceptionsCard } from "./dates/ExceptionsCard";
+import { OutsideBookingsNotice } from "./OutsideBookingsNotice";
 import { type ScheduleProps, useScheduleQuery } from "./tableQueries";
 import { SetupDialog } from "./weekly/SetupDialog";
 import { WeeklyCard } from "./weekly/WeeklyCard";
@@ -32,21 +31,7 @@ function RestaurantTables({ venueId }: { venueId: string }): ReactElement {
     <QueryView query={query} skeleton={<GridSkeleton />}>
       {schedule => (
         <>
-          {schedule.outsideBookingCount > 0 && (
-            <ActionNotice
-              title={t("tables.outside.title", { count: schedule.outsideBookingCount })}
-              description={t("tables.outside.description")}
-              action={
-                <Button
-                  component={Link}
-                  to={`/bookings?venueId=${venueId}&kind=table`}
-                  variant="default"
-                >
-                  {t("availability.viewBookings")}
-                </Button>
-              }
-            />
-          )}
+          <OutsideBookingsNotice venueId={venueId} schedule={schedule} />
           {schedule.weekly.length === 0 && schedule.exceptions.length === 0 ? (
             <EmptyState
               {...VENUE_TYPE_STYLES.restaurant}

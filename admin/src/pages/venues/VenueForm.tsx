@@ -10,11 +10,11 @@ import { LocationSection } from "@/forms/location/LocationSection";
 import { PageForm } from "@/forms/PageForm";
 import { PhotoEditor } from "@/forms/photos/PhotoEditor";
 import { useContentForm } from "@/forms/useContentForm";
+import { loadVenues } from "@/queries/venueQueries";
 import { ExceptionsSection } from "./hours/ExceptionsSection";
 import { WeeklyHoursSection } from "./hours/WeeklyHoursSection";
 import { ListingSection } from "./ListingSection";
 import { VenueTypeSection } from "./VenueTypeSection";
-import { loadVenues } from "./venueQueries";
 import { EMPTY_VENUE, toVenueRequest, toVenueValues } from "./venueValues";
 
 export function VenueForm({ venue }: { venue: StaffVenue | undefined }): ReactElement {

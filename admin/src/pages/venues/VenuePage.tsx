@@ -11,10 +11,10 @@ import { VENUE_TYPE_STYLES } from "@/components/content/venueTypeStyles";
 import { Notice } from "@/components/Notice";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useLocale } from "@/hooks/useLocale";
+import { venuesQuery } from "@/queries/venueQueries";
 import { UnavailablePage } from "@/shell/UnavailablePage";
 import { findInventoryPage } from "./inventoryPage";
 import { VenueForm } from "./VenueForm";
-import { venuesQuery } from "./venueQueries";
 
 export function VenuePage(): ReactElement {
   const { t } = useTranslation();

@@ -7,8 +7,8 @@ import { getContentStatus, StatusFilter, TypeFilter } from "@/components/content
 import { ListPage } from "@/components/content/ListPage";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useUrlParameters } from "@/hooks/useUrlParameters";
+import { venuesQuery } from "@/queries/venueQueries";
 import { VenueTable } from "./VenueTable";
-import { venuesQuery } from "./venueQueries";
 
 export function VenuesPage(): ReactElement {
   const { t } = useTranslation();

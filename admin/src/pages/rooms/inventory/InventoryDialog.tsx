@@ -62,7 +62,11 @@ export function InventoryDialog({
 
   function selectRoomType(roomTypeId: string | null): void {
     const nextRow = rows.find(candidate => candidate.roomTypeId === roomTypeId);
-    if (nextRow) form.setValues({ roomTypeId: nextRow.roomTypeId, version: nextRow.version });
+    if (!nextRow) return;
+    const target = { roomTypeId: nextRow.roomTypeId, version: nextRow.version };
+    // A stale save keeps every edited value, so `version` must not count as one.
+    form.setInitialValues({ ...form.getInitialValues(), ...target });
+    form.setValues(target);
   }
 
   return (

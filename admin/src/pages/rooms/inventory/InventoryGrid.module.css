@@ -151,11 +151,15 @@
   color: var(--mantine-color-gray-7);
 }
 
+.rate {
+  padding-inline: 0.125rem;
+}
+
 .bookedCount {
   color: var(--mantine-color-dimmed);
 }
 
-.datedRate {
+.rate[data-dated="true"] {
   color: var(--mantine-color-violet-filled);
   font-weight: 600;
 }

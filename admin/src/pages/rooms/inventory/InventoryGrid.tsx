@@ -4,7 +4,7 @@ import dayjs from "dayjs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type DateRange, getWeekday } from "@/domain/dates";
-import { getOccupancyPercent } from "@/domain/occupancy";
+import { getOccupancyPercentage } from "@/domain/occupancy";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useLocale } from "@/hooks/useLocale";
 import classes from "./InventoryGrid.module.css";
@@ -36,7 +36,7 @@ export function InventoryGrid({
   const dates = [...new Set(nights.map(night => night.date))];
 
   function formatOccupancy(date: string): string {
-    const percent = getOccupancyPercent(nights.filter(night => night.date === date));
+    const percent = getOccupancyPercentage(nights.filter(night => night.date === date));
     return percent === null ? "–" : t("rooms.grid.percent", { percent });
   }
 
@@ -98,7 +98,9 @@ function GridLegend(): ReactElement {
           {t(`rooms.statuses.${status}`)}
         </Group>
       ))}
-      <span className={classes.datedRate}>{t("rooms.grid.datedRate")}</span>
+      <span className={classes.rate} data-dated>
+        {t("rooms.grid.datedRate")}
+      </span>
       <Text inherit c="dimmed" ml="auto" visibleFrom="md">
         {t("rooms.grid.hint")}
       </Text>

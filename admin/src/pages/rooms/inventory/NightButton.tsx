@@ -42,7 +42,9 @@ export function NightButton({
       <span className={classes.bookedCount}>
         {capacity > 0 ? `${bookedCount} / ${capacity}` : "–"}
       </span>
-      <span className={night.hasDatedRate ? classes.datedRate : undefined}>{rate}</span>
+      <span className={classes.rate} data-dated={night.hasDatedRate}>
+        {rate}
+      </span>
     </UnstyledButton>
   );
 }

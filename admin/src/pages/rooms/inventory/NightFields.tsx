@@ -48,6 +48,7 @@ export function NightFields({ form, nights, standardRate }: NightFieldsProps): R
           description={t("rooms.edit.rateHint")}
           placeholder={describeCurrentValues("rate", amount => formatPrice(String(amount)))}
           disabled={resetsRate}
+          onInput={() => form.clearFieldError("capacity")}
           {...form.getInputProps("rate")}
           value={resetsRate ? standardRate : rate}
         />

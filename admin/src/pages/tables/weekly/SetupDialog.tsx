@@ -12,7 +12,7 @@ import { WeekdaysField } from "@/forms/WeekdaysField";
 import { MealLabel } from "../MealLabel";
 import { DEFAULT_CAPACITY, DEFAULT_HOURS, mealHoursSchema } from "../mealHours";
 import { loadSchedule, type ScheduleProps } from "../tableQueries";
-import { replaceMealHours } from "./hoursGroups";
+import { addDefaultMeals } from "./hoursGroups";
 
 interface SetupValues {
   meals: Meal[];
@@ -28,15 +28,7 @@ const setupSchema = z
     capacity: mealHoursSchema.shape.capacity,
     base: zSaveTableScheduleRequest,
   })
-  .transform(({ meals, weekdays, capacity, base }) => {
-    let { weekly } = base;
-    for (const meal of meals) {
-      weekly = replaceMealHours(weekly, meal, [
-        { weekdays, hours: { ...DEFAULT_HOURS[meal], capacity } },
-      ]);
-    }
-    return { ...base, weekly };
-  });
+  .transform(({ base, ...setup }) => ({ ...base, weekly: addDefaultMeals(base.weekly, setup) }));
 
 function toValues(base: StaffTableSchedule): SetupValues {
   return { meals: ["lunch", "dinner"], weekdays: WEEKDAYS, capacity: DEFAULT_CAPACITY, base };

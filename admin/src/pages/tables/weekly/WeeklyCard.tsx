@@ -10,16 +10,14 @@ import { useFormatters } from "@/hooks/useFormatters";
 import { MealLabel } from "../MealLabel";
 import type { MealHours } from "../mealHours";
 import type { ScheduleProps } from "../tableQueries";
-import { findWeeklyHours } from "./hoursGroups";
+import { findWeeklyHours, hasMeal } from "./hoursGroups";
 import { MealDialog } from "./MealDialog";
 import classes from "./WeeklyCard.module.css";
 
 export function WeeklyCard({ venueId, schedule }: ScheduleProps): ReactElement {
   const { t } = useTranslation();
   const [dialog, setDialog] = useState<{ meal: Meal; isNew: boolean } | null>(null);
-  const servedMeals = zMeal.options.filter(meal =>
-    schedule.weekly.some(entry => entry.meal === meal),
-  );
+  const servedMeals = zMeal.options.filter(meal => hasMeal(schedule.weekly, meal));
   const otherMeals = zMeal.options.filter(meal => !servedMeals.includes(meal));
   return (
     <SectionCard

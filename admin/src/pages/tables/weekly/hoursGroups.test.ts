@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import { DEFAULT_HOURS, type WeeklyEntry } from "../mealHours";
 import {
+  addDefaultMeals,
   assignWeekdays,
   groupMealHours,
   listClosedWeekdays,
@@ -40,6 +41,20 @@ it("keeps the other meals when one is removed", () => {
   const lunch = createEntry({ meal: "lunch" });
 
   expect(replaceMealHours([lunch, createEntry({})], "dinner", [])).toEqual([lunch]);
+});
+
+it("adds a meal with its default hours and the given capacity", () => {
+  const weekly = addDefaultMeals([], { meals: ["dinner"], weekdays: [1], capacity: 30 });
+
+  expect(weekly).toEqual([createEntry({ hours: { ...hours, capacity: 30 } })]);
+});
+
+it("does not replace a scheduled meal with the default hours", () => {
+  const weekly = [createEntry({ hours: lateHours })];
+
+  expect(addDefaultMeals(weekly, { meals: ["dinner"], weekdays: [1, 2], capacity: 30 })).toEqual(
+    weekly,
+  );
 });
 
 it("moves a weekday out of its previous group", () => {

@@ -1,7 +1,7 @@
 import type { Meal } from "@meltem/api-client";
 import isEqual from "fast-deep-equal";
 import { WEEKDAYS } from "@/domain/time";
-import type { MealHours, WeeklyEntry } from "../mealHours";
+import { DEFAULT_HOURS, type MealHours, type WeeklyEntry } from "../mealHours";
 
 /** The weekdays on which a meal has the same hours. */
 export interface HoursGroup<Hours = MealHours> {
@@ -40,6 +40,23 @@ export function replaceMealHours(
     ...weekly.filter(entry => entry.meal !== meal),
     ...groups.flatMap(({ weekdays, hours }) => weekdays.map(weekday => ({ weekday, meal, hours }))),
   ];
+}
+
+export function hasMeal(weekly: WeeklyEntry[], meal: Meal): boolean {
+  return weekly.some(entry => entry.meal === meal);
+}
+
+/** A meal that `weekly` already has keeps its hours. */
+export function addDefaultMeals(
+  weekly: WeeklyEntry[],
+  { meals, weekdays, capacity }: { meals: Meal[]; weekdays: number[]; capacity: number },
+): WeeklyEntry[] {
+  const newEntries = meals
+    .filter(meal => !hasMeal(weekly, meal))
+    .flatMap(meal =>
+      weekdays.map(weekday => ({ weekday, meal, hours: { ...DEFAULT_HOURS[meal], capacity } })),
+    );
+  return [...weekly, ...newEntries];
 }
 
 /** Sets the `weekdays` of `targetGroup` and removes them from the other groups. */
