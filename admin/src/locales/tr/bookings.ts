@@ -8,7 +8,7 @@ export const bookings: typeof en = {
   hasNote: "Notu var",
   checkedIn: "Giriş yaptı",
   changeRequested: "Değişiklik talebi",
-  afterMidnight: "{{time}} (gece yarısından sonra)",
+  afterMidnight: "{{time}} (ertesi gün)",
   bookingCount_one: "{{count}} rezervasyon",
   bookingCount_other: "{{count, number}} rezervasyon",
   guestCount_one: "{{count}} kişi",

@@ -1,10 +1,10 @@
-import { Button } from "@mantine/core";
 import { type AuditPage, listAuditEntries } from "@meltem/api-client";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { History } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/EmptyState";
+import { NextPageButton } from "@/components/NextPageButton";
 import { NoMatchesState } from "@/components/NoMatchesState";
 import { PageHeader } from "@/components/PageHeader";
 import { QueryView } from "@/components/QueryView";
@@ -33,16 +33,7 @@ export function AuditLogPage(): ReactElement {
     return (
       <>
         <AuditTable entries={entries} />
-        {query.hasNextPage && (
-          <Button
-            variant="default"
-            mx="auto"
-            loading={query.isFetchingNextPage}
-            onClick={() => query.fetchNextPage()}
-          >
-            {t("audit.showOlder")}
-          </Button>
-        )}
+        <NextPageButton query={query} label={t("audit.showOlder")} />
       </>
     );
   }

@@ -54,7 +54,7 @@ export function BookingFilterBar({
         value={[filters.startDate ?? null, filters.endDate ?? null]}
         onChange={([startDate, endDate]) => updateParameters({ startDate, endDate })}
       />
-      <VenueFilter label={t("common.venue")} miw={{ sm: 190 }} />
+      <VenueFilter label={t("common.venue")} placeholder={t("common.all")} miw={{ sm: 190 }} />
       <Select
         label={t("bookings.fields.kind")}
         data={zBookingKind.options.map(value => ({ value, label: t(`bookings.kinds.${value}`) }))}

@@ -6,6 +6,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Link, useLocation } from "react-router";
 import { EmptyState } from "@/components/EmptyState";
+import { NextPageButton } from "@/components/NextPageButton";
 import { NoMatchesState } from "@/components/NoMatchesState";
 import { PageHeader } from "@/components/PageHeader";
 import { QueryView } from "@/components/QueryView";
@@ -44,16 +45,7 @@ export function BookingsPage(): ReactElement {
       return (
         <>
           <BookingTable bookings={bookings} />
-          {query.hasNextPage && (
-            <Button
-              variant="default"
-              mx="auto"
-              loading={query.isFetchingNextPage}
-              onClick={() => query.fetchNextPage()}
-            >
-              {t("bookings.showMore")}
-            </Button>
-          )}
+          <NextPageButton query={query} label={t("bookings.showMore")} />
         </>
       );
     }

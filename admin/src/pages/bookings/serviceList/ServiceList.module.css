@@ -44,7 +44,17 @@
 
   .table tbody tr {
     display: grid;
-    grid-template-columns: 6.5rem minmax(0, 1fr);
+    grid-template-columns: 4.75rem minmax(0, 1fr) auto;
+    padding-block: var(--mantine-spacing-xs);
+  }
+
+  .table tbody td {
+    grid-column: 2;
+    padding: 0;
+  }
+
+  .table tbody td:first-child {
+    grid-area: 1 / 1 / span 5;
   }
 
   .table tbody td:last-child {

@@ -10,10 +10,10 @@ import classes from "./ServiceList.module.css";
 import type { ServiceGroup } from "./serviceList";
 
 const COLUMNS = [
-  { name: "time", width: "9%" },
+  { name: "time", width: "10%" },
   { name: "guest", width: "21%" },
-  { name: "party", width: "14%" },
-  { name: "booking", width: "19%" },
+  { name: "party", width: "16%" },
+  { name: "booking", width: "16%" },
   { name: "code", width: "13%" },
   { name: "note", width: "17%" },
   { name: "arrived", width: "7%" },
