@@ -7,9 +7,9 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/EmptyState";
 import { SectionCard } from "@/components/SectionCard";
+import { getPercentage } from "@/domain/occupancy";
 import { useFormatters } from "@/hooks/useFormatters";
 import { KIND_STYLES } from "@/pages/bookings/bookingKinds";
-import { getPercentage } from "./dashboard";
 import classes from "./Today.module.css";
 
 export function OccupancyCard({ occupancy }: { occupancy: Occupancy[] }): ReactElement {

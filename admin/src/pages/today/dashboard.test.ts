@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { buildBooking } from "@/pages/bookings/testFactories";
-import { getPercentage, getUrgency, listOpenRequests } from "./dashboard";
+import { getUrgency, listOpenRequests } from "./dashboard";
 
 it("queues a change request by its own age, not by its booking's", () => {
   const pendingBooking = buildBooking({ createdAt: "2027-06-05T09:00:00.000Z" });
@@ -33,14 +33,4 @@ it.each([
   ["2027-06-02T09:00Z", "overdue"],
 ])("rates a request from 09:00 on 1 June at %s as %s", (now, expected) => {
   expect(getUrgency("2027-06-01T09:00:00.000Z", new Date(now))).toBe(expected);
-});
-
-it.each([
-  [0, 10, 0],
-  [1, 1000, 1],
-  [1, 3, 33],
-  [999, 1000, 99],
-  [10, 10, 100],
-])("shows %i of %i as %i per cent", (count, total, expected) => {
-  expect(getPercentage(count, total)).toBe(expected);
 });

@@ -26,10 +26,3 @@ export function getUrgency(createdAt: string, now: Date): Urgency {
   if (ageHours >= OVERDUE_AGE_HOURS) return "overdue";
   return ageHours >= WARNING_AGE_HOURS ? "warning" : "normal";
 }
-
-/** A whole percentage that is 0 only if `count` is 0, and 100 only if it reaches `total`. */
-export function getPercentage(count: number, total: number): number {
-  if (count === 0) return 0;
-  if (count >= total) return 100;
-  return Math.min(Math.max(Math.round((count / total) * 100), 1), 99);
-}
