@@ -1,5 +1,5 @@
 import { and, eq, gte } from "drizzle-orm";
-import { generateBookingCode } from "../../src/bookings/booking-code.js";
+import { generateBookingCode } from "../../src/bookings/rules/booking-code.js";
 import { addDaysToDate, toInstant, toIstanbulDate } from "../../src/common/istanbul-time.js";
 import { type Executor, getOnlyRow } from "../../src/database/database.js";
 import { bookingHistory, bookings } from "../../src/database/schema/bookings.js";

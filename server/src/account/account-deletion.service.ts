@@ -1,6 +1,6 @@
 import { Inject, Injectable } from "@nestjs/common";
 import type { Visitor } from "../access/principals.js";
-import { ACTIVE_STATUSES } from "../bookings/booking-status.js";
+import { ACTIVE_STATUSES } from "../bookings/rules/booking-status.js";
 import { ProblemException } from "../common/problem.js";
 import type { Database } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";

@@ -1,6 +1,6 @@
 import { gt, inArray, type Placeholder, type SQL, sql } from "drizzle-orm";
 import { bookings } from "../database/schema/bookings.js";
-import { ACTIVE_STATUSES } from "./booking-status.js";
+import { ACTIVE_STATUSES } from "./rules/booking-status.js";
 
 export const IS_ACTIVE = inArray(bookings.status, ACTIVE_STATUSES);
 

@@ -2,9 +2,9 @@ import { subMinutes } from "date-fns/subMinutes";
 import type { Locale } from "../database/schema/columns.js";
 import { toPhoto } from "../photos/photo.mapper.js";
 import type { BookingDetails } from "./booking-details.repository.js";
-import { getModifiableUntil } from "./booking-status.js";
+import { getModifiableUntil } from "./rules/booking-status.js";
 import type { Booking, BookingChangeRequest } from "./bookings.schemas.js";
-import type { StaffBooking } from "./staff-bookings.schemas.js";
+import type { StaffBooking } from "./staff/staff-bookings.schemas.js";
 
 export function toBooking(details: BookingDetails, locale: Locale): Booking {
   const { booking, venue, roomType, event } = details;

@@ -26,7 +26,7 @@ import {
   tableSlotSchema,
   type TableSlotsQuery,
 } from "../tables/table-slots.schemas.js";
-import { BookingAvailabilityService } from "./booking-availability.service.js";
+import { BookingAvailabilityService } from "./changes/booking-availability.service.js";
 import type { Requester } from "./booking-context.js";
 import {
   bookingRoomsQuerySchema,

@@ -1,11 +1,11 @@
 import { Injectable } from "@nestjs/common";
 import { getOnlyRow } from "../database/database.js";
 import type { Locale } from "../database/schema/columns.js";
-import { BookingChangesService, type ChangeResolver } from "./booking-changes.service.js";
+import { BookingChangesService, type ChangeResolver } from "./changes/booking-changes.service.js";
 import { assertBookingAccess } from "./booking-context.js";
-import { BookingCreationService } from "./booking-creation.service.js";
+import { BookingCreationService } from "./creation/booking-creation.service.js";
 import { BookingDetailsRepository } from "./booking-details.repository.js";
-import { BookingEditsService } from "./booking-edits.service.js";
+import { BookingEditsService } from "./changes/booking-edits.service.js";
 import type {
   BookingsQuery,
   CreateBookingRequest,
@@ -13,7 +13,7 @@ import type {
 } from "./booking-requests.schemas.js";
 import { toBooking } from "./booking.mapper.js";
 import type { Booking } from "./bookings.schemas.js";
-import { assertOpenChangeRequest } from "./change-request-rules.js";
+import { assertOpenChangeRequest } from "./rules/change-request-rules.js";
 
 /** What a visitor does with their own bookings. */
 @Injectable()

@@ -4,7 +4,7 @@ import {
   type BookingDetails,
   BookingDetailsRepository,
 } from "../bookings/booking-details.repository.js";
-import { CAPACITY_HOLDING_STATUSES } from "../bookings/booking-status.js";
+import { CAPACITY_HOLDING_STATUSES } from "../bookings/rules/booking-status.js";
 import { toIstanbulDate } from "../common/istanbul-time.js";
 import { type Database, getOnlyRow } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";

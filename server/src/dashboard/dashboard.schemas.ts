@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { bookingKindSchema } from "../bookings/bookings.schemas.js";
-import { staffBookingSchema } from "../bookings/staff-bookings.schemas.js";
+import { staffBookingSchema } from "../bookings/staff/staff-bookings.schemas.js";
 import { idSchema } from "../common/field.schemas.js";
 
 export const MAX_DASHBOARD_LIST_LENGTH = 50;

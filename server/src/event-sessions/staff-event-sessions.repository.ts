@@ -1,6 +1,6 @@
 import { Injectable } from "@nestjs/common";
 import { and, eq, gt, gte, inArray, isNotNull, isNull, lt, sql } from "drizzle-orm";
-import { ACTIVE_STATUSES } from "../bookings/booking-status.js";
+import { ACTIVE_STATUSES } from "../bookings/rules/booking-status.js";
 import { toInstantRange } from "../common/date-range.js";
 import { type Executor, getOnlyRow } from "../database/database.js";
 import { bookings } from "../database/schema/bookings.js";

@@ -4,7 +4,7 @@ import { isEqual } from "date-fns/isEqual";
 import { assertVenueAccess, type Staff } from "../access/principals.js";
 import { listChangedFields } from "../audit/list-changed-fields.js";
 import { recordAuditEntry } from "../audit/record-audit-entry.js";
-import { SessionBookingsService } from "../bookings/session-bookings.service.js";
+import { SessionBookingsService } from "../bookings/changes/session-bookings.service.js";
 import { assertCurrentVersion } from "../common/assert-current-version.js";
 import { toInstant } from "../common/istanbul-time.js";
 import { ProblemException } from "../common/problem.js";

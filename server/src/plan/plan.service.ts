@@ -1,6 +1,6 @@
 import { Inject, Injectable } from "@nestjs/common";
 import { lockVisitorAccount } from "../bookings/account-locks.js";
-import { BookingCreationService } from "../bookings/booking-creation.service.js";
+import { BookingCreationService } from "../bookings/creation/booking-creation.service.js";
 import { BookingDetailsRepository } from "../bookings/booking-details.repository.js";
 import { toBooking } from "../bookings/booking.mapper.js";
 import { assertCurrentVersion } from "../common/assert-current-version.js";

@@ -13,7 +13,7 @@ import {
   type SQL,
   sql,
 } from "drizzle-orm";
-import { ACTIVE_STATUSES } from "../bookings/booking-status.js";
+import { ACTIVE_STATUSES } from "../bookings/rules/booking-status.js";
 import { type Database, type Executor, getOnlyRow } from "../database/database.js";
 import { BROWSING_DATABASE } from "../database/database.module.js";
 import { createOptionalFilter } from "../database/optional-filter.js";

@@ -1,5 +1,8 @@
 import { describe, expect, it } from "vitest";
-import { generateBookingCode, normalizeBookingCode } from "../../src/bookings/booking-code.js";
+import {
+  generateBookingCode,
+  normalizeBookingCode,
+} from "../../src/bookings/rules/booking-code.js";
 
 describe("generateBookingCode", () => {
   it("returns 8 characters that start with a letter, without 0, O, 1 or I", () => {

@@ -1,5 +1,5 @@
 import { subMinutes } from "date-fns/subMinutes";
-import { ACTIVE_STATUSES } from "../../bookings/booking-status.js";
+import { ACTIVE_STATUSES } from "../../bookings/rules/booking-status.js";
 import { toIstanbulDate, toIstanbulTime } from "../../common/istanbul-time.js";
 import type { BookingRow } from "../../database/schema/bookings.js";
 import type { Locale } from "../../database/schema/columns.js";

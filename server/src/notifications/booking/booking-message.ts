@@ -1,4 +1,4 @@
-import { ACTIVE_STATUSES, getModifiableUntil } from "../../bookings/booking-status.js";
+import { ACTIVE_STATUSES, getModifiableUntil } from "../../bookings/rules/booking-status.js";
 import type { VisitorMessage } from "../notifier.js";
 import { createLocalizedText, formatContactNote, formatDateTime } from "../text-formats.js";
 import { createBookingCalendar } from "./booking-calendar.js";
