@@ -81,6 +81,17 @@ describe("GET /staff/bookings", () => {
     expect(await searchNames({ [field]: booking[field] })).toEqual(["Bora"]);
   });
 
+  it("fills a page of a search with the first matches in order", async () => {
+    await bookTable("Bora Kaya", "2027-06-12");
+    await bookTable("Deniz Arslan", "2027-06-15");
+    await bookTable("Can Kaya", "2027-06-13");
+    await bookTable("Ada Kaya", "2027-06-11");
+
+    const names = await searchNames({ search: "kaya", order: "desc", limit: 2 });
+
+    expect(names).toEqual(["Can Kaya", "Bora Kaya"]);
+  });
+
   it.each([
     ["asc", "Can"],
     ["desc", "Ada"],
