@@ -11,6 +11,7 @@ import { keychain } from "./keychain";
 const NETWORK_STATES = {
   online: { isConnected: true, isInternetReachable: true },
   offline: { isConnected: false, isInternetReachable: false },
+  noInternet: { isConnected: true, isInternetReachable: false },
   reachabilityUnknown: { isConnected: true, isInternetReachable: null },
 };
 
@@ -65,7 +66,7 @@ export function openLink(path: string) {
   emitDeviceEvent("url", { url: `meltem:/${path}` });
 }
 
-async function followSignInRedirect(url: string) {
+export async function followSignInRedirect(url: string) {
   const response = await axios.get(url, {
     maxRedirects: 0,
     validateStatus: status => status === 302,

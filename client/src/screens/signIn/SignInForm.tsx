@@ -5,23 +5,23 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 import { MutationNotice } from "@/components/MutationNotice";
-import { useSignInMutation } from "@/hooks/session";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { Button } from "@/ui/components/Button";
 import { TextField } from "@/ui/components/TextField";
 import { spacing } from "@/ui/tokens";
+import { useSignIn } from "./useSignIn";
 
 const formSchema = z.object({ email: z.string().trim().toLowerCase().pipe(z.email()) });
 
 export function SignInForm(): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const signInMutation = useSignInMutation();
+  const { startSignIn, isPending, error } = useSignIn();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { email: "" } });
   const { field, fieldState } = useController({ control: form.control, name: "email" });
 
-  const submitForm = form.handleSubmit(({ email }) => signInMutation.mutate(email));
-  const canSubmit = !isOffline && !signInMutation.isPending;
+  const submitForm = form.handleSubmit(({ email }) => startSignIn(email));
+  const canSubmit = !isOffline && !isPending;
 
   return (
     <View style={styles.form}>
@@ -39,10 +39,10 @@ export function SignInForm(): ReactElement {
         onChangeText={field.onChange}
         onSubmitEditing={canSubmit ? () => submitForm() : undefined}
       />
-      <MutationNotice error={signInMutation.error} onRetry={submitForm} />
+      <MutationNotice error={error} onRetry={submitForm} />
       <Button
         label={t("common.continue")}
-        loading={signInMutation.isPending}
+        loading={isPending}
         disabled={isOffline}
         onPress={submitForm}
       />

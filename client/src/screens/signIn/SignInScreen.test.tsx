@@ -1,8 +1,8 @@
-import { setNetwork } from "@test/device";
+import { followSignInRedirect, openLink, setNetwork } from "@test/device";
 import { completeSignIn, pressButton } from "@test/interactions";
 import { keychain } from "@test/keychain";
 import { renderApp } from "@test/renderApp";
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { openAuthSessionAsync } from "expo-web-browser";
 
 async function submitEmail(email = "ada@example.com") {
@@ -58,6 +58,19 @@ test("closing the sign-in page returns to the form without an error", async () =
 
   expect(await screen.findByRole("button", { name: "Continue", busy: false })).toBeEnabled();
   expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
+});
+
+test("a sign-in page completed after the visitor has returned to the app still signs in", async () => {
+  await renderApp({ path: "/sign-in" });
+  jest.mocked(openAuthSessionAsync).mockResolvedValueOnce({ type: "dismiss" });
+  await submitEmail();
+  const [pageUrl] = jest.mocked(openAuthSessionAsync).mock.lastCall;
+  const redirect = await act(() => followSignInRedirect(pageUrl));
+  await screen.findByRole("button", { name: "Continue", busy: false });
+
+  openLink(redirect.url.replace("meltem:/", ""));
+
+  await waitFor(() => expect(keychain.has("sessionToken")).toBe(true));
 });
 
 test("a redirect with another request's state is not exchanged for a token", async () => {
