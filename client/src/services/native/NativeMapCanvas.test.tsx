@@ -1,7 +1,7 @@
 import { createPosition } from "@dev/mock-server/factories/map";
 import { useIsFocused } from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { Platform, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Marker, Polygon, Polyline } from "react-native-maps";
 import { mapColors } from "@/ui/tokens";
 import { NativeMapCanvas } from "./NativeMapCanvas";
@@ -125,6 +125,16 @@ describe("NativeMapCanvas", () => {
     updateProps({ markers: [createMarker("Telve"), createMarker("Keten")] });
 
     expect(listMarkerLabels()).toEqual(["Keten", "Telve"]);
+  });
+
+  it("exempts every child from React Native's zIndex sorting, on Android only", () => {
+    renderCanvas();
+
+    const staticChildren = [Polygon, Polyline, Marker]
+      .flatMap(type => screen.UNSAFE_getAllByType(type))
+      .filter(child => StyleSheet.flatten(child.props.style)?.position === "static");
+
+    expect(staticChildren.length).toBe(Platform.select({ android: 4, ios: 0 }));
   });
 
   it("runs a marker's action on a press", () => {

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Marker } from "react-native-maps";
 import type { MapMarker } from "../MapCanvas";
 import { toLatLng } from "./mapConversions";
+import { INSERTION_ORDER_STYLE } from "./useInsertionOrder";
 
 /** Long enough for the icon and label to draw. Android redraws a tracked marker on a timer. */
 const TRACKING_DURATION_MS = 500;
@@ -23,6 +24,7 @@ export function NativeMapMarker({ marker }: { marker: MapMarker }): ReactElement
       anchor={{ x: 0.5, y: anchorY / size.height }}
       centerOffset={{ x: 0, y: size.height / 2 - anchorY }}
       zIndex={zIndex}
+      style={[size, INSERTION_ORDER_STYLE]}
       tracksViewChanges={isTracking}
       stopPropagation
       accessible={action !== undefined}

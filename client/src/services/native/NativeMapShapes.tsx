@@ -4,6 +4,7 @@ import type { Coordinates } from "@/domain/map/coordinates";
 import { colors, mapColors } from "@/ui/tokens";
 import { type MapLine, type MapPolygon, POLYGON_STROKE_WIDTH } from "../MapCanvas";
 import { toLatLng } from "./mapConversions";
+import { INSERTION_ORDER_STYLE } from "./useInsertionOrder";
 
 // Apple Maps ignores zIndex: shapes stack in insertion order, and an updated one jumps to the top.
 // Each layer is therefore keyed by its content, and replaced as a whole when that changes.
@@ -47,6 +48,7 @@ export function renderPolygonLayer(polygons: MapPolygon[]): ReactElement {
           strokeColor={strokeColor ?? colors.transparent}
           strokeWidth={POLYGON_STROKE_WIDTH}
           zIndex={index}
+          style={INSERTION_ORDER_STYLE}
         />
       ))}
     </Fragment>
@@ -77,6 +79,7 @@ export function renderLineLayer(
           lineCap="round"
           lineJoin="round"
           zIndex={firstZIndex + index}
+          style={INSERTION_ORDER_STYLE}
         />
       ))}
     </Fragment>
