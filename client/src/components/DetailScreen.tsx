@@ -4,6 +4,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useGalleryPhotos } from "@/hooks/useGalleryPhotos";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { HeroScreen } from "@/ui/components/HeroScreen";
@@ -28,6 +29,7 @@ export function DetailScreen({
 }: DetailScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const galleryPhotos = useGalleryPhotos(photos, props.title);
   const pullToRefresh = usePullToRefresh(query);
 
@@ -37,7 +39,7 @@ export function DetailScreen({
       backLabel={t("common.back")}
       onBack={navigation.goBack}
       photos={galleryPhotos}
-      refreshControl={<RefreshControl {...pullToRefresh} />}
+      refreshControl={<RefreshControl {...pullToRefresh} progressViewOffset={insets.top} />}
     >
       <StaleDataBanner query={query} />
       {children}
