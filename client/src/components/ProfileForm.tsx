@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { Account } from "@meltem/api-client";
-import { zUpdateAccountRequest } from "@meltem/api-client/zod";
+import { zUpdateAccountRequest } from "@meltem/api-client/zod-app";
 import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";

@@ -1,5 +1,5 @@
 import type { Problem, ProblemCode } from "@meltem/api-client";
-import { zProblem } from "@meltem/api-client/zod";
+import { zProblem } from "@meltem/api-client/zod-app";
 import { AxiosError, HttpStatusCode } from "axios";
 
 export type ApiErrorCode = ProblemCode | "timeout" | "unreachable" | "unknown";

@@ -1,4 +1,4 @@
-import { zPlanItem } from "@meltem/api-client/zod";
+import { zPlanItem } from "@meltem/api-client/zod-app";
 import { z } from "zod";
 import { createPersistedAtom } from "./persistedAtom";
 

@@ -1,5 +1,5 @@
 import type { Booking, BookingKind, BookingLimits, CreateBookingRequest } from "@meltem/api-client";
-import { zUpdateBookingRequest } from "@meltem/api-client/zod";
+import { zUpdateBookingRequest } from "@meltem/api-client/zod-app";
 import { addMinutes, getMinutesBetween, type Instant, MINUTES_PER_HOUR } from "../time";
 
 /** A booking in progress is still upcoming. */

@@ -1,4 +1,4 @@
-import { zAmenityKind } from "@meltem/api-client/zod";
+import { zAmenityKind } from "@meltem/api-client/zod-app";
 import { createBottomTabScreen } from "@react-navigation/bottom-tabs";
 import { createStackScreen } from "@react-navigation/stack";
 import { AmenitiesScreen } from "@/screens/amenities/AmenitiesScreen";

@@ -1,4 +1,4 @@
-import { zMeal } from "@meltem/api-client/zod";
+import { zMeal } from "@meltem/api-client/zod-app";
 import { createStackScreen } from "@react-navigation/stack";
 import { z } from "zod";
 import { TableBookingScreen } from "@/screens/tables/TableBookingScreen";

@@ -1,4 +1,4 @@
-import { zCreateEnquiryRequest } from "@meltem/api-client/zod";
+import { zCreateEnquiryRequest } from "@meltem/api-client/zod-app";
 import { z } from "zod";
 import { typedPhoneSchema } from "@/domain/phone";
 

@@ -1,5 +1,5 @@
 import type { BookingLimits, Meal, TableSlot, Venue } from "@meltem/api-client";
-import { zMeal } from "@meltem/api-client/zod";
+import { zMeal } from "@meltem/api-client/zod-app";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 import { getTableDateRange, type TableDateRange } from "@/domain/tables/tableDates";

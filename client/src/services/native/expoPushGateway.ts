@@ -1,5 +1,5 @@
 import { registerDevice } from "@meltem/api-client";
-import { zDevicePlatform } from "@meltem/api-client/zod";
+import { zDevicePlatform } from "@meltem/api-client/zod-app";
 import {
   addNotificationReceivedListener,
   unregisterForNotificationsAsync,

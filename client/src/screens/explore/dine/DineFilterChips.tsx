@@ -1,5 +1,5 @@
 import type { Venue } from "@meltem/api-client";
-import { zCuisine, zMeal, zVenueFeature } from "@meltem/api-client/zod";
+import { zCuisine, zMeal, zVenueFeature } from "@meltem/api-client/zod-app";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { VENUE_FEATURE_ICONS } from "@/components/categoryIcons";

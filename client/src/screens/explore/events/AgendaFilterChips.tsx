@@ -1,5 +1,5 @@
 import type { EventCategory } from "@meltem/api-client";
-import { zEventCategory } from "@meltem/api-client/zod";
+import { zEventCategory } from "@meltem/api-client/zod-app";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { EVENT_CATEGORY_ICONS } from "@/components/categoryIcons";
