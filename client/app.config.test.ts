@@ -27,10 +27,11 @@ describe("the native projects", () => {
       .sort();
   }
 
-  test("iOS declares only the calendar and location while in use", () => {
+  test("iOS declares only the calendar, location while in use and the motion text that Apple requires", () => {
     expect(listIosPermissions()).toEqual([
       "NSCalendarsUsageDescription",
       "NSLocationWhenInUseUsageDescription",
+      "NSMotionUsageDescription",
     ]);
   });
 
@@ -51,6 +52,17 @@ describe("the native projects", () => {
       "android.permission.VIBRATE",
     ]);
   });
+});
+
+test("an Android store build without a Google Maps key fails", () => {
+  const { status, stderr } = spawnSync(process.execPath, [EXPO_CLI, "config"], {
+    cwd: __dirname,
+    env: { ...environment, EAS_BUILD_PLATFORM: "android", GOOGLE_MAPS_ANDROID_API_KEY: "" },
+    encoding: "utf8",
+  });
+
+  expect(status).toBe(1);
+  expect(stderr).toContain("GOOGLE_MAPS_ANDROID_API_KEY must be set");
 });
 
 test.each(["http://api.example.com", undefined])(

@@ -8,22 +8,50 @@ const IOS_PERMISSION_TEXTS = {
     NSLocationWhenInUseUsageDescription:
       "Meltem uses your location to show where you are on the map and to give directions. It stays on your phone.",
     NSCalendarsUsageDescription: "Meltem uses your calendar only to add the bookings you choose.",
+    NSMotionUsageDescription: "Meltem does not read your motion or fitness activity.",
   },
   tr: {
     NSLocationWhenInUseUsageDescription:
       "Meltem, haritada yerinizi göstermek ve yol tarifi vermek için konumunuzu kullanır. Konumunuz telefonunuzda kalır.",
     NSCalendarsUsageDescription:
       "Meltem, takviminizi yalnızca seçtiğiniz rezervasyonları eklemek için kullanır.",
+    NSMotionUsageDescription: "Meltem, hareket ve fitness verilerinizi okumaz.",
   },
 };
 
-/** Expo's template and libraries declare these. The system's calendar editor needs none. */
+/** Gradle would merge these from the manifests of Expo's template and of the libraries. */
 const UNUSED_ANDROID_PERMISSIONS = [
+  // The system's calendar editor needs no permission.
   "android.permission.READ_CALENDAR",
   "android.permission.WRITE_CALENDAR",
+  // Expo's template
   "android.permission.READ_EXTERNAL_STORAGE",
   "android.permission.WRITE_EXTERNAL_STORAGE",
   "android.permission.SYSTEM_ALERT_WINDOW",
+  // NetInfo, for the name of the Wi-Fi network
+  "android.permission.ACCESS_WIFI_STATE",
+  // expo-secure-store, for `requireAuthentication`
+  "android.permission.USE_BIOMETRIC",
+  "android.permission.USE_FINGERPRINT",
+  // expo-application, for the store link that led to the installation
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  // expo-notifications, for a count on the app's icon
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
 ];
 
 /** The plugin uploads source maps, which would fail the build of an operator without Sentry. */
@@ -33,7 +61,16 @@ function listSentryPlugins(): NonNullable<ExpoConfig["plugins"]> {
   return [["@sentry/react-native/expo", options]];
 }
 
-/** `assetDirectory` is relative to the Expo project root, which differs for the dev entries. */
+/** Without a key, the Maps SDK crashes the Android app on the first screen that has a map. */
+function getGoogleMapsApiKey(): string | undefined {
+  const apiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+  if (!apiKey && process.env.EAS_BUILD_PLATFORM === "android") {
+    throw new Error("GOOGLE_MAPS_ANDROID_API_KEY must be set for an Android build");
+  }
+  return apiKey;
+}
+
+/** `assetDirectory` is absolute, or relative to the entry's own Expo project root. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
   return {
     name: "Meltem",
@@ -74,7 +111,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
           locationWhenInUsePermission: IOS_PERMISSION_TEXTS.en.NSLocationWhenInUseUsageDescription,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          // Never requested, but App Store Connect rejects a binary that links Core Motion without it.
+          motionUsagePermission: IOS_PERMISSION_TEXTS.en.NSMotionUsageDescription,
         },
       ],
       [
@@ -96,8 +134,9 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         },
       ],
       ...listSentryPlugins(),
-      ["react-native-maps", { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
-      ["expo-localization", { supportedLocales: ["tr", "en"] }],
+      ["react-native-maps", { androidGoogleMapsApiKey: getGoogleMapsApiKey() }],
+      // Neither language is right-to-left, so a phone set to Arabic must not mirror the layout.
+      ["expo-localization", { supportedLocales: ["tr", "en"], supportsRTL: false }],
       ["expo-secure-store", { faceIDPermission: false }],
       [
         "expo-splash-screen",
