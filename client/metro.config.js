@@ -7,4 +7,4 @@ const { parseEnvironment } = tsx.require("./src/core/environment.ts", __filename
 parseEnvironment(process.env);
 
 // Expo's default configuration, plus the debug IDs that match a bundle to its source map.
-module.exports = getSentryExpoConfig(__dirname);
+module.exports = getSentryExpoConfig(__dirname, { includeWebReplay: false });
