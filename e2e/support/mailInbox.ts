@@ -12,6 +12,7 @@ const SIGN_IN_CODE_PATTERN = /\b\d{6}\b/;
 export interface MailMessage {
   subject: string;
   text: string;
+  html: string;
   attachments: { filename: string; content: string }[];
 }
 
@@ -72,5 +73,5 @@ async function receiveMessage(
     }),
   );
   await smtp.deleteEmail(email.id);
-  return { subject: email.subject, text: email.text ?? "", attachments };
+  return { subject: email.subject, text: email.text ?? "", html: email.html ?? "", attachments };
 }

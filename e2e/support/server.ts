@@ -10,6 +10,7 @@ export interface ServerOptions {
   databaseUrl: string;
   smtpUrl: string;
   seedsDemoData: boolean;
+  nodeOptions?: string[];
 }
 
 export interface TestServer {
@@ -38,7 +39,12 @@ export async function startServer(options: ServerOptions): Promise<TestServer> {
     SMTP_URL: options.smtpUrl,
   };
   // The developer's own variables, such as PUSH_WEBHOOK_URL, must not reach the test server.
-  const runScript = execaNode({ cwd: BUILD_DIRECTORY, env, extendEnv: false, nodeOptions: [] });
+  const runScript = execaNode({
+    cwd: BUILD_DIRECTORY,
+    env,
+    extendEnv: false,
+    nodeOptions: options.nodeOptions ?? [],
+  });
 
   /** Resolves to a function that stops the process. */
   async function startProcess(): Promise<() => Promise<void>> {
