@@ -2,15 +2,15 @@ import { parseConfig } from "./config/app-config.js";
 import { assertProductionConfig } from "./config/production-config.js";
 import { runEntryPoint } from "./config/run-entry-point.js";
 import { createApp } from "./create-app.js";
-import { connectClient } from "./database/connect-client.js";
+import { assertDatabaseMigrated } from "./database/migrate-database.js";
 
 await runEntryPoint(async () => {
   const config = parseConfig(process.env);
   assertProductionConfig(config);
-  const client = await connectClient(config.databaseUrl);
-  await client.end();
+  await assertDatabaseMigrated(config.databaseUrl);
 
   const app = await createApp(config);
-  app.enableShutdownHooks();
+  // `process.exit` lets the logger flush its last lines, which dying by the signal does not.
+  app.enableShutdownHooks(["SIGINT", "SIGTERM"], { useProcessExit: true });
   await app.listen(config.port, config.host);
 });

@@ -8,12 +8,15 @@ const NETWORK_ERROR_CODES = [
   "EAI_AGAIN",
   "ECONNREFUSED",
   "ECONNRESET",
+  "EHOSTUNREACH",
+  "ENETUNREACH",
   "ENOTFOUND",
   "EPIPE",
   "ETIMEDOUT",
 ];
 // pg gives these connection failures no code.
-const CONNECTION_MESSAGE_PATTERN = /Connection terminated|timeout exceeded when|not queryable/;
+const CONNECTION_MESSAGE_PATTERN =
+  /Connection terminated|timeout exceeded when|not queryable|Query read timeout/;
 
 /** The name of the constraint that `error` violated, if it is a constraint violation. */
 export function getViolatedConstraint(error: unknown): string | undefined {
@@ -27,6 +30,12 @@ export function isTransientDatabaseError(error: unknown): boolean {
   if (cause instanceof DatabaseError) {
     return TRANSIENT_SQLSTATE_PATTERN.test(cause.code ?? "");
   }
+  return isConnectionError(cause);
+}
+
+/** Whether the connection could not be opened, was closed or stopped answering. */
+export function isConnectionError(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
   if (!(cause instanceof Error)) {
     return false;
   }

@@ -1,38 +1,43 @@
-import { Logger } from "@nestjs/common";
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import type { PgDatabase } from "drizzle-orm/pg-core";
-import { Pool } from "pg";
+import type { Pool, PoolClient } from "pg";
+import { isConnectionError } from "./database-errors.js";
+import { createPool } from "./pool.js";
 
-// Both end before the app's 10 s request timeout, so that the visitor gets an answer.
-const CONNECTION_TIMEOUT_MS = 5000;
-const LOCK_TIMEOUT_MS = 3000;
-// Releases the locks of an instance that stops responding in the middle of a transaction.
-const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+const CASING = "snake_case";
 
 export type Database = NodePgDatabase & { $client: Pool };
 
 /** The database or a transaction on it. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
-const logger = new Logger("Database");
+// Each Drizzle instance caches the column names, so a connection keeps its instance.
+const clientDatabases = new WeakMap<PoolClient, NodePgDatabase>();
 
 export function createDatabase(databaseUrl: string, poolSize: number): Database {
-  const pool = new Pool({
-    connectionString: databaseUrl,
-    max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    lock_timeout: LOCK_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-  });
-  // An `error` event without a listener ends the process. The pool emits it for an idle
-  // connection, and the client for one that is checked out.
-  pool.on("error", logConnectionLoss);
-  pool.on("connect", client => client.on("error", logConnectionLoss));
-  return drizzle({ client: pool, casing: "snake_case" });
+  const pool = createPool(databaseUrl, poolSize);
+  const database = drizzle({ client: pool, casing: CASING });
+
+  // On a pool, Drizzle 0.45 never releases the client if BEGIN fails, so outages drain the pool.
+  database.transaction = async (callback, config) => {
+    const client = await pool.connect();
+    try {
+      const result = await getClientDatabase(client).transaction(callback, config);
+      client.release();
+      return result;
+    } catch (error) {
+      // `true` closes the connection, whose transaction is still open if ROLLBACK timed out.
+      client.release(isConnectionError(error));
+      throw error;
+    }
+  };
+  return database;
 }
 
-function logConnectionLoss(error: Error): void {
-  logger.warn(`Connection lost: ${error.message}`);
+function getClientDatabase(client: PoolClient): NodePgDatabase {
+  const database = clientDatabases.get(client) ?? drizzle({ client, casing: CASING });
+  clientDatabases.set(client, database);
+  return database;
 }
 
 /** The row of a statement that always returns exactly one, such as `INSERT … RETURNING`. */

@@ -3,6 +3,7 @@ import {
   Injectable,
   Logger,
   type OnApplicationBootstrap,
+  type OnApplicationShutdown,
 } from "@nestjs/common";
 import { ConfigService } from "@nestjs/config";
 import {
@@ -13,18 +14,24 @@ import {
   type Runner,
   type Task,
 } from "graphile-worker";
+import type { Pool } from "pg";
 import type { AppConfig } from "../config/app-config.js";
-import { toLoggableError } from "../database/database-errors.js";
+import { isTransientDatabaseError, toLoggableError } from "../database/database-errors.js";
+import { createPool } from "../database/pool.js";
 import type { Job } from "./job.js";
+
+const logger = new Logger("JobWorker");
 
 /** Runs queued and scheduled jobs. Features register their handlers in `onModuleInit`. */
 @Injectable()
-export class JobWorker implements OnApplicationBootstrap, BeforeApplicationShutdown {
+export class JobWorker
+  implements OnApplicationBootstrap, BeforeApplicationShutdown, OnApplicationShutdown
+{
   private readonly sharedTasks: Record<string, Task> = {};
   private readonly dedicatedTasks: Record<string, Task> = {};
   private readonly cronItems: CronItem[] = [];
-  private readonly logger = new Logger(JobWorker.name);
   private readonly runners: Runner[] = [];
+  private pool: Pool | undefined;
 
   constructor(private readonly config: ConfigService<AppConfig, true>) {}
 
@@ -44,11 +51,21 @@ export class JobWorker implements OnApplicationBootstrap, BeforeApplicationShutd
   }
 
   async onApplicationBootstrap(): Promise<void> {
-    if (this.config.get("jobConcurrency", { infer: true }) === 0) {
+    const concurrency = this.config.get("jobConcurrency", { infer: true });
+    if (concurrency === 0) {
       return;
     }
+    const dedicatedTasks = Object.entries(this.dedicatedTasks);
+    // Each runner keeps one connection for LISTEN. The rest lock jobs and store their results.
+    const runnerCount = 1 + dedicatedTasks.length;
+    this.pool = createPool(
+      this.config.get("databaseUrl", { infer: true }),
+      runnerCount + concurrency,
+    );
+    process.on("unhandledRejection", handleUnhandledRejection);
+
     await this.startRunner(this.sharedTasks, this.cronItems);
-    for (const [name, task] of Object.entries(this.dedicatedTasks)) {
+    for (const [name, task] of dedicatedTasks) {
       await this.startRunner({ [name]: task }, []);
     }
   }
@@ -57,16 +74,21 @@ export class JobWorker implements OnApplicationBootstrap, BeforeApplicationShutd
     await Promise.all(this.runners.map(runner => runner.stop()));
   }
 
+  async onApplicationShutdown(): Promise<void> {
+    await this.pool?.end();
+    process.off("unhandledRejection", handleUnhandledRejection);
+  }
+
   private async startRunner(taskList: Record<string, Task>, cronItems: CronItem[]): Promise<void> {
     const runner = await run({
-      connectionString: this.config.get("databaseUrl", { infer: true }),
+      pgPool: this.pool,
       concurrency: this.config.get("jobConcurrency", { infer: true }),
       noHandleSignals: true,
       taskList,
       parsedCronItems: parseCronItems(cronItems),
       logger: new WorkerLogger(() => (level, message) => {
         if (level === "error" || level === "warning") {
-          this.logger.warn(message);
+          logger.warn(message);
         }
       }),
     });
@@ -83,4 +105,15 @@ function createTask(handler: (payload: unknown) => Promise<void>): Task {
       throw new Error(JSON.stringify(toLoggableError(error)));
     }
   };
+}
+
+/**
+ * graphile-worker 0.17 does not await the query that stores a job's result, so a connection lost
+ * during it would end the process. The job runs again once its lock has expired.
+ */
+function handleUnhandledRejection(error: unknown): void {
+  if (!isTransientDatabaseError(error)) {
+    throw error;
+  }
+  logger.warn({ error: toLoggableError(error) }, "Could not store the result of a job");
 }

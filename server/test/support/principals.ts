@@ -32,7 +32,11 @@ export async function createVisitor(
 }
 
 /** Inserts a staff member with a session. `client` sends the session's cookie. */
-export async function createStaff(server: TestServer, role: StaffRole, venueIds: string[] = []) {
+export async function createStaff(
+  server: Pick<TestServer, "database" | "createClient">,
+  role: StaffRole,
+  venueIds: string[] = [],
+) {
   const email = `${randomUUID()}@meltem.example`;
   const member = getOnlyRow(
     await server.database
@@ -44,15 +48,11 @@ export async function createStaff(server: TestServer, role: StaffRole, venueIds:
     await server.database.insert(staffVenues).values({ staffId: member.id, venueId });
   }
   const token = generateToken();
-  await server.database
-    .insert(staffSessions)
-    .values({
-      staffId: member.id,
-      tokenHash: hashToken(token),
-      expiresAt: addYears(new Date(), 2),
-    });
-  return {
-    ...member,
-    client: server.createClient().set("Cookie", `${STAFF_COOKIE_NAME}=${token}`),
-  };
+  await server.database.insert(staffSessions).values({
+    staffId: member.id,
+    tokenHash: hashToken(token),
+    expiresAt: addYears(new Date(), 2),
+  });
+  const cookie = `${STAFF_COOKIE_NAME}=${token}`;
+  return { ...member, cookie, client: server.createClient().set("Cookie", cookie) };
 }

@@ -4,7 +4,7 @@ import type { TestServer } from "./test-server.js";
 
 export const VISITOR_EMAIL = "deniz@example.com";
 export const REDIRECT_URI = "meltem://auth";
-const CODE_VERIFIER = "v".repeat(64);
+export const CODE_VERIFIER = "v".repeat(64);
 export const CODE_CHALLENGE = hash("sha256", CODE_VERIFIER, "base64url");
 
 export function readSignInCode(inbox: TestInbox, email: string) {

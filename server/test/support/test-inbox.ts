@@ -43,6 +43,8 @@ export class TestInbox {
       return;
     }
     this.smtpServer = this.createSmtpServer();
+    // A killed sender resets its connection, and an `error` event without a listener throws.
+    this.smtpServer.on("error", () => undefined);
     const listener = this.smtpServer.listen(this.port, "127.0.0.1");
     await once(listener, "listening");
     this.port = z.object({ port: z.number() }).parse(listener.address()).port;
