@@ -30,7 +30,7 @@ export function usePlanDraft(date: IsoDate): PlanDraft {
 
   const savedDay = useMemo(() => getPlanDay(days ?? [], date), [days, date]);
   const items = useMemo(
-    () => applyEdits(savedDay.items, edits, bookings ?? []),
+    () => applyEdits(savedDay.items, edits, bookings),
     [savedDay, edits, bookings],
   );
 
@@ -44,7 +44,7 @@ export function usePlanDraft(date: IsoDate): PlanDraft {
     if (!latestDays) return;
     const savedItems = getPlanDay(latestDays, date).items;
     const latestEdits = store.get(planEditsAtom)[date] ?? NO_EDITS;
-    storeEdits(diffItems(savedItems, update(applyEdits(savedItems, latestEdits, bookings ?? []))));
+    storeEdits(diffItems(savedItems, update(applyEdits(savedItems, latestEdits, bookings))));
   }
 
   const isDirty = days !== undefined && hasChanges(diffItems(savedDay.items, items));

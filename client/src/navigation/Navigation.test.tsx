@@ -40,3 +40,15 @@ test("the sign-in redirect, which Android also delivers as a link, keeps the scr
 
   expect(screen.getByLabelText("Email")).toBeOnTheScreen();
 });
+
+test("a link with a repeated param uses its last value", async () => {
+  await renderApp({ path: "/explore?tab=stay&tab=shop" });
+
+  expect(screen.getByRole("tab", { name: "Shop" })).toBeSelected();
+});
+
+test("a link's param without a value gets its default", async () => {
+  await renderApp({ path: "/rooms?checkIn=2027-06-18&checkOut=2027-06-20&adults" });
+
+  expect(await screen.findByText("2 adults")).toBeOnTheScreen();
+});

@@ -1,10 +1,27 @@
-import type { LinkingOptions, ParamListBase } from "@react-navigation/native";
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type ParamListBase,
+} from "@react-navigation/native";
 import { addEventListener, createURL, getInitialURL } from "expo-linking";
 import type { NotificationCenter } from "@/services/NotificationCenter";
 
-type Linking = Pick<LinkingOptions<ParamListBase>, "prefixes" | "getInitialURL" | "subscribe"> & {
+type Linking = Pick<
+  LinkingOptions<ParamListBase>,
+  "prefixes" | "getStateFromPath" | "getInitialURL" | "subscribe"
+> & {
   config: { initialRouteName: string };
 };
+
+/** React Navigation skips a param's parser if the param is repeated or has no value. */
+function normalizeQuery(path: string): string {
+  const queryIndex = path.indexOf("?");
+  if (queryIndex === -1) return path;
+  const params = [...new URLSearchParams(path.slice(queryIndex))].filter(
+    ([, value]) => value !== "",
+  );
+  return `${path.slice(0, queryIndex)}?${new URLSearchParams(Object.fromEntries(params))}`;
+}
 
 /** Opens deep links and tapped notifications, in the running app and from a cold start. */
 export function createLinking(notificationCenter: NotificationCenter): Linking {
@@ -15,6 +32,7 @@ export function createLinking(notificationCenter: NotificationCenter): Linking {
     prefixes: ["meltem://", createURL("/")],
     // A linked screen opens above the tabs, so that it has a screen to go back to.
     config: { initialRouteName: "Tabs" },
+    getStateFromPath: (path, config) => getStateFromPath(normalizeQuery(path), config),
 
     getInitialURL() {
       // A restart after a crash opens Home, since the linked screen may be the one that crashed.

@@ -3,7 +3,7 @@ import { and, asc, desc, eq, inArray, not, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Database, Executor } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
-import { bookingChangeRequests, bookings } from "../database/schema/bookings.js";
+import { bookingChangeRequests, bookingHistory, bookings } from "../database/schema/bookings.js";
 import type { LocalizedText } from "../database/schema/columns.js";
 import { type EventRow, eventSessions, events } from "../database/schema/events.js";
 import { type RoomTypeRow, roomTypes } from "../database/schema/rooms.js";
@@ -22,6 +22,7 @@ export interface BookingDetails extends BookingState {
   event: Pick<EventRow, "id" | "title" | "category" | "priceNote" | "boat" | "photos"> | null;
   requestedRoomTypeName: LocalizedText | null;
   account: Pick<UserRow, "name" | "email" | "phone"> | null;
+  cancelledByStaff: boolean;
 }
 
 interface DetailsQuery {
@@ -40,6 +41,11 @@ interface DetailsStatement extends PreparedDetailsStatement {
 
 const requestedRoomTypes = alias(roomTypes, "requested_room_types");
 const START_ORDER = [asc(bookings.startAt), asc(bookings.id)];
+
+const staffCancellationCondition = sql<boolean>`${bookings.status} = 'cancelled' and (
+  select count(*) > 0 from ${bookingHistory}
+  where ${bookingHistory.bookingId} = ${bookings.id}
+    and ${bookingHistory.status} = 'cancelled' and ${bookingHistory.actor} = 'staff')`;
 
 @Injectable()
 export class BookingDetailsRepository {
@@ -114,6 +120,7 @@ function selectDetails(
       event: { id, title, category, priceNote, boat, photos: events.photos },
       requestedRoomTypeName: requestedRoomTypes.name,
       account: { name: users.name, email: users.email, phone: users.phone },
+      cancelledByStaff: staffCancellationCondition,
     })
     .from(bookings)
     .innerJoin(venues, eq(venues.id, bookings.venueId))

@@ -18,6 +18,7 @@ export function toBooking(details: BookingDetails, locale: Locale): Booking {
     refId: booking.refId,
     status: booking.status,
     statusReason: booking.statusReason,
+    cancelledByStaff: details.cancelledByStaff,
     startAt: booking.startAt.toISOString(),
     endAt: booking.endAt.toISOString(),
     serviceDate: booking.serviceDate,

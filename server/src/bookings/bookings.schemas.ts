@@ -40,6 +40,7 @@ export const bookingSchema = z
       .string()
       .nullable()
       .describe("Why staff declined or cancelled. A room declined without one went unanswered"),
+    cancelledByStaff: z.boolean(),
     startAt: z.string(),
     endAt: z.string(),
     serviceDate: z.string().describe("The venue's day: a 00:30 dinner has the previous day's date"),

@@ -147,6 +147,25 @@ describe("POST /staff/bookings/:id/cancel", () => {
     expect(response.body).toMatchObject({ status: "cancelled", statusReason: "Storm" });
   });
 
+  it("reports a cancellation without a reason as made by staff", async () => {
+    const { client, path, manager, staffPath } = await bookPendingStay();
+
+    await manager.post(`${staffPath}/cancel`).send({ version: 1 });
+
+    expect((await client.get(path)).body).toMatchObject({
+      statusReason: null,
+      cancelledByStaff: true,
+    });
+  });
+
+  it("does not report the visitor's own cancellation as made by staff", async () => {
+    const { client, path } = await bookPendingStay();
+
+    const response = await client.patch(path).send({ status: "cancelled" });
+
+    expect(response.body).toMatchObject({ status: "cancelled", cancelledByStaff: false });
+  });
+
   it("leaves 3 of 5 reserved when visitor and staff cancel the same booking of 2 at once", async () => {
     const session = await createEventSession(server, { bookedCount: 3 });
     const { client, path, manager, staffPath } = await bookWithManager(

@@ -10,6 +10,7 @@ export function buildBooking(overrides: Partial<StaffBooking> = {}): StaffBookin
     refId: "slot",
     status: "confirmed",
     statusReason: null,
+    cancelledByStaff: false,
     startAt: "2027-06-12T16:30:00.000Z",
     endAt: "2027-06-12T18:30:00.000Z",
     serviceDate: "2027-06-12",

@@ -64,6 +64,7 @@ export function createBooking({
     refId: randomUUID(),
     status: "confirmed",
     statusReason: null,
+    cancelledByStaff: false,
     startAt,
     endAt: addMinutes(startAt, DEFAULT_DURATION_MINUTES).toISOString(),
     serviceDate: getIstanbulDate(startAt),

@@ -1,9 +1,9 @@
 import { createEventSession, createTableSlot } from "@dev/mock-server/factories/availability";
-import { createTableBooking } from "@dev/mock-server/factories/bookings";
-import { createEvent } from "@dev/mock-server/factories/catalogue";
+import { createStayBooking, createTableBooking } from "@dev/mock-server/factories/bookings";
+import { createEvent, createHotel, createRoomType } from "@dev/mock-server/factories/catalogue";
 import { createPlanDay, createVisit } from "@dev/mock-server/factories/plan";
 import { setNetwork } from "@test/device";
-import { completeSignIn, pressButton, selectRadio } from "@test/interactions";
+import { completeSignIn, findQrCode, pressButton, selectRadio } from "@test/interactions";
 import { cafe, listSavedItems, pickTime, renderPlan, restaurant, shop } from "@test/renderPlan";
 import { screen } from "@testing-library/react-native";
 
@@ -107,4 +107,17 @@ test("an event is saved at its session's times", async () => {
   await confirmAddition();
 
   expect(listSavedItems(server)).toEqual(["Jazz 21:00–22:30"]);
+});
+
+test("a stay whose check-in day has passed is not offered for the plan", async () => {
+  const stay = createStayBooking(createHotel(), createRoomType(), {
+    status: "confirmed",
+    checkIn: "2027-06-08",
+    checkOut: "2027-06-12",
+  });
+
+  await renderPlan([], { path: `/bookings/${stay.id}`, state: { bookings: [stay] } });
+  await findQrCode();
+
+  expect(screen.queryByRole("button", { name: "Add to plan" })).not.toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ const searchPois = createPoiSearch(
 );
 
 describe("createPoiSearch", () => {
-  it.each(["iskele", "ISKELE", "balik", " BALIK isk", "iskela"])(
+  it.each(["iskele", "ISKELE", "balik", " BALIK isk", "iskela", "where is iskele"])(
     'finds İskele Balık for "%s"',
     query => {
       expect(searchPois(query).map(poi => poi.name)).toEqual(["İskele Balık"]);

@@ -44,3 +44,15 @@ test("an unsaved booked item takes its booking's new time", () => {
 test("equal items have no changes", () => {
   expect(hasChanges(diffItems([noon], [{ ...noon }]))).toBe(false);
 });
+
+test("an unsaved booked item is dropped once its booking is no longer upcoming", () => {
+  const edits = diffItems([], [createBookingItem(createBooking())]);
+
+  expect(applyEdits([], edits, [])).toEqual([]);
+});
+
+test("an unsaved booked item is kept until the bookings have loaded", () => {
+  const item = createBookingItem(createBooking());
+
+  expect(applyEdits([], diffItems([], [item]), undefined)).toEqual([item]);
+});

@@ -29,16 +29,20 @@ export function hasChanges({ changedItems, removedIds }: PlanEdits): boolean {
   return changedItems.length > 0 || removedIds.length > 0;
 }
 
-/** An unsaved booked item follows its booking in `bookings`, as a saved one does on the server. */
+/**
+ * An unsaved booked item follows its booking, as a saved one does on the server, and is dropped once
+ * the booking is cancelled or over. `upcomingBookings` is undefined until it has loaded.
+ */
 export function applyEdits(
   savedItems: PlanItem[],
   { changedItems, removedIds }: PlanEdits,
-  bookings: Booking[],
+  upcomingBookings: Booking[] | undefined,
 ): PlanItem[] {
   const replacedIds = new Set([...removedIds, ...changedItems.map(item => item.id)]);
-  const currentItems = changedItems.map(item => {
-    const booking = bookings.find(({ id }) => id === item.bookingId);
-    return booking ? { ...createBookingItem(booking), id: item.id } : item;
+  const currentItems = changedItems.flatMap(item => {
+    if (item.bookingId === null || !upcomingBookings) return item;
+    const booking = upcomingBookings.find(({ id }) => id === item.bookingId);
+    return booking ? { ...createBookingItem(booking), id: item.id } : [];
   });
   return sortItems([...savedItems.filter(item => !replacedIds.has(item.id)), ...currentItems]);
 }

@@ -122,3 +122,23 @@ test("a correctly spelt short word does not match its look-alikes", () => {
 
   expect(searchTitles("wine", { venues })).toEqual(["Mahzen"]);
 });
+
+test.each(["where is the toilet", "where's the nearest toilet?", "en yakın tuvalet nerede"])(
+  "the question %j finds the toilets",
+  query => {
+    const venues = [createVenue({ description: "The terrace is where the sun sets." })];
+    const amenities = [createAmenity({ kind: "toilets", title: "Toilets", note: "" })];
+
+    expect(searchTitles(query, { venues, amenities })).toEqual(["Toilets"]);
+  },
+);
+
+test("a word that matches nothing is ignored", () => {
+  const venues = [createVenue({ name: "Pizza Limanı" }), createVenue({ name: "Mahzen" })];
+
+  expect(searchTitles("cheap pizza", { venues })).toEqual(["Pizza Limanı"]);
+});
+
+test("a stop word on its own finds the names that it starts", () => {
+  expect(searchTitles("me", { venues: [createVenue({ name: "Meyhane" })] })).toEqual(["Meyhane"]);
+});

@@ -5,6 +5,7 @@ import { formatEventType } from "../events/eventLabels";
 import { createEventListings } from "../events/listings";
 import { joinFacts } from "../joinFacts";
 import { listVenueTags } from "../venues/venueLabels";
+import type { SearchDocument } from "./createSearch";
 
 export interface SearchCatalogue {
   venues: Venue[];
@@ -13,19 +14,11 @@ export interface SearchCatalogue {
   articles: Article[];
 }
 
-export type SearchEntry = {
-  id: string;
-  title: string;
-  subtitle: string;
-  /** Labels and synonyms that find the entry without being part of its text. */
-  keywords: string;
-  description: string;
-  photo?: Photo;
-} & (
-  | { kind: "venue"; venue: Venue }
-  | { kind: "amenity"; amenity: Amenity }
-  | { kind: "event" | "article" }
-);
+export type SearchEntry = Required<SearchDocument> & { photo?: Photo } & (
+    | { kind: "venue"; venue: Venue }
+    | { kind: "amenity"; amenity: Amenity }
+    | { kind: "event" | "article" }
+  );
 
 function listVenueKeywords(venue: Venue, t: TFunction): string[] {
   return [

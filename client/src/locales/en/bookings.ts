@@ -102,6 +102,7 @@ export const bookings = {
     declinedTitle: "The hotel couldn’t take this booking",
     unanswered: "They didn’t answer in time, so the room was released.",
     cancelledTitle: "Cancelled by the venue",
+    cancelledWithoutReason: "Please call them if you’d like to know why.",
     noShow: "The venue marked this booking as missed. If that’s a mistake, please call them.",
   },
   cancel: {

@@ -102,6 +102,7 @@ export const bookings: typeof en = {
     declinedTitle: "Otel bu rezervasyonu kabul edemedi",
     unanswered: "Otel zamanında yanıt vermediği için oda serbest bırakıldı.",
     cancelledTitle: "Mekân tarafından iptal edildi",
+    cancelledWithoutReason: "Nedenini öğrenmek için mekânı arayabilirsiniz.",
     noShow: "Mekân, bu rezervasyona gelinmediğini bildirdi. Bir yanlışlık varsa lütfen arayın.",
   },
   cancel: {

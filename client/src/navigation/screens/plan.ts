@@ -1,12 +1,12 @@
 import { createBottomTabScreen } from "@react-navigation/bottom-tabs";
 import { createStackScreen } from "@react-navigation/stack";
-import { z } from "zod";
 import { PlanMapScreen } from "@/screens/plan/PlanMapScreen";
 import { PlanScreen } from "@/screens/plan/PlanScreen";
 import { SuggestDayScreen } from "@/screens/suggestions/SuggestDayScreen";
 import { SuggestedDaysScreen } from "@/screens/suggestions/SuggestedDaysScreen";
+import { parseDate } from "../paramParsers";
 
-const parse = { date: z.iso.date().optional().catch(undefined).parse };
+const parse = { date: parseDate };
 
 export const planTab = createBottomTabScreen({
   screen: PlanScreen,

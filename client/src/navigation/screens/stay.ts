@@ -1,17 +1,15 @@
 import { createStackScreen } from "@react-navigation/stack";
-import { z } from "zod";
 import { RoomCompareScreen } from "@/screens/stay/RoomCompareScreen";
 import { RoomConfirmScreen } from "@/screens/stay/RoomConfirmScreen";
 import { RoomDetailScreen } from "@/screens/stay/RoomDetailScreen";
 import { RoomResultsScreen } from "@/screens/stay/RoomResultsScreen";
+import { parseCount, parseDate, parsePositiveCount } from "../paramParsers";
 
-// A link's invalid value counts as missing.
-const parseDate = z.iso.date().optional().catch(undefined).parse;
 const parse = {
   checkIn: parseDate,
   checkOut: parseDate,
-  adults: z.coerce.number().int().positive().optional().catch(undefined).parse,
-  children: z.coerce.number().int().nonnegative().optional().catch(undefined).parse,
+  adults: parsePositiveCount,
+  children: parseCount,
 };
 
 export const stayScreens = {

@@ -1,7 +1,7 @@
 import { zMeal } from "@meltem/api-client/zod-app";
 import { createStackScreen } from "@react-navigation/stack";
-import { z } from "zod";
 import { TableBookingScreen } from "@/screens/tables/TableBookingScreen";
+import { parseDate, parsePositiveCount } from "../paramParsers";
 
 export const tablesScreens = {
   TableBooking: createStackScreen({
@@ -11,9 +11,9 @@ export const tablesScreens = {
     linking: {
       path: "venues/:venueId/table",
       parse: {
-        date: z.iso.date().optional().catch(undefined).parse,
+        date: parseDate,
         meal: zMeal.optional().catch(undefined).parse,
-        partySize: z.coerce.number().int().positive().optional().catch(undefined).parse,
+        partySize: parsePositiveCount,
       },
     },
   }),

@@ -104,12 +104,33 @@ describe("statuses", () => {
     ["pending", null, "Waiting for the hotel to confirm"],
     ["declined", "Closed for repairs", "Closed for repairs"],
     ["declined", null, /didn’t answer in time/],
-    ["cancelled", "Storm warning", "Storm warning"],
     ["no_show", null, /marked this booking as missed/],
   ])("%s with the reason %p is explained", async (status, statusReason, expectedText) => {
     await renderBooking(createBooking({ status, statusReason }));
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["Storm warning", "Storm warning"],
+    [null, "Please call them if you’d like to know why."],
+  ])(
+    "a cancellation by staff with the reason %p is explained",
+    async (statusReason, expectedText) => {
+      await renderBooking(
+        createBooking({ status: "cancelled", cancelledByStaff: true, statusReason }),
+      );
+
+      expect(await screen.findByText("Cancelled by the venue")).toBeOnTheScreen();
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  test("the visitor's own cancellation is not attributed to the venue", async () => {
+    await renderBooking(createBooking({ status: "cancelled" }));
+    await screen.findByText("Cancelled");
+
+    expect(screen.queryByText("Cancelled by the venue")).not.toBeOnTheScreen();
   });
 
   test.each(["declined", "cancelled", "completed", "no_show"])(

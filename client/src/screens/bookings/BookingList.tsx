@@ -1,8 +1,7 @@
 import type { Booking } from "@meltem/api-client";
-import { useFocusEffect } from "@react-navigation/native";
 import type { FlashListProps } from "@shopify/flash-list";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { type ReactElement, useCallback } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { BookingCard } from "@/components/booking/BookingCard";
@@ -10,6 +9,7 @@ import { CardList } from "@/components/CardList";
 import { QueryState } from "@/components/QueryState";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
 import { SectionHeader } from "@/ui/components/SectionHeader";
 import { SkeletonList } from "@/ui/components/SkeletonList";
 import { layout, spacing } from "@/ui/tokens";
@@ -38,14 +38,7 @@ export function BookingList({
 }: BookingListProps): ReactElement {
   const { t } = useTranslation();
   const pullToRefresh = usePullToRefresh(query);
-  const { refetch } = query;
-
-  // A tab stays mounted, and staff may have answered since it was last in view.
-  useFocusEffect(
-    useCallback(() => {
-      refetch({ cancelRefetch: false });
-    }, [refetch]),
-  );
+  useRefetchOnFocus(query);
 
   function renderBooking({ item, index }: { item: Booking; index: number }): ReactElement {
     const { title, isSingleDay } = getGroup(item);

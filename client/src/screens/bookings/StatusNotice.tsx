@@ -2,7 +2,7 @@ import type { Booking } from "@meltem/api-client";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { match, P } from "ts-pattern";
+import { match } from "ts-pattern";
 import { Notice } from "@/ui/components/Notice";
 
 /** Explains a status that the visitor did not choose. */
@@ -25,8 +25,12 @@ export function StatusNotice({ booking }: { booking: Booking }): ReactElement | 
         message={statusReason ?? t("bookings.notices.unanswered")}
       />
     ))
-    .with({ status: "cancelled", statusReason: P.string }, ({ statusReason }) => (
-      <Notice tone="danger" title={t("bookings.notices.cancelledTitle")} message={statusReason} />
+    .with({ status: "cancelled", cancelledByStaff: true }, ({ statusReason }) => (
+      <Notice
+        tone="danger"
+        title={t("bookings.notices.cancelledTitle")}
+        message={statusReason ?? t("bookings.notices.cancelledWithoutReason")}
+      />
     ))
     .with({ status: "no_show" }, () => (
       <Notice tone="warning" message={t("bookings.notices.noShow")} />

@@ -10,6 +10,7 @@ import type { IsoDate } from "@/domain/time";
 import { useOpenPlan } from "@/hooks/navigation";
 import { usePlanQuery } from "@/hooks/plan";
 import { usePlanDraft } from "@/hooks/usePlanDraft";
+import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
 import { useTimelineSources } from "@/hooks/useTimelineSources";
 import { Screen } from "@/ui/components/Screen";
 import { SkeletonList } from "@/ui/components/SkeletonList";
@@ -27,6 +28,7 @@ export function PlanEditor({ requestedDate }: { requestedDate?: IsoDate }): Reac
   const navigation = useNavigation();
   const openPlan = useOpenPlan();
   const planQuery = usePlanQuery();
+  useRefetchOnFocus(planQuery);
   const sources = useTimelineSources();
   const dateProps = usePlanDate(requestedDate);
   const date = dateProps.value;

@@ -1,7 +1,7 @@
 import { createTableSlot } from "@dev/mock-server/factories/availability";
 import { createTableBooking } from "@dev/mock-server/factories/bookings";
-import { createVisit } from "@dev/mock-server/factories/plan";
-import { pressButton } from "@test/interactions";
+import { createPlanDay, createVisit } from "@dev/mock-server/factories/plan";
+import { pressButton, selectTab } from "@test/interactions";
 import { createTerraceSite, loadMap } from "@test/map";
 import { cafe, renderPlan, restaurant, shop } from "@test/renderPlan";
 import { fireEventAsync, screen } from "@testing-library/react-native";
@@ -148,4 +148,17 @@ describe("changed bookings", () => {
 
     expect(await screen.findByRole("alert")).toHaveTextContent(/moved to Sun 13 June, 19:30/);
   });
+});
+
+test("returning to the tab shows a change that was made on the server", async () => {
+  const { server } = await renderPlan(visits);
+  await screen.findByRole("button", { name: /^Keten/ });
+  await selectTab("Bookings");
+  server.state.planDays = [
+    createPlanDay([createVisit(restaurant, "19:00", "20:00")], { version: 2 }),
+  ];
+
+  await selectTab("Plan");
+
+  expect(await screen.findByRole("button", { name: /^Forno Blu/ })).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { Body, Controller, Delete, Get, Patch, Put } from "@nestjs/common";
+import { Body, Controller, Get, Patch, Put } from "@nestjs/common";
 import { CurrentVisitor, VisitorOnly } from "../../access/access.decorators.js";
 import type { Visitor } from "../../access/principals.js";
 import { Responds, RespondsNoContent } from "../../common/responds.decorator.js";
@@ -24,12 +24,6 @@ export class PushController {
     @Body({ schema: registerDeviceRequestSchema }) request: RegisterDeviceRequest,
   ): Promise<void> {
     return this.pushService.registerDevice(visitor, request);
-  }
-
-  @Delete("device")
-  @RespondsNoContent()
-  unregisterDevice(@CurrentVisitor() visitor: Visitor): Promise<void> {
-    return this.pushService.unregisterDevice(visitor);
   }
 
   @Get("settings")

@@ -27,10 +27,6 @@ export class PushService {
     });
   }
 
-  unregisterDevice(visitor: Visitor): Promise<void> {
-    return this.pushRepository.deleteDevice(this.database, visitor.sessionId);
-  }
-
   getSettings(visitor: Visitor): Promise<NotificationSettings> {
     return this.pushRepository.getSettings(visitor.id);
   }
