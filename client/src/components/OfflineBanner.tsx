@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { StyleProp, ViewStyle } from "react-native";
 import { useIsOffline } from "@/hooks/useIsOffline";
-import { Banner } from "@/ui/components/Banner";
+import { ScreenBanner } from "@/ui/components/ScreenBanner";
 
 type OfflineBannerProps = { message?: string; style?: StyleProp<ViewStyle> };
 
@@ -13,5 +13,7 @@ export function OfflineBanner({ message, style }: OfflineBannerProps): ReactElem
   const isOffline = useIsOffline();
 
   if (!isOffline) return null;
-  return <Banner icon={WifiOff} message={message ?? t("common.offline.banner")} style={style} />;
+  return (
+    <ScreenBanner icon={WifiOff} message={message ?? t("common.offline.banner")} style={style} />
+  );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { StyleProp, ViewStyle } from "react-native";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { getErrorMessage } from "@/services/getErrorMessage";
-import { Banner } from "@/ui/components/Banner";
+import { ScreenBanner } from "@/ui/components/ScreenBanner";
 import { OfflineBanner } from "./OfflineBanner";
 
 type StaleDataBannerProps = {
@@ -27,7 +27,7 @@ export function StaleDataBanner({
   if (!query.isRefetchError || query.isFetching) return null;
 
   return (
-    <Banner
+    <ScreenBanner
       icon={CircleAlert}
       message={getErrorMessage(query.error, t)}
       action={{ label: t("common.retry"), onPress: query.refetch }}

@@ -6,19 +6,12 @@ type ToastOptions = {
   message: string;
   type?: "success" | "error";
   action?: Action;
-  /** `top` keeps the toast off controls that the visitor needs next. */
-  position?: "bottom" | "top";
 };
 
 const TOAST_DURATION_MS = 4000;
 const TOAST_WITH_ACTION_DURATION_MS = 8000;
 
-export function showToast({
-  message,
-  type = "success",
-  action,
-  position = "bottom",
-}: ToastOptions): void {
+export function showToast({ message, type = "success", action }: ToastOptions): void {
   function runAction(): void {
     Toast.hide();
     action?.onPress();
@@ -26,7 +19,6 @@ export function showToast({
 
   Toast.show({
     type,
-    position,
     text1: message,
     visibilityTime: action ? TOAST_WITH_ACTION_DURATION_MS : TOAST_DURATION_MS,
     props: { action: action && { label: action.label, onPress: runAction } },

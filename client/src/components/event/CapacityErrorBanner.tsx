@@ -2,7 +2,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { StyleProp, ViewStyle } from "react-native";
-import { Banner } from "@/ui/components/Banner";
+import { ScreenBanner } from "@/ui/components/ScreenBanner";
 
 type CapacityErrorBannerProps = { onRetry(): void; style?: StyleProp<ViewStyle> };
 
@@ -11,7 +11,7 @@ export function CapacityErrorBanner({ onRetry, style }: CapacityErrorBannerProps
   const { t } = useTranslation();
 
   return (
-    <Banner
+    <ScreenBanner
       icon={CircleAlert}
       message={t("events.sessions.capacityFailed")}
       action={{ label: t("common.retry"), onPress: onRetry }}

@@ -5,6 +5,7 @@ import { MultiOptionList } from "@/ui/components/MultiOptionList";
 import type { ListOption } from "@/ui/components/OptionRow";
 import { joinLabels } from "@/ui/joinLabels";
 import { FilterSheet } from "./FilterSheet";
+import type { ResultKind } from "./ResultCount";
 
 type MultiFilterChipProps<Value> = {
   title: string;
@@ -12,6 +13,7 @@ type MultiFilterChipProps<Value> = {
   values: readonly Value[];
   onChange: (values: Value[]) => void;
   resultCount: number;
+  resultKind?: ResultKind;
 };
 
 /** A chip that names its selection and opens a sheet of checkboxes. */
@@ -21,6 +23,7 @@ export function MultiFilterChip<Value extends string>({
   values,
   onChange,
   resultCount,
+  resultKind,
 }: MultiFilterChipProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const labels = options
@@ -41,6 +44,7 @@ export function MultiFilterChip<Value extends string>({
         visible={isOpen}
         title={title}
         resultCount={resultCount}
+        resultKind={resultKind}
         onClear={() => onChange([])}
         onClose={() => setIsOpen(false)}
       >

@@ -3,23 +3,30 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/ui/components/Text";
 import { Touchable } from "@/ui/components/Touchable";
+import { useScreenAnnouncement } from "@/ui/hooks/useScreenAnnouncement";
 import { layout, sizes, spacing } from "@/ui/tokens";
+
+/** An i18next context that names what is counted. Without one, the noun is "results". */
+export type ResultKind = "event";
 
 type ResultCountProps = {
   count: number;
+  resultKind?: ResultKind;
   /** Pass it while a filter is set. */
   onReset?: () => void;
 };
 
 /** The header of a filtered list. It gives way to `NoMatches` when `count` is 0. */
-export function ResultCount({ count, onReset }: ResultCountProps): ReactElement | null {
+export function ResultCount({ count, resultKind, onReset }: ResultCountProps): ReactElement | null {
   const { t } = useTranslation();
+  const label = t("explore.filters.resultCount", { count, context: resultKind });
+  useScreenAnnouncement(count > 0 ? label : undefined);
   if (count === 0) return null;
 
   return (
     <View style={styles.row}>
-      <Text aria-live="polite" variant="labelSmall" color="textSecondary" style={layout.fill}>
-        {t("explore.filters.resultCount", { count })}
+      <Text variant="labelSmall" color="textSecondary" style={layout.fill}>
+        {label}
       </Text>
       {onReset && (
         <Touchable

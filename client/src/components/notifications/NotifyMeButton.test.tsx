@@ -33,7 +33,7 @@ test("a refusal names its cause", async () => {
 
   await pressButton("Notify me");
 
-  expect(await screen.findByText(/reached the limit for availability alerts/)).toBeOnTheScreen();
+  expect(await screen.findByText(/waiting list is full/)).toBeOnTheScreen();
 });
 
 test("the button is disabled offline", async () => {

@@ -49,7 +49,7 @@ export const bookings = {
     title: "Who is the booking for?",
     explanation: "The venue will greet you by this name. We only ask once.",
     name: "Full name",
-    nameInvalid: "Enter your name, in up to 100 characters.",
+    nameInvalid: "Enter your name, in up to 100 characters",
     phone: "Phone (optional)",
     phoneHint: "Used only if a venue needs to reach you.",
     phoneInvalid: "Check the number. Outside Türkiye, start with + and the country code.",

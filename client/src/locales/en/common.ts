@@ -12,7 +12,7 @@ export const common = {
   seeAll: "See all",
   loading: "Loading",
   loadFailed: "This didn’t load",
-  linkFailed: "No app on this device can open that.",
+  linkFailed: "No app on this phone can open that.",
   notFound: "We couldn’t find that",
   today: "Today",
   tonight: "Tonight",

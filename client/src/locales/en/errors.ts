@@ -29,5 +29,5 @@ export const errors = {
   change_deadline_passed: "It’s too late to change this in the app. Please call the venue.",
   invalid_status_transition: "This booking can no longer be changed.",
   plan_overlap: "Two stops in your plan overlap. Move one to save.",
-  waitlist_limit_reached: "You’ve reached the limit for availability alerts. Remove one first.",
+  waitlist_limit_reached: "Your waiting list is full. Cancel an alert first.",
 };

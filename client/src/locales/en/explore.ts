@@ -7,6 +7,10 @@ export const explore = {
   filters: {
     resultCount_one: "{{count}} result",
     resultCount_other: "{{count}} results",
+    resultCount_event_one: "{{count}} event",
+    resultCount_event_other: "{{count}} events",
+    showResults_event_one: "Show {{count}} event",
+    showResults_event_other: "Show {{count}} events",
     showResults_one: "Show {{count}} result",
     showResults_other: "Show {{count}} results",
     clear: "Clear",

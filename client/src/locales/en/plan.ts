@@ -34,8 +34,8 @@ export const plan = {
     message: "Let us put a day together for you, or add your own stops.",
   },
   bookings: {
-    title_one: "You have a booking this day",
-    title_other: "You have {{count}} bookings this day",
+    title_one: "You have a booking on this day",
+    title_other: "You have {{count}} bookings on this day",
     addAll: "Add all",
   },
   add: {
@@ -46,7 +46,7 @@ export const plan = {
     confirm: "Add stop",
     noVenuesTitle: "No places found",
     noVenuesMessage: "Try a name, or a word such as “café” or “shop”.",
-    noEventsTitle: "No events this day",
+    noEventsTitle: "No events on this day",
     noEventsMessage: "Try another date, or add a place instead.",
   },
   time: {

@@ -30,7 +30,7 @@ export const stay = {
     apply_one: "Select {{count}} night",
     apply_other: "Select {{count}} nights",
     missingTitle: "When would you like to stay?",
-    missingMessage: "Choose your dates to see the free rooms and their prices.",
+    missingMessage: "Choose your dates to see the available rooms and their prices.",
     invalidTitle: "Check your dates",
     errors: {
       noNights: "Check-out must be at least one night after check-in.",
@@ -96,7 +96,7 @@ export const stay = {
     checkIn: "{{date}}, from {{time}}",
     checkOut: "{{date}}, by {{time}}",
     hotelConfirms:
-      "Your room is held until the hotel confirms. We’ll let you know as soon as it answers.",
+      "Your room is held until the hotel confirms. We’ll let you know as soon as they answer.",
     hotelAccepts:
       "The hotel needs to accept this change. Until it does, your stay on {{dates}} remains confirmed.",
     replacesRequest: "This replaces your earlier request.",

@@ -16,7 +16,7 @@ export const suggestions = {
   },
   results: {
     edit: "Change your choices",
-    existing: "We’ve planned around what you already have this day.",
+    existing: "We’ve planned around what you already have on this day.",
     map: "Your route",
   },
   themes: {

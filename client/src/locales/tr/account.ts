@@ -2,7 +2,7 @@ import type { account as en } from "../en/account";
 
 export const account: typeof en = {
   title: "Hesap",
-  enquiries: "Taleplerim",
+  enquiries: "Bilgi taleplerim",
   version: "Meltem · Sürüm {{version}}",
   guest: {
     title: "Meltem’e hoş geldiniz",
@@ -15,7 +15,7 @@ export const account: typeof en = {
     saved: "Profiliniz kaydedildi",
   },
   language: { title: "Dil", hint: "Uygulamada, e-postalarınızda ve bildirimlerinizde kullanılır." },
-  stepFree: { title: "Basamaksız rotalar", hint: "Merdivenlerden kaçınır" },
+  stepFree: { title: "Basamaksız rotalar", hint: "Merdivensiz yolları göster" },
   signOut: {
     action: "Çıkış yap",
     title: "Çıkış yapılsın mı?",

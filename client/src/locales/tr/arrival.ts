@@ -22,7 +22,7 @@ export const arrival: typeof en = {
     straightLine: "Kuş uçuşu {{distance}}",
     noDuration: "Oradan sürüş süresini tahmin edemiyoruz. Tam rotayı Haritalar’da görebilirsiniz.",
     arrived: "Zaten buradasınız",
-    welcome: "Hoş geldiniz! Yürürken harita size yol gösterir.",
+    welcome: "Hoş geldiniz! Marinada yolunuzu haritayla bulabilirsiniz.",
   },
   empty: {
     title: "Henüz ulaşım bilgisi yok",

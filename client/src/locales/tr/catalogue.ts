@@ -17,7 +17,7 @@ export const catalogue: typeof en = {
     cafe: "Kafe",
     shop: "Mağaza",
     family: "Aile mekânı",
-    residence: "Rezidans",
+    residence: "Konut",
     boat: "Tekne iskelesi",
     attraction: "Gezi noktası",
   },

@@ -20,7 +20,7 @@ export const common: typeof en = {
   seeAll: "Tümünü gör",
   loading: "Yükleniyor",
   loadFailed: "İçerik yüklenemedi",
-  linkFailed: "Bu cihazda bunu açabilecek bir uygulama yok.",
+  linkFailed: "Telefonunuzda bunu açabilecek bir uygulama yok.",
   notFound: "Aradığınızı bulamadık",
   today: "Bugün",
   tonight: "Bu akşam",

@@ -35,7 +35,7 @@ export const directions: typeof en = {
   detour: {
     taken: "Merdivenli yoldan {{amount}} uzun",
     offered: "Basamaksız rota +{{amount}}",
-    none: "Basamaksız rota da aynı sürede",
+    none: "Basamaksız rotanın süresi de aynı",
     notNeeded: "Bu rotada merdiven yok",
     impossible: "Basamaksız rota yok",
   },

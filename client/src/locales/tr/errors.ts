@@ -18,7 +18,7 @@ export const errors: typeof en = {
   idempotency_key_reused: "Bu talebin önceki hâli bize zaten ulaştı.",
   name_required: "Mekânın sizi karşılayabilmesi için adınızı ekleyin.",
   booking_limit_reached: "Yaklaşan rezervasyon sınırına ulaştınız. Yenisi için birini iptal edin.",
-  not_bookable: "Bunun için şu anda rezervasyon alınmıyor.",
+  not_bookable: "Şu anda rezervasyon alınmıyor.",
   booking_window_closed: "Bu saat için rezervasyon kapandı. Lütfen başka bir saat seçin.",
   invalid_stay_dates: "Bu tarihler için rezervasyon yapılamıyor. Lütfen başka tarihler seçin.",
   too_many_guests: "Kişi sayısı bu rezervasyonun sınırını aşıyor.",
@@ -29,5 +29,5 @@ export const errors: typeof en = {
   change_deadline_passed: "Uygulamadan değişiklik yapma süresi doldu. Lütfen mekânı arayın.",
   invalid_status_transition: "Bu rezervasyon artık değiştirilemiyor.",
   plan_overlap: "Planınızdaki iki durak çakışıyor. Kaydetmek için birinin saatini değiştirin.",
-  waitlist_limit_reached: "Yer bildirimi sınırına ulaştınız. Önce birini kaldırın.",
+  waitlist_limit_reached: "Bekleme listeniz doldu. Önce listeden bir kaydı çıkarın.",
 };

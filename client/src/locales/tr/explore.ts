@@ -9,6 +9,10 @@ export const explore: typeof en = {
   filters: {
     resultCount_one: "{{count}} sonuç",
     resultCount_other: "{{count}} sonuç",
+    resultCount_event_one: "{{count}} etkinlik",
+    resultCount_event_other: "{{count}} etkinlik",
+    showResults_event_one: "{{count}} etkinliği göster",
+    showResults_event_other: "{{count}} etkinliği göster",
     showResults_one: "{{count}} sonucu göster",
     showResults_other: "{{count}} sonucu göster",
     clear: "Temizle",

@@ -6,7 +6,7 @@ export const home: typeof en = {
   nextBooking: "Sıradaki rezervasyonunuz",
   showQrCode: "QR kodu göster",
   planTitle: "Gününüzü planlayın",
-  planMessage: "Atölye, yemek ve tekne; saatleri bizden",
+  planMessage: "Atölye, yemek, tekne: planı bizden",
   currentProgramme: "Bu sezon",
   nextProgramme: "Yakında",
   thisWeek: "Bu hafta",

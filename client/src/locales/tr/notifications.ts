@@ -15,7 +15,7 @@ export const notifications: typeof en = {
   },
   signedOut: {
     title: "Hiçbir şeyi kaçırmayın",
-    message: "Onaylar, hatırlatmalar ve yer açıldığında haber almak için giriş yapın.",
+    message: "Giriş yapın; onayları, hatırlatmaları ve açılan yerleri size bildirelim.",
   },
   waitlist: {
     title: "Bekleme listesi",

@@ -29,8 +29,7 @@ export const plan: typeof en = {
   },
   signedOut: {
     title: "Bütün gününüz tek yerde",
-    message:
-      "Mekânları, rezervasyonları ve etkinlikleri yürüme süreleriyle birlikte sıralamak için giriş yapın.",
+    message: "Giriş yapın; duraklarınızı yürüme süreleriyle birlikte sıralayalım.",
   },
   empty: {
     title: "Henüz bir plan yok",
@@ -68,14 +67,16 @@ export const plan: typeof en = {
     next: "Sıradaki",
     booked: "Ayırtıldı",
     notBooked: "Yer ayırtılmadı",
-    moved: "Taşındı",
+    moved: "Tarihi değişti",
     overlaps: "Çakışıyor",
     bookingCancelled: "Bu rezervasyon iptal edildi.",
     bookingDeclined: "Bu rezervasyon reddedildi.",
     sessionCancelled: "Bu seans iptal edildi.",
     movedTo: "Bu rezervasyonun yeni tarihi: {{date}}.",
-    timeFromBooking: "Bu saat rezervasyonunuzdan gelir. Taşımak için rezervasyonu değiştirin.",
-    timeFromSession: "Planınızda olması yer ayırmaz. Etkinlik sayfasından yer ayırtabilirsiniz.",
+    timeFromBooking:
+      "Bu durağın saati rezervasyonunuza bağlı. Başka bir saat için rezervasyonu değiştirin.",
+    timeFromSession:
+      "Plana eklemek rezervasyon yerine geçmez. Etkinlik sayfasından yer ayırtabilirsiniz.",
     viewBooking: "Rezervasyonu gör",
     viewDetails: "Ayrıntıları gör",
     moveEarlier: "Öne al",
@@ -100,7 +101,7 @@ export const plan: typeof en = {
   },
   overlap: {
     pair: "{{first}} ile {{second}} çakışıyor.",
-    advice: "Birini taşıyın ya da çıkarın.",
+    advice: "Birini başka saate alın ya da plandan çıkarın.",
     bookingMoved: "Bir rezervasyonun saati değişti",
     resolve: "Planımda düzenle",
   },

@@ -16,5 +16,5 @@ export const signIn: typeof en = {
   email: "E-posta",
   emailPlaceholder: "adiniz@example.com",
   emailInvalid: "adiniz@example.com gibi bir e-posta adresi girin",
-  keepBrowsing: "Gezinmeye devam et",
+  keepBrowsing: "Göz atmaya devam et",
 };

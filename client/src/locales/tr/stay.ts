@@ -37,7 +37,7 @@ export const stay: typeof en = {
     errors: {
       noNights: "Çıkış, girişten en az bir gece sonra olmalı.",
       tooManyNights: "En fazla {{maxStayNights}} gece konaklayabilirsiniz.",
-      checkInPassed: "Seçtiğiniz giriş tarihi geçmişte kaldı.",
+      checkInPassed: "Seçtiğiniz giriş tarihi geçti.",
       checkInTooFar:
         "En fazla {{maxCheckInDaysAhead}} gün sonrası için rezervasyon yapabilirsiniz.",
     },
@@ -63,7 +63,7 @@ export const stay: typeof en = {
     allHotels: "Tüm oteller",
     bookedRoom: "Mevcut odanız",
     emptyTitle: "Müsait oda yok",
-    emptyMessage: "Başka tarihler, daha kısa bir konaklama ya da daha az kişiyle deneyin.",
+    emptyMessage: "Tarihleri ya da kişi sayısını değiştirmeyi deneyin.",
     searchAllHotels: "Tüm otellerde ara",
   },
   room: {
@@ -76,8 +76,8 @@ export const stay: typeof en = {
     roomsLeft_one: "Son {{count}} oda",
     roomsLeft_other: "Son {{count}} oda",
     amenities: "Oda özellikleri",
-    checkAvailability: "Müsaitliğe bak",
-    unavailable: "Bu oda konaklamanız için müsait değil",
+    checkAvailability: "Müsaitlik sorgula",
+    unavailable: "Bu oda seçtiğiniz tarihlerde müsait değil",
     tooSmall: "Bu odada en fazla {{max}} kişi kalabilir",
   },
   compare: {

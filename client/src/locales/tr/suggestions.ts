@@ -1,7 +1,7 @@
 import type { suggestions as en } from "../en/suggestions";
 
 export const suggestions: typeof en = {
-  title: "Bize bir gün öner",
+  title: "Gün önerisi al",
   fillDay: "Günün kalanını öner",
   form: {
     headline: "Bütün gün, tek dokunuşla hazır",
@@ -55,19 +55,20 @@ export const suggestions: typeof en = {
     count_other: "{{count}} rezervasyon",
     payment: "Ön ödeme yok",
     replaceFirst: "Az önce dolan durağı değiştirin ya da çıkarın.",
-    booked: "Gününüz ayırtıldı. Biletleriniz Rezervasyonlar’da.",
+    booked: "Gününüz hazır. Biletleriniz Rezervasyon sekmesinde.",
   },
   none: {
     title: "Uygun bir gün bulamadık",
     times: "Bu saatlere bir gün sığmıyor. {{times}} arasında gelirseniz önerimiz var.",
-    timesAction: "{{times}} ile dene",
+    timesAction: "{{times}} arasını dene",
     existingItems: "Planınız ve rezervasyonlarınız bu günü dolduruyor. Önce biraz zaman açın.",
     existingItemsAction: "Planımı aç",
-    partySize: "Bu kadar kişi için yeterli yer kalmadı. Daha az kişiyle deneyin.",
-    childAges: "Bu yaşların hepsine birden uyan boş etkinlik yok. Daha az çocukla deneyin.",
+    partySize: "Grubunuz için yeterli yer kalmadı. Daha az kişiyle deneyin.",
+    childAges:
+      "Bu yaşların hepsine birden uyan bir etkinlikte yer kalmadı. Daha az çocukla deneyin.",
     stepFree:
-      "Bu tarihte basamaksız bir gün yok. Başka bir tarih deneyin ya da basamaklara izin verin.",
-    stepFreeAction: "Basamaklara izin ver",
+      "Bu tarih için basamaksız bir önerimiz yok. Başka bir tarih deneyin ya da basamaklı seçeneklere de bakın.",
+    stepFreeAction: "Tüm seçenekleri göster",
     date: "Bu tarihte size uygun boş yer yok. Başka bir tarih deneyin.",
   },
 };

@@ -18,7 +18,7 @@ export const tables: typeof en = {
     closedMeal: "{{meal}} için bu tarihte rezervasyon alınmıyor",
     nextDate: "İlk boş gün: {{date}}",
     findNextDate: "İlk boş günü bul",
-    noLaterDate: "Sonraki günlerde de masa yok. Başka bir öğün ya da daha az kişiyle deneyin.",
+    noLaterDate: "Sonraki günlerde de masa yok. Öğünü ya da kişi sayısını değiştirmeyi deneyin.",
   },
   noService: {
     title: "Burada masa rezervasyonu yok",

@@ -35,12 +35,12 @@ export const venue: typeof en = {
   activities: "Aktiviteler",
   departures: "Seferler",
   upcomingEvents: "Yaklaşan etkinlikler",
-  viewResidence: "Rezidansı incele",
+  viewResidence: "Konutu incele",
   bookRoom: "Oda ayırt",
   saved: {
     title: "Kaydedilen mekânlar",
     empty: "Henüz mekân kaydetmediniz",
-    emptyHint: "Beğendiğiniz mekânın kalbine dokunun; çevrimdışıyken de burada bulursunuz.",
+    emptyHint: "Beğendiğiniz mekânları kalp simgesine dokunarak buraya ekleyin.",
     explore: "Mekânları keşfet",
   },
 };

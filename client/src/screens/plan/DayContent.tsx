@@ -9,7 +9,10 @@ import { useUpcomingBookingsQuery } from "@/hooks/bookings";
 import type { PlanDraft } from "@/hooks/usePlanDraft";
 import { Button } from "@/ui/components/Button";
 import { EmptyState } from "@/ui/components/EmptyState";
-import { FloatingActionButton } from "@/ui/components/FloatingActionButton";
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingActionButton,
+} from "@/ui/components/FloatingActionButton";
 import { illustrations, layout, spacing } from "@/ui/tokens";
 import { AddStopSheet } from "./AddStopSheet";
 import { DayHeader } from "./DayHeader";
@@ -49,6 +52,7 @@ export function DayContent({
       title={t("plan.empty.title")}
       message={t("plan.empty.message")}
       action={{ label: t("suggestions.title"), onPress: onSuggestDay }}
+      secondaryAction={{ label: t("plan.add.title"), onPress: () => setIsAdding(true) }}
       style={styles.emptyState}
     />
   );
@@ -78,11 +82,13 @@ export function DayContent({
         footer={isEmpty ? emptyState : suggestButton}
         onOpenStop={stop => setOpenItemId(stop.item.id)}
       />
-      <FloatingActionButton
-        icon={Plus}
-        aria-label={t("plan.add.title")}
-        onPress={() => setIsAdding(true)}
-      />
+      {!isEmpty && (
+        <FloatingActionButton
+          icon={Plus}
+          aria-label={t("plan.add.title")}
+          onPress={() => setIsAdding(true)}
+        />
+      )}
       {isAdding && (
         <AddStopSheet
           date={date}
@@ -105,5 +111,6 @@ export function DayContent({
 }
 
 const styles = StyleSheet.create({
-  emptyState: { paddingVertical: spacing.sm },
+  // An empty day has no floating button to keep clear of.
+  emptyState: { paddingVertical: spacing.sm, marginBottom: -FLOATING_BUTTON_CLEARANCE },
 });

@@ -28,7 +28,7 @@ export function SaveFooter({ draft, onDiscard }: SaveFooterProps): ReactElement 
   function handleSuccess(): void {
     // A new diff against the saved day keeps only the edits made during the request.
     updateItems(latestItems => latestItems);
-    showToast({ message: t("plan.saved"), position: "top" });
+    showToast({ message: t("plan.saved") });
   }
 
   function saveDay(): void {

@@ -36,7 +36,6 @@ export function useStopActions({ savedDay: { date }, items, updateItems }: PlanD
     editDay(latestItems => removeItem(latestItems, item.id));
     showToast({
       message: t("plan.stop.removed", { name: item.title }),
-      position: "top",
       action: { label: t("plan.undo"), onPress: () => upsertStop(item) },
     });
   }

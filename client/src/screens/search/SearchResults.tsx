@@ -9,6 +9,7 @@ import { useOpenVenue } from "@/hooks/navigation";
 import { Chip } from "@/ui/components/Chip";
 import { ChipRow } from "@/ui/components/ChipRow";
 import { useBottomPadding } from "@/ui/hooks/useBottomPadding";
+import { useScreenAnnouncement } from "@/ui/hooks/useScreenAnnouncement";
 import { SearchResultRow } from "./SearchResultRow";
 
 type SearchResultsProps = { results: SearchEntry[]; onOpenResult(): void };
@@ -39,6 +40,7 @@ export function SearchResults({ results, onOpenResult }: SearchResultsProps): Re
   const activeScope = scopes.find(scope => scope === chosenScope) ?? scopes[0] ?? "all";
   const entries = filterByScope(results, activeScope);
   const bestEntry = entries[0];
+  useScreenAnnouncement(t("explore.filters.resultCount", { count: entries.length }));
 
   useEffect(() => {
     if (bestEntry) listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -17,6 +17,7 @@ import { ListRow } from "@/ui/components/ListRow";
 import { SectionHeader } from "@/ui/components/SectionHeader";
 import { TextPair } from "@/ui/components/TextPair";
 import { useBottomPadding } from "@/ui/hooks/useBottomPadding";
+import { useScreenAnnouncement } from "@/ui/hooks/useScreenAnnouncement";
 import { layout, sizes, spacing } from "@/ui/tokens";
 
 type SearchSuggestionsProps = {
@@ -86,11 +87,13 @@ export function SearchSuggestions({
 
 function NoResults({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
+  const title = t("search.noResults", { query });
+  useScreenAnnouncement(title);
 
   return (
-    <View accessible aria-live="polite" style={styles.noResults}>
+    <View accessible style={styles.noResults}>
       <IconTile icon={SearchX} color="textSecondary" size={sizes.field} />
-      <TextPair title={t("search.noResults", { query })} subtitle={t("search.noResultsHint")} />
+      <TextPair title={title} subtitle={t("search.noResultsHint")} />
     </View>
   );
 }

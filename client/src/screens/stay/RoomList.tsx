@@ -12,6 +12,7 @@ import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { Button } from "@/ui/components/Button";
 import { Footer } from "@/ui/components/Footer";
 import { useBottomPadding } from "@/ui/hooks/useBottomPadding";
+import { useScreenAnnouncement } from "@/ui/hooks/useScreenAnnouncement";
 import { showToast } from "@/ui/showToast";
 import { toggleItem } from "@/ui/toggleItem";
 import { spacing } from "@/ui/tokens";
@@ -38,6 +39,8 @@ export function RoomList({ rooms, search, bookedRoomTypeId }: RoomListProps): Re
   const items = rooms.map(room => ({ id: room.roomType.id, room }));
   // A refresh can remove a selected room type.
   const comparedIds = items.map(item => item.id).filter(id => selectedIds.includes(id));
+  const count = rooms.length;
+  useScreenAnnouncement(count > 0 ? t("stay.section.availableCount", { count }) : undefined);
 
   function toggleCompared(id: string): void {
     const nextIds = toggleItem(comparedIds, id);

@@ -1,10 +1,11 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, sizes, spacing } from "../tokens";
 import { IconButton } from "./IconButton";
+import { ScreenBackgroundContext } from "./Screen";
 import { Text } from "./Text";
 
 export type BackHeaderProps = {
@@ -28,6 +29,7 @@ export function BackHeader({
   children,
 }: BackHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isOnGreyPage = useContext(ScreenBackgroundContext) === "page" && !children;
 
   return (
     <View
@@ -38,7 +40,12 @@ export function BackHeader({
       ]}
     >
       <View style={styles.row}>
-        <IconButton icon={backIcon} aria-label={backLabel} onPress={onBack} />
+        <IconButton
+          icon={backIcon}
+          variant={isOnGreyPage ? "surface" : "field"}
+          aria-label={backLabel}
+          onPress={onBack}
+        />
         <View style={styles.titles}>
           <Text role="heading" variant="heading" numberOfLines={2}>
             {title}

@@ -13,7 +13,7 @@ type ChoiceCardProps = {
   disabled?: boolean;
   /** A badge or a caption. Repeat its text in `aria-label`. */
   trailing?: ReactNode;
-  /** A separate control at the end, which stays enabled when the choice is disabled. */
+  /** A separate control under the choice, which stays enabled when the choice is disabled. */
   action?: ReactNode;
   "aria-label"?: string;
 };
@@ -54,7 +54,6 @@ export function ChoiceCard({
 const styles = StyleSheet.create({
   // Border and padding add up to 2 in both states, so selecting doesn't move the content.
   card: {
-    flexDirection: "row",
     padding: 1,
     borderWidth: 1,
     borderColor: colors.border,
@@ -69,11 +68,10 @@ const styles = StyleSheet.create({
   },
   choice: {
     ...layout.wrap,
-    flex: 1,
     alignContent: "center",
     minHeight: 56,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  action: { maxWidth: "45%", justifyContent: "center", paddingRight: spacing.md },
+  action: { marginHorizontal: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
 });

@@ -1,6 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
 import { type ColorName, radii, spacing } from "../tokens";
 import { type Action, Button } from "./Button";
 import { IconTile } from "./IconTile";
@@ -19,8 +25,10 @@ type EmptyStateProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-const ICON_TILE_SIZE = 72;
-const PICTURE_WIDTH = 176;
+const REGULAR_METRICS = { pictureWidth: 176, iconTileSize: 72, paddingVertical: spacing.xl };
+const COMPACT_METRICS = { pictureWidth: 104, iconTileSize: 56, paddingVertical: spacing.sm };
+/** Points. In a shorter window, the regular picture would push the button out of view. */
+const REGULAR_MIN_WINDOW_HEIGHT = 760;
 
 export function EmptyState({
   title,
@@ -32,10 +40,19 @@ export function EmptyState({
   secondaryAction,
   style,
 }: EmptyStateProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const { pictureWidth, iconTileSize, paddingVertical } =
+    height / fontScale >= REGULAR_MIN_WINDOW_HEIGHT ? REGULAR_METRICS : COMPACT_METRICS;
+  const archStyle = {
+    width: pictureWidth,
+    borderTopLeftRadius: pictureWidth / 2,
+    borderTopRightRadius: pictureWidth / 2,
+  };
+
   return (
-    <View style={[styles.container, style]}>
-      {picture !== undefined && <Picture source={picture} style={styles.picture} />}
-      {icon && <IconTile icon={icon} color={iconColor} size={ICON_TILE_SIZE} />}
+    <View style={[styles.container, { paddingVertical }, style]}>
+      {picture !== undefined && <Picture source={picture} style={[styles.picture, archStyle]} />}
+      {icon && <IconTile icon={icon} color={iconColor} size={iconTileSize} />}
       <View style={styles.text}>
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -60,15 +77,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.lg,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
   },
-  picture: {
-    width: PICTURE_WIDTH,
-    height: 168,
-    borderRadius: radii.card,
-    borderTopLeftRadius: PICTURE_WIDTH / 2,
-    borderTopRightRadius: PICTURE_WIDTH / 2,
-  },
+  picture: { aspectRatio: 1.05, borderRadius: radii.card },
   text: { maxWidth: 300, gap: spacing.xs },
   actions: { minWidth: 200, maxWidth: "100%", gap: spacing.xs, marginTop: spacing.xs },
 });

@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { FadeIn, FadeOut, SlideOutDown } from "react-native-reanimated";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
 import { useAndroidBackButton } from "../hooks/useAndroidBackButton";
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import { applyOpacity, colors, layout, spacing } from "../tokens";
@@ -48,6 +49,8 @@ export function SheetDialog({
   useAndroidBackButton(onClose);
   useHideAppFromScreenReaders();
   useAnnouncement(title);
+  // A toast from the screen behind would cover the top of a tall sheet.
+  useEffect(() => Toast.hide(), []);
 
   return (
     <>

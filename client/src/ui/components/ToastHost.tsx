@@ -9,8 +9,8 @@ import { shadows, spacing } from "../tokens";
 import { Banner } from "./Banner";
 import type { Action } from "./Button";
 
-/** Points that keep a toast above the tab bar or a footer. */
-const BOTTOM_BAR_CLEARANCE = 88;
+/** Points. Under the header, a toast covers no back button, footer, floating button or keyboard. */
+const HEADER_CLEARANCE = 60;
 
 function renderToast(
   icon: LucideIcon,
@@ -34,14 +34,7 @@ const toastConfig: ToastConfig = {
 /** Displays the toasts of `showToast`. Render it once, as the last child of the app. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return (
-    <Toast
-      config={toastConfig}
-      topOffset={insets.top + spacing.xs}
-      bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
-      keyboardOffset={BOTTOM_BAR_CLEARANCE}
-    />
-  );
+  return <Toast config={toastConfig} position="top" topOffset={insets.top + HEADER_CLEARANCE} />;
 }
 
 const styles = StyleSheet.create({

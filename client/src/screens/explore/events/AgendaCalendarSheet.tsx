@@ -48,6 +48,7 @@ export function AgendaCalendarSheet({
       visible
       title={t("events.agenda.chooseDates")}
       resultCount={resultCount}
+      resultKind="event"
       onClear={() => onChange({})}
       onClose={onClose}
     >

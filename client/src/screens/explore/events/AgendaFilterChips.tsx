@@ -58,6 +58,7 @@ export function AgendaFilterChips({
         options={categoryOptions}
         values={categories}
         resultCount={resultCount}
+        resultKind="event"
         onChange={values => onChange({ categories: values })}
       />
       <Chip

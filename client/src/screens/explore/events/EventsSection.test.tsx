@@ -26,7 +26,7 @@ async function renderSection() {
     path,
     state: { venues: [venue], events: [yoga, film, jazz], programmes: [programme], eventSessions },
   });
-  await screen.findByText("4 results");
+  await screen.findByText("3 events");
   return app;
 }
 
@@ -52,7 +52,7 @@ test.each([
 
   await toggleCheckbox(shortcut);
 
-  expect(await screen.findByText("1 result")).toBeOnTheScreen();
+  expect(await screen.findByText("1 event")).toBeOnTheScreen();
   expect(listTitles()).toEqual([expectedTitle]);
 });
 
@@ -70,7 +70,7 @@ test("a range in the calendar includes both of its ends", async () => {
   await pressButton("Calendar");
   await pressButton(/^12 June 2027/);
   await pressButton(/^15 June 2027/);
-  await pressButton("Show 2 results");
+  await pressButton("Show 2 events");
 
   await waitFor(() => expect(listTitles()).toEqual(["Film", "Yoga"]));
 });
@@ -80,7 +80,7 @@ test("filters by category", async () => {
 
   await pressButton("Category");
   await toggleCheckbox("Cinema");
-  await pressButton("Show 2 results");
+  await pressButton("Show 1 event");
 
   await waitFor(() => expect(listTitles()).toEqual(["Film", "Film"]));
 });
@@ -92,7 +92,7 @@ test("an empty result can be reset", async () => {
 
   await pressButton("Reset filters");
 
-  expect(await screen.findByText("4 results")).toBeOnTheScreen();
+  expect(await screen.findByText("3 events")).toBeOnTheScreen();
 });
 
 test("an event opens with that day's session selected", async () => {
@@ -127,7 +127,7 @@ test("offline, the agenda shows without any capacity", async () => {
 
   await restartApp({ network: "offline" });
 
-  expect(await screen.findByText("4 results")).toBeOnTheScreen();
+  expect(await screen.findByText("3 events")).toBeOnTheScreen();
   expect(screen.getByText(/^You’re offline/)).toBeOnTheScreen();
   expect(screen.queryByText("Sold out")).not.toBeOnTheScreen();
 });

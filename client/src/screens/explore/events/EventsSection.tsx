@@ -52,7 +52,7 @@ export function EventsSection(): ReactElement {
           renderCard={programme => <ProgrammeCard programme={programme} style={styles.programme} />}
         />
       )}
-      <ResultCount count={resultCount} onReset={resetFilters} />
+      <ResultCount count={resultCount} resultKind="event" onReset={resetFilters} />
     </View>
   );
 

@@ -18,7 +18,7 @@ export interface Agenda {
   /** The dates that the filters select. */
   span: DateSpan | undefined;
   items: AgendaItem[];
-  /** An event counts once for each day on which it is listed. */
+  /** An event counts once, on however many days it is listed. */
   resultCount: number;
   /** The days with an event in the selected categories, inside `span` or not. */
   markedDates: IsoDate[];
@@ -37,10 +37,11 @@ export function useAgenda({ dates, categories }: AgendaFilters, today: IsoDate):
     const listings = filterByCategory(allListings, categories);
     const programmes = allProgrammes?.filter(programme => programme.endDate >= today) ?? [];
     const items = createAgenda(listings, programmes, span);
+    const eventIds = items.flatMap(item => (item.type === "event" ? [item.listing.event.id] : []));
     return {
       items,
       programmes,
-      resultCount: items.filter(item => item.type === "event").length,
+      resultCount: new Set(eventIds).size,
       markedDates: listSessionDates(listings.flatMap(listing => listing.sessions)),
     };
   }, [allListings, allProgrammes, categories, span, today]);
