@@ -1,0 +1,10 @@
+import { defineConfig } from "@playwright/test";
+import baseConfig from "../playwright.config";
+
+export default defineConfig(baseConfig, {
+  testDir: ".",
+  outputDir: "output/failures",
+  globalSetup: "./demo/globalSetup.ts",
+  // One test takes all the screenshots of a screen, to load the app only once.
+  timeout: 600_000,
+});

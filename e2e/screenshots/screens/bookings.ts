@@ -1,0 +1,71 @@
+import { failRequests, press, scrollPages } from "../support/actions";
+import type { Translations } from "../support/translations";
+import type { Scenario } from "./Scenario";
+
+const TABLE_PATH = "/venues/{İskele Balık}/table?date=2027-06-15&meal=dinner&partySize=4";
+
+export function listBookingScenarios({ bookings, common, stay }: Translations): Scenario[] {
+  return [
+    {
+      name: "table",
+      path: TABLE_PATH,
+      networkStates: true,
+      largeText: true,
+      states: {
+        "calendar-sheet": [press(bookings.datePicker.calendar)],
+        selected: [press(common.close, "19:30")],
+        conflict: [failRequests("bookings", "capacity_unavailable"), press(common.confirm)],
+      },
+    },
+    {
+      name: "table-first-booking",
+      path: TABLE_PATH,
+      account: "newcomer",
+      states: { "name-sheet": [press("19:30", common.confirm)] },
+    },
+    { name: "table-empty", path: "/venues/{Günbatımı}/table?meal=dinner&partySize=20" },
+    {
+      name: "bookings",
+      path: "/bookings",
+      networkStates: true,
+      largeText: true,
+      states: { past: [press(bookings.list.scopes.past)] },
+    },
+    {
+      name: "bookings-empty",
+      path: "/bookings",
+      account: "newcomer",
+      states: { past: [press(bookings.list.scopes.past)] },
+    },
+    { name: "bookings-signed-out", path: "/bookings", account: "guest", largeText: true },
+    {
+      name: "ticket",
+      path: "/bookings/{dinner}",
+      networkStates: true,
+      largeText: true,
+      states: {
+        details: [scrollPages(1)],
+        "note-sheet": [press(bookings.note.title)],
+        "cancel-sheet": [press(common.close, bookings.detail.cancel)],
+      },
+    },
+    {
+      name: "ticket-late",
+      path: "/bookings/{lunch}",
+      states: { "call-sheet": [press(bookings.detail.cancel)] },
+    },
+    {
+      name: "ticket-boat",
+      path: "/bookings/{boat}",
+      states: { toast: [press(bookings.detail.calendar)] },
+    },
+    { name: "ticket-pending", path: "/bookings/{pending-stay}" },
+    { name: "ticket-declined", path: "/bookings/{declined-stay}" },
+    {
+      name: "ticket-change-request",
+      path: "/bookings/{confirmed-stay}",
+      states: { "withdraw-sheet": [press(stay.changeRequest.withdraw)] },
+    },
+    { name: "ticket-signed-out", path: "/bookings/{dinner}", account: "guest" },
+  ];
+}

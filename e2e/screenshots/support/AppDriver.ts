@@ -1,0 +1,59 @@
+import { expect, type Locator, type Page, type Route } from "@playwright/test";
+import { listAccessibilityViolations, locateControls, locateReachable } from "./accessibility";
+import type { PageRecorder } from "./PageRecorder";
+
+const PROBLEM_STATUSES = { internal_error: 500, capacity_unavailable: 409 };
+
+export type ProblemCode = keyof typeof PROBLEM_STATUSES;
+
+/** Matches a text that starts with `template`, a translation in which `{{…}}` is a wildcard. */
+export function createTextPattern(template: string): RegExp {
+  const literals = template.split(/\{\{\w+\}\}/).map(part => part.replace(/[.?()+]/g, "\\$&"));
+  return new RegExp(`^${literals.join(".+")}($|[,:])`);
+}
+
+/** Operates the app's preview, and the network between it and the API. */
+export class AppDriver {
+  private readonly blockedRoutes: Route[] = [];
+
+  constructor(
+    readonly page: Page,
+    readonly recorder: PageRecorder,
+    private readonly apiUrl: string,
+  ) {}
+
+  locateControl(label: string): Locator {
+    return this.page.getByLabel(createTextPattern(label)).and(locateControls(this.page)).first();
+  }
+
+  /** Leaves API requests unanswered until `failRequests` is called. */
+  async blockRequests(): Promise<void> {
+    await this.page.route(`${this.apiUrl}/**`, route => {
+      this.blockedRoutes.push(route);
+      this.recorder.ignoreRequest(route.request());
+    });
+  }
+
+  /** `pathGlob` has no leading slash. */
+  async failRequests(pathGlob: string, code: ProblemCode): Promise<void> {
+    const status = PROBLEM_STATUSES[code];
+    const json = { type: "about:blank", title: code, detail: code, status, code };
+    await this.page.route(`${this.apiUrl}/${pathGlob}`, route => route.fulfill({ status, json }));
+    await Promise.all(this.blockedRoutes.splice(0).map(route => route.fulfill({ status, json })));
+  }
+
+  /** Takes a screenshot, and checks that what it shows is accessible. */
+  async captureState(name: string): Promise<void> {
+    await this.recorder.takeScreenshot(name);
+    const violations = await listAccessibilityViolations(this.page);
+    expect.soft(violations, `accessibility of ${name}`).toEqual([]);
+    expect.soft(await this.listUnannouncedAlerts(), `unannounced alerts of ${name}`).toEqual([]);
+  }
+
+  /** A phone's screen reader reads an alert by itself only if the app announces it. */
+  private async listUnannouncedAlerts(): Promise<string[]> {
+    const alerts = await locateReachable(this.page, "[role=alert], [role=status]").allInnerTexts();
+    const announcedText = this.recorder.announcements.join("\n");
+    return alerts.flatMap(text => text.split("\n")).filter(line => !announcedText.includes(line));
+  }
+}

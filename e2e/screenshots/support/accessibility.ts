@@ -1,0 +1,49 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import type { Locator, Page } from "@playwright/test";
+
+const MIN_TARGET_POINTS = 44;
+/** Screens below the current one, and the screen behind a sheet. */
+const HIDDEN_SELECTOR = '[aria-hidden="true"]';
+// react-native-web gives every pressable a tabindex.
+const CONTROL_SELECTOR = "[tabindex], button, a[href], input, textarea";
+
+/** The matches of `selector` that a screen reader can reach. */
+export function locateReachable(page: Page, selector: string): Locator {
+  return page.locator(`:is(${selector}):not(${HIDDEN_SELECTOR}, ${HIDDEN_SELECTOR} *):visible`);
+}
+
+export function locateControls(page: Page): Locator {
+  return locateReachable(page, CONTROL_SELECTOR);
+}
+
+function listControlViolations(page: Page): Promise<string[]> {
+  return locateControls(page).evaluateAll((controls: HTMLElement[], minSize) => {
+    const violations: string[] = [];
+    for (const control of controls) {
+      const name = control.ariaLabel || control.textContent;
+      const subject = name || control.outerHTML;
+      const { offsetWidth: width, offsetHeight: height } = control;
+      if (!name) violations.push(`No name: ${subject}`);
+      if (control.matches("div:not([role])")) violations.push(`No role: ${subject}`);
+      if (Math.min(width, height) < minSize) violations.push(`${width}×${height}: ${subject}`);
+    }
+    return violations;
+  }, MIN_TARGET_POINTS);
+}
+
+async function listContrastViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ runOnly: ["color-contrast"], resultTypes: ["violations"], selectors: false })
+    .exclude(HIDDEN_SELECTOR)
+    // The default mode opens a second page for each run, which only frames need.
+    .setLegacyMode()
+    .analyze();
+  return violations.flatMap(({ nodes }) =>
+    nodes.map(node => `${node.failureSummary} ${node.html}`),
+  );
+}
+
+/** Checks each control's role, name and target size, and each text's contrast. */
+export async function listAccessibilityViolations(page: Page): Promise<string[]> {
+  return [...(await listControlViolations(page)), ...(await listContrastViolations(page))];
+}
