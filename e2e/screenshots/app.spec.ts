@@ -1,4 +1,4 @@
-import { type Page, test } from "@playwright/test";
+import { type Page, test as baseTest } from "@playwright/test";
 import { configurePreview } from "../support/preview";
 import { NOW, readDemo, resolveIds } from "./demo/demo";
 import { listAccountScenarios } from "./screens/account";
@@ -15,6 +15,22 @@ import { PageRecorder } from "./support/PageRecorder";
 import { LARGE_TEXT_PHONE, PHONES, type Phone } from "./support/phones";
 import { loadTranslations } from "./support/translations";
 
+// A worker keeps one page, so that Chromium compiles the app's bundle only once.
+const test = baseTest.extend<object, { appPage: Page }>({
+  appPage: [
+    async ({ browser }, use) => {
+      const context = await browser.newContext({ reducedMotion: "reduce" });
+      await configurePreview(context, readDemo());
+      await context.clock.setSystemTime(NOW);
+      // On a slow machine, the app's request timeout would end a loading state before its capture.
+      await context.addInitScript(() => Reflect.deleteProperty(XMLHttpRequest.prototype, "timeout"));
+      await use(await context.newPage());
+      await context.close();
+    },
+    { scope: "worker" },
+  ],
+});
+
 function listScenarios({ language, fontScale }: Phone): Scenario[] {
   const text = loadTranslations(language);
   const scenarios = [
@@ -29,24 +45,24 @@ function listScenarios({ language, fontScale }: Phone): Scenario[] {
   return scenarios.filter(scenario => fontScale === 1 || scenario.largeText);
 }
 
-/** Writes the storage that the app reads at launch, and returns the scenario's URL. */
+/** Replaces the storage that the app reads at launch, and returns the scenario's URL. */
 async function prepareLaunch(page: Page, phone: Phone, scenario: Scenario): Promise<string> {
   const { previewUrl, apiUrl, catalogueIds, visitors, newcomerToken } = readDemo();
   const visitor = visitors[phone.language];
   const ids = { ...catalogueIds, ...visitor.bookingIds };
   const tokens = { visitor: visitor.token, newcomer: newcomerToken, guest: undefined };
   const sessionToken = tokens[scenario.account ?? "visitor"];
-  const storage: Record<string, string> = { fontScale: String(phone.fontScale) };
-  for (const [name, value] of Object.entries(scenario.preferences ?? {})) {
+  const storage: Record<string, string> = { apiUrl, fontScale: String(phone.fontScale) };
+  if (sessionToken) storage.sessionToken = sessionToken;
+  for (const [name, value] of Object.entries({ locale: phone.language, ...scenario.preferences })) {
     storage[`preference-${name}`] = resolveIds(JSON.stringify(value), ids);
   }
 
-  await configurePreview(page.context(), { previewUrl, apiUrl, sessionToken });
-  await page.clock.setSystemTime(NOW);
-  await page.addInitScript(items => {
+  // A document of the same origin, in which the previous launch no longer writes its cache.
+  await page.goto(`${previewUrl}/metadata.json`);
+  await page.evaluate(items => {
+    localStorage.clear();
     Object.assign(localStorage, items);
-    // On a slow machine, the app's request timeout would end a loading state before its capture.
-    Reflect.deleteProperty(XMLHttpRequest.prototype, "timeout");
   }, storage);
   return previewUrl + resolveIds(scenario.path, ids);
 }
@@ -75,15 +91,16 @@ async function captureNetworkStates(app: AppDriver, url: string): Promise<void> 
   await app.recorder.waitUntilIdle();
 }
 
+test.afterEach(({ appPage }) => appPage.unrouteAll());
+
 for (const phone of [...PHONES, LARGE_TEXT_PHONE]) {
   test.describe(phone.name, () => {
-    test.use({ viewport: phone.viewport, locale: phone.language });
-
     for (const scenario of listScenarios(phone)) {
-      test(scenario.name, async ({ page }) => {
+      test(scenario.name, async ({ appPage: page }) => {
+        await page.setViewportSize(phone.viewport);
+        const url = await prepareLaunch(page, phone, scenario);
         const recorder = new PageRecorder(page, `${phone.name}/${scenario.name}`);
         const app = new AppDriver(page, recorder, readDemo().apiUrl);
-        const url = await prepareLaunch(page, phone, scenario);
 
         if (scenario.networkStates && phone.fontScale === 1) {
           await captureNetworkStates(app, url);
