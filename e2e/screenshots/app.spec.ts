@@ -1,4 +1,4 @@
-import { type Page, test as baseTest } from "@playwright/test";
+import { test as baseTest, type Page } from "@playwright/test";
 import { configurePreview } from "../support/preview";
 import { NOW, readDemo, resolveIds } from "./demo/demo";
 import { listAccountScenarios } from "./screens/account";
@@ -23,7 +23,9 @@ const test = baseTest.extend<object, { appPage: Page }>({
       await configurePreview(context, readDemo());
       await context.clock.setSystemTime(NOW);
       // On a slow machine, the app's request timeout would end a loading state before its capture.
-      await context.addInitScript(() => Reflect.deleteProperty(XMLHttpRequest.prototype, "timeout"));
+      await context.addInitScript(() =>
+        Reflect.deleteProperty(XMLHttpRequest.prototype, "timeout"),
+      );
       await use(await context.newPage());
       await context.close();
     },

@@ -19,7 +19,7 @@ export function listStayScenarios({ common, living, stay }: Translations): Scena
       largeText: true,
       states: {
         "guests-sheet": [press(stay.guests.label)],
-        "dates-sheet": [press(common.close, stay.dates.label, "21 {{month}}", "23 {{month}}")],
+        "dates-sheet": [press(common.close, stay.dates.choose, "21 {{month}}", "23 {{month}}")],
         available: [press(stay.dates.apply_other)],
       },
     },

@@ -25,6 +25,8 @@ function listControlViolations(page: Page): Promise<string[]> {
       const { offsetWidth: width, offsetHeight: height } = control;
       if (!name) violations.push(`No name: ${subject}`);
       if (control.matches("div:not([role])")) violations.push(`No role: ${subject}`);
+      // WCAG exempts a link inside a sentence from the minimum size.
+      if (getComputedStyle(control).display === "inline") continue;
       if (Math.min(width, height) < minSize) violations.push(`${width}×${height}: ${subject}`);
     }
     return violations;
