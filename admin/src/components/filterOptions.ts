@@ -1,7 +1,7 @@
-import type { ComboboxParsedItem } from "@mantine/core";
+import { type ComboboxParsedItem, isOptionsGroup } from "@mantine/core";
 import { matchesSearch } from "@/domain/search";
 
-/** The `filter` of a searchable select without groups. Mantine's own misses "İskele" for "isk". */
+/** The `filter` of a searchable select. Mantine's own misses "İskele" for "isk". */
 export function filterOptions({
   options,
   search,
@@ -9,5 +9,9 @@ export function filterOptions({
   options: ComboboxParsedItem[];
   search: string;
 }): ComboboxParsedItem[] {
-  return options.filter(option => "label" in option && matchesSearch(option.label, search));
+  return options.flatMap((option): ComboboxParsedItem[] => {
+    if (!isOptionsGroup(option)) return matchesSearch(option.label, search) ? [option] : [];
+    const items = option.items.filter(item => matchesSearch(item.label, search));
+    return items.length > 0 ? [{ ...option, items }] : [];
+  });
 }
