@@ -3,12 +3,18 @@ import { areUnique } from "../common/are-unique.js";
 import { weekdaySchema } from "../common/date-range.js";
 import { createLocalizedTextSchema, dateSchema, timeSchema } from "../common/field.schemas.js";
 import type { OpeningHour } from "../database/schema/venues.js";
-import { findOverlappingIndexes, hasValidDuration } from "./opening-hours.js";
+import {
+  findOverlappingIndexes,
+  hasValidDuration,
+  type OpeningSchedule,
+  overlapsAdjacentDate,
+} from "./opening-hours.js";
 
 const MAX_DATED_PERIOD_COUNT = 6;
 const MAX_WEEKLY_PERIOD_COUNT = 42;
 const MAX_EXCEPTION_COUNT = 366;
 const MAX_LABEL_LENGTH = 80;
+const OVERLAP_MESSAGE = "must not overlap another period";
 
 export const openingPeriodSchema = z
   .object({ opens: timeSchema, closes: timeSchema, closesNextDay: z.boolean() })
@@ -38,10 +44,30 @@ const editableExceptionSchema = z.object({
 export const editableExceptionsSchema = z
   .array(editableExceptionSchema)
   .max(MAX_EXCEPTION_COUNT)
-  .refine(exceptions => areUnique(exceptions.map(({ date }) => date)), "each date must be unique")
-  .overwrite(exceptions =>
-    exceptions.toSorted((first, second) => first.date.localeCompare(second.date)),
-  );
+  .refine(exceptions => areUnique(exceptions.map(({ date }) => date)), "each date must be unique");
+
+/** Add further fields with `safeExtend`, which keeps the checks. */
+export const editableScheduleSchema = z
+  .object({ openingHours: editableHoursSchema, openingExceptions: editableExceptionsSchema })
+  .superRefine(validateAdjacentDates, { when: ({ issues }) => issues.length === 0 })
+  // Sorted last, so that the path of an issue has the index that the request had.
+  .overwrite(schedule => ({
+    ...schedule,
+    openingExceptions: schedule.openingExceptions.toSorted((first, second) =>
+      first.date.localeCompare(second.date),
+    ),
+  }));
+
+function validateAdjacentDates(schedule: OpeningSchedule, context: z.RefinementCtx): void {
+  for (const [exceptionIndex, { date, periods }] of schedule.openingExceptions.entries()) {
+    for (const [periodIndex, period] of periods.entries()) {
+      if (overlapsAdjacentDate(schedule, date, period)) {
+        const path = ["openingExceptions", exceptionIndex, "periods", periodIndex];
+        context.addIssue({ code: "custom", path, message: OVERLAP_MESSAGE });
+      }
+    }
+  }
+}
 
 function validatePeriods(hours: OpeningHour[], context: z.RefinementCtx): void {
   for (const [index, hour] of hours.entries()) {
@@ -51,6 +77,6 @@ function validatePeriods(hours: OpeningHour[], context: z.RefinementCtx): void {
     }
   }
   for (const index of findOverlappingIndexes(hours)) {
-    context.addIssue({ code: "custom", path: [index], message: "must not overlap another period" });
+    context.addIssue({ code: "custom", path: [index], message: OVERLAP_MESSAGE });
   }
 }

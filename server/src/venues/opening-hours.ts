@@ -1,7 +1,10 @@
 import { minutesInDay, minutesInHour } from "date-fns/constants";
-import type { OpeningHour, OpeningPeriod } from "../database/schema/venues.js";
+import { addDaysToDate, getWeekday } from "../common/istanbul-time.js";
+import type { OpeningHour, OpeningPeriod, VenueRow } from "../database/schema/venues.js";
 
 const MINUTES_PER_WEEK = 7 * minutesInDay;
+
+export type OpeningSchedule = Pick<VenueRow, "openingHours" | "openingExceptions">;
 
 /** Whether `period` lasts from 1 minute to 24 hours. */
 export function hasValidDuration({ opens, closes, closesNextDay }: OpeningPeriod): boolean {
@@ -13,6 +16,29 @@ export function findOverlappingIndexes(hours: OpeningHour[]): number[] {
   return hours.flatMap((hour, index) =>
     hours.some(other => other !== hour && opensDuring(hour, other)) ? [index] : [],
   );
+}
+
+/** Whether `period`, which starts on `date`, overlaps a period of the previous or the next date. */
+export function overlapsAdjacentDate(
+  schedule: OpeningSchedule,
+  date: string,
+  period: OpeningPeriod,
+): boolean {
+  const hour = { ...period, weekday: getWeekday(date) };
+  const previousHours = listDateHours(schedule, addDaysToDate(date, -1));
+  const nextHours = listDateHours(schedule, addDaysToDate(date, 1));
+  return (
+    previousHours.some(previous => opensDuring(hour, previous)) ||
+    nextHours.some(next => opensDuring(next, hour))
+  );
+}
+
+function listDateHours(schedule: OpeningSchedule, date: string): OpeningHour[] {
+  const weekday = getWeekday(date);
+  const exception = schedule.openingExceptions.find(entry => entry.date === date);
+  return exception
+    ? exception.periods.map(period => ({ ...period, weekday }))
+    : schedule.openingHours.filter(hour => hour.weekday === weekday);
 }
 
 function opensDuring(hour: OpeningHour, other: OpeningHour): boolean {

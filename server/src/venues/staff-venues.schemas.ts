@@ -13,7 +13,7 @@ import { timeSchema, versionSchema } from "../common/field.schemas.js";
 import type { VenueRow } from "../database/schema/venues.js";
 import { photoIdsSchema, staffPhotoSchema } from "../photos/photos.schemas.js";
 import { editableLocationFields } from "./location.schemas.js";
-import { editableExceptionsSchema, editableHoursSchema } from "./opening-hours.schemas.js";
+import { editableScheduleSchema } from "./opening-hours.schemas.js";
 import {
   cuisineSchema,
   venueCategorySchema,
@@ -50,13 +50,11 @@ const editableFields = {
     })
     .nullable(),
   ...contactFields,
-  openingHours: editableHoursSchema,
-  openingExceptions: editableExceptionsSchema,
   ...editableLocationFields,
 };
 
-export const createVenueRequestSchema = z
-  .object({ ...editableFields, photoIds: photoIdsSchema })
+export const createVenueRequestSchema = editableScheduleSchema
+  .safeExtend({ ...editableFields, photoIds: photoIdsSchema })
   .check(ageOrderCheck)
   .refine(({ type, bookable }) => !bookable || BOOKABLE_TYPES.includes(type), {
     path: ["bookable"],
@@ -76,6 +74,7 @@ export const staffVenueSchema = z
   .object({
     id: z.string(),
     ...editableFields,
+    ...editableScheduleSchema.shape,
     phone: z.string(),
     photos: z.array(staffPhotoSchema),
     hasInventory: z.boolean().describe("Whether it has room types or a table schedule"),

@@ -3,6 +3,7 @@ import type { z } from "zod";
 import {
   editableExceptionsSchema,
   editableHoursSchema,
+  editableScheduleSchema,
 } from "../../src/venues/opening-hours.schemas.js";
 import { TEXT } from "../support/content-requests.js";
 
@@ -59,7 +60,12 @@ describe("opening exceptions", () => {
   it("sorts them by date", () => {
     const exceptions = [createException("2027-10-29"), createException("2027-08-30")];
 
-    expect(editableExceptionsSchema.parse(exceptions)).toEqual(exceptions.toReversed());
+    const schedule = editableScheduleSchema.parse({
+      openingHours: [],
+      openingExceptions: exceptions,
+    });
+
+    expect(schedule.openingExceptions).toEqual(exceptions.toReversed());
   });
 
   it("refuses two on one date", () => {
@@ -80,5 +86,50 @@ describe("opening exceptions", () => {
     expect(
       listErrorPaths(editableExceptionsSchema, [createException("2027-10-29", periods)]),
     ).toEqual(["0.periods.1"]);
+  });
+});
+
+describe("an exception on Friday 29 October", () => {
+  const friday = createException("2027-10-29", [createHour(5, "01:00", "01:00")]);
+
+  it.each([
+    ["Thursday's night", createHour(4, "18:00", "01:01")],
+    ["Saturday's morning", createHour(6, "00:59", "10:00")],
+  ])("may not overlap %s", (_name, hour) => {
+    const schedule = { openingHours: [hour], openingExceptions: [friday] };
+
+    expect(listErrorPaths(editableScheduleSchema, schedule)).toEqual([
+      "openingExceptions.0.periods.0",
+    ]);
+  });
+
+  it("may adjoin the hours of both days", () => {
+    const openingHours = [createHour(4, "18:00", "01:00"), createHour(6, "01:00", "10:00")];
+
+    expect(
+      listErrorPaths(editableScheduleSchema, { openingHours, openingExceptions: [friday] }),
+    ).toEqual([]);
+  });
+
+  it("ignores weekly hours that another exception replaces", () => {
+    const openingHours = [createHour(4, "18:00", "03:00")];
+    const openingExceptions = [friday, createException("2027-10-28")];
+
+    expect(listErrorPaths(editableScheduleSchema, { openingHours, openingExceptions })).toEqual([]);
+  });
+
+  it("is reported at its index in the request", () => {
+    const openingHours = [createHour(4, "18:00", "03:00")];
+    const openingExceptions = [friday, createException("2027-08-30")];
+
+    expect(listErrorPaths(editableScheduleSchema, { openingHours, openingExceptions })).toEqual([
+      "openingExceptions.0.periods.0",
+    ]);
+  });
+
+  it("reports only its date when that is invalid", () => {
+    const schedule = { openingHours: [], openingExceptions: [{ ...friday, date: "2027-13-45" }] };
+
+    expect(listErrorPaths(editableScheduleSchema, schedule)).toEqual(["openingExceptions.0.date"]);
   });
 });
