@@ -8,7 +8,9 @@ import {
   gte,
   inArray,
   isNull,
+  lt,
   min,
+  notExists,
   or,
   type SQL,
   sql,
@@ -141,6 +143,17 @@ export class TableSlotsRepository {
       .where(inArray(tableSlots.id, slotIds))
       .orderBy(tableSlots.id)
       .for("no key update");
+  }
+
+  /** A booking of any status keeps its slot. */
+  async deleteUnbookedSlots(executor: Executor, beforeDate: string): Promise<void> {
+    const slotBookings = executor
+      .select({ id: bookings.id })
+      .from(bookings)
+      .where(eq(bookings.tableSlotId, tableSlots.id));
+    await executor
+      .delete(tableSlots)
+      .where(and(lt(tableSlots.date, beforeDate), notExists(slotBookings)));
   }
 
   /** A stored slot keeps its booked count, and enough capacity for it. */

@@ -1,4 +1,5 @@
 import { Inject, Injectable, type OnModuleInit } from "@nestjs/common";
+import { addDaysToDate, toIstanbulDate } from "../common/istanbul-time.js";
 import type { Database, Executor } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
 import { JobWorker } from "../jobs/job-worker.js";
@@ -21,6 +22,8 @@ import type {
 
 /** 21:00 UTC is midnight in Istanbul, when one more date becomes bookable. */
 const GENERATION_CRON_EXPRESSION = "0 21 * * *";
+/** Until then, staff see a past day with its empty slots too. */
+const PAST_SLOT_RETENTION_DAYS = 30;
 
 /** The capacity of a booking that is being changed, which counts as free. */
 interface HeldSlot {
@@ -41,6 +44,9 @@ export class TableSlotsService implements OnModuleInit {
     this.jobWorker.registerSchedule("generate_table_slots", GENERATION_CRON_EXPRESSION, () =>
       this.generateSlots(),
     );
+    this.jobWorker.registerSchedule("purge_past_table_slots", "47 1 * * *", () =>
+      this.purgePastSlots(new Date()),
+    );
   }
 
   /** The slots that the party can book, in order of start. */
@@ -48,12 +54,8 @@ export class TableSlotsService implements OnModuleInit {
     return this.slotsRepository.listFreeSlots(toFilter(query, heldSlot));
   }
 
-  async findNextAvailableDate(
-    query: TableSlotsQuery,
-    heldSlot?: HeldSlot,
-  ): Promise<NextAvailableDate> {
-    const filter = toFilter(query, heldSlot);
-    return { date: await this.slotsRepository.findNextFreeDate(filter) };
+  async findNextAvailableDate(query: TableSlotsQuery): Promise<NextAvailableDate> {
+    return { date: await this.slotsRepository.findNextFreeDate(toFilter(query)) };
   }
 
   /** Tells a full meal, which has a waitlist, from one that is over or not served that day. */
@@ -99,11 +101,16 @@ export class TableSlotsService implements OnModuleInit {
     );
     return changes.map(change => ({ ...change, bookedCount: bookedCounts.get(change.id) ?? 0 }));
   }
+
+  private purgePastSlots(now: Date): Promise<void> {
+    const firstKeptDate = addDaysToDate(toIstanbulDate(now), -PAST_SLOT_RETENTION_DAYS);
+    return this.slotsRepository.deleteUnbookedSlots(this.database, firstKeptDate);
+  }
 }
 
 function toFilter(
   { date, partySize, meal, venueId }: TableSlotsQuery,
-  heldSlot: HeldSlot | undefined,
+  heldSlot?: HeldSlot,
 ): FreeSlotFilter {
   return {
     date,
