@@ -1,11 +1,11 @@
 import { Inject, Injectable } from "@nestjs/common";
-import { and, asc, count, eq, gt, inArray, isNotNull, type SQL, sql } from "drizzle-orm";
+import { and, asc, count, eq, gt, inArray, isNotNull, ne, or, type SQL, sql } from "drizzle-orm";
 import {
   type BookingDetails,
   BookingDetailsRepository,
 } from "../bookings/booking-details.repository.js";
 import { CAPACITY_HOLDING_STATUSES } from "../bookings/rules/booking-status.js";
-import { toIstanbulDate } from "../common/istanbul-time.js";
+import { addDaysToDate, toIstanbulDate } from "../common/istanbul-time.js";
 import { type Database, getOnlyRow } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
 import { bookingChangeRequests, bookings } from "../database/schema/bookings.js";
@@ -82,8 +82,14 @@ export class DashboardRepository {
 }
 
 function createArrivalCondition(now: Date): SQL | undefined {
+  const today = toIstanbulDate(now);
+  const isContinuingAfterMidnight = and(
+    eq(bookings.serviceDate, addDaysToDate(today, -1)),
+    ne(bookings.kind, "room"),
+    gt(bookings.endAt, now),
+  );
   return and(
-    eq(bookings.serviceDate, toIstanbulDate(now)),
+    or(eq(bookings.serviceDate, today), isContinuingAfterMidnight),
     inArray(bookings.status, CAPACITY_HOLDING_STATUSES),
   );
 }

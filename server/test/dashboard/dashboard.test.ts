@@ -48,6 +48,25 @@ describe("GET /staff/dashboard", () => {
     });
   });
 
+  it.each([
+    ["00:10", 1],
+    ["02:30", 0],
+  ])("at %s, lists last evening's 00:30 table %i times", async (time, expectedCount) => {
+    const startsAt = toInstant("2027-06-02", "00:30");
+    const slot = await createTableSlot(server, { date: "2027-06-01", time: "00:30", startsAt });
+    await bookAsNewVisitor(server, buildTableRequest(slot));
+    vi.setSystemTime(toInstant("2027-06-02", time));
+
+    expect((await getDashboard()).arrivals).toHaveLength(expectedCount);
+  });
+
+  it("does not list a stay that began yesterday", async () => {
+    await bookConfirmedStay(server);
+    vi.setSystemTime(toInstant("2027-06-11", "09:00"));
+
+    expect((await getDashboard()).arrivals).toEqual([]);
+  });
+
   it("counts no cancelled booking and no other day as an arrival", async () => {
     await bookTable("2027-06-02", "19:00");
     const { client, path } = await bookTable("2027-06-01", "19:00");

@@ -35,6 +35,15 @@ it("offers check-in on a later day of a stay", () => {
   expect(listAvailableActions(booking, NEXT_DAY)).toContain("checkIn");
 });
 
+it("offers check-in between midnight and a 00:30 dinner", () => {
+  const booking = buildBooking({
+    startAt: "2027-06-12T21:30:00.000Z",
+    endAt: "2027-06-12T23:30:00.000Z",
+  });
+
+  expect(listAvailableActions(booking, new Date("2027-06-13T00:20+03:00"))).toContain("checkIn");
+});
+
 it("offers neither check-in nor no-show while a booking is pending", () => {
   expect(listAvailableActions(buildBooking({ status: "pending" }), AT_START)).toEqual([
     "modify",

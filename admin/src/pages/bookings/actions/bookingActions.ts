@@ -9,7 +9,9 @@ export function listAvailableActions(booking: StaffBooking, now: Date): StaffAct
   const isAccepted = status === "confirmed" || status === "completed";
   const hasStarted = now >= new Date(booking.startAt);
   const isInProgress = hasStarted && now < new Date(booking.endAt);
-  const isDue = isInProgress || booking.serviceDate === getIstanbulDate(now);
+  // The two dates differ for a dinner after midnight.
+  const arrivalDates = [booking.serviceDate, getIstanbulDate(booking.startAt)];
+  const isDue = isInProgress || arrivalDates.includes(getIstanbulDate(now));
 
   const actions: StaffAction[] = [];
   if (isAccepted && !checkedInAt && isDue) actions.push("checkIn");
