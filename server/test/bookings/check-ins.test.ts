@@ -42,6 +42,20 @@ describe("POST /staff/check-ins", () => {
     expect((await client.get(path)).body.checkedInAt).toBe(new Date().toISOString());
   });
 
+  it.each([
+    ["2027-06-12", "already_used"],
+    ["2027-06-13", "valid"],
+  ])("reports a checked-in table that moved to %s as %s", async (date, expectedOutcome) => {
+    const slot = await createTableSlot(server);
+    const nextSlot = await createTableSlot(server, { venueId: slot.venueId, date, time: "21:00" });
+    const { door, code, manager, staffPath } = await arriveWithBooking(buildTableRequest(slot));
+    await scanCode(door, code);
+    await manager.patch(staffPath).send({ refId: nextSlot.id, version: 2 }).expect(200);
+    vi.setSystemTime(nextSlot.startsAt);
+
+    expect((await scanCode(door, code)).outcome).toBe(expectedOutcome);
+  });
+
   it("shows door staff no contact details", async () => {
     const { door, code, visitor } = await arriveWithBooking();
 

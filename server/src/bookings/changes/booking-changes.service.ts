@@ -79,10 +79,13 @@ export class BookingChangesService {
     previous: BookingState,
     { action, values, reason = null, changeRequest = previous.changeRequest }: BookingChange,
   ): Promise<BookingState> {
-    const { id, version } = previous.booking;
+    const { id, version, serviceDate } = previous.booking;
+    const isDateChanged = values?.serviceDate !== undefined && values.serviceDate !== serviceDate;
     const status = getNextStatus(previous.booking, action);
     const booking = await this.bookingsRepository.updateBooking(transaction, id, {
       ...values,
+      // A check-in applies to one date. Otherwise the code would scan as used on the new one.
+      checkedInAt: isDateChanged ? null : values?.checkedInAt,
       status,
       statusReason: status === previous.booking.status ? undefined : reason,
       version: version + 1,
