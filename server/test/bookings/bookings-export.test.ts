@@ -35,7 +35,7 @@ describe("GET /staff/bookings/export", () => {
     expect(header).toMatch(/^\uFEFF"Kod";"Durum";/);
     expect(row).toBe(
       `"${booking.code}";"Onay bekliyor";"Oda";"Liman Evi";"Rıhtım Odası";"10.06.2027";"15:00";` +
-        `"12.06.2027";2;0;"Ayşe Işık";"'+905321234567";"ayse@example.com";;"8500,50";`,
+        `"12.06.2027";2;0;"Ayşe Işık";"(+90) 532 123 45 67";"ayse@example.com";;"8500,50";`,
     );
   });
 

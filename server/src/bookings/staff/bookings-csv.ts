@@ -1,4 +1,5 @@
 import { stringify } from "csv-stringify/sync";
+import { formatIncompletePhoneNumber } from "libphonenumber-js";
 import { toIstanbulTime } from "../../common/istanbul-time.js";
 import type { BookingKind, BookingStatus } from "../../database/schema/bookings.js";
 import type { Locale, LocalizedText } from "../../database/schema/columns.js";
@@ -69,7 +70,7 @@ function toCsvRecord(booking: StaffBooking, locale: Locale): CsvRecord {
     guests: booking.guests,
     children: booking.children,
     guestName: formatText(booking.guestName),
-    guestPhone: formatText(booking.guestPhone),
+    guestPhone: booking.guestPhone && formatPhone(booking.guestPhone),
     guestEmail: formatText(booking.guestEmail),
     note: formatText(booking.note),
     totalPrice: booking.totalPrice?.replace(".", ",") ?? null,
@@ -83,6 +84,14 @@ function toCsvRecord(booking: StaffBooking, locale: Locale): CsvRecord {
  */
 function formatText(text: string | null): string | null {
   return text && !/^\p{L}/u.test(text) ? `'${text}` : text;
+}
+
+/**
+ * "(+90) 532 123 45 67". Excel reads a leading plus as a formula, and shows the apostrophe that
+ * `formatText` would add.
+ */
+function formatPhone(phone: string): string {
+  return formatIncompletePhoneNumber(phone).replace(/^\+\d+/, "($&)");
 }
 
 function formatDate(date: string): string {
