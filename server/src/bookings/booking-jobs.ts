@@ -11,6 +11,7 @@ export const BOOKING_CHANGED_JOB: Job<{ historyEntryId: number }> = {
 /** These change no capacity, and the visitor is not notified of them. */
 export const SILENT_BOOKING_ACTIONS: readonly BookingAction[] = [
   "noteEdited",
+  "guestEdited",
   "checkedIn",
   "checkInUndone",
   "completed",

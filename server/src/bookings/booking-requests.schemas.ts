@@ -46,12 +46,13 @@ export const createBookingRequestSchema = z
   .discriminatedUnion("kind", [stayBookingRequestSchema, seatBookingRequestSchema])
   .meta({ id: "CreateBookingRequest" });
 
-export const createPhoneBookingRequestSchema = z
-  .object({
-    guestName: personNameSchema,
-    guestPhone: typedPhoneSchema.nullish().describe("As typed; Turkish without a country code"),
-    booking: createBookingRequestSchema,
-  })
+export const phoneGuestSchema = z.object({
+  guestName: personNameSchema,
+  guestPhone: typedPhoneSchema.nullish().describe("As typed; Turkish without a country code"),
+});
+
+export const createPhoneBookingRequestSchema = phoneGuestSchema
+  .extend({ booking: createBookingRequestSchema })
   .meta({ id: "CreatePhoneBookingRequest" });
 
 /** A missing field keeps its value. */

@@ -21,6 +21,7 @@ const AUDIT_SUBJECTS: Partial<Record<BookingAction, AuditSubject>> = {
   declined: { action: "decline", entityType: "booking" },
   modified: { action: "update", entityType: "booking" },
   noteEdited: { action: "update", entityType: "booking" },
+  guestEdited: { action: "update", entityType: "booking" },
   cancelled: { action: "cancel", entityType: "booking" },
   markedNoShow: { action: "markNoShow", entityType: "booking" },
   checkedIn: { action: "checkIn", entityType: "booking" },

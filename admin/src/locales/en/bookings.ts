@@ -206,6 +206,7 @@ export const bookings = {
       expired: "Declined, as nobody answered",
       modified: "Modified",
       noteEdited: "Note edited",
+      guestEdited: "Guest’s details corrected",
       cancelled: "Cancelled",
       sessionCancelled: "Cancelled with its session",
       completed: "Completed",

@@ -209,6 +209,7 @@ export const bookings: typeof en = {
       expired: "Yanıtlanmadığı için reddedildi",
       modified: "Değiştirildi",
       noteEdited: "Not düzenlendi",
+      guestEdited: "Misafir bilgileri düzeltildi",
       cancelled: "İptal edildi",
       sessionCancelled: "Seansla birlikte iptal edildi",
       completed: "Tamamlandı",

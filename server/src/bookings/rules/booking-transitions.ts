@@ -17,6 +17,7 @@ const TRANSITIONS: Record<ChangeAction, Transition> = {
   expired: { from: ["pending"], to: "declined" },
   modified: { from: ACTIVE_STATUSES },
   noteEdited: { from: ACTIVE_STATUSES },
+  guestEdited: { from: ACTIVE_STATUSES },
   cancelled: { from: ACTIVE_STATUSES, to: "cancelled" },
   sessionCancelled: { from: ACTIVE_STATUSES, to: "cancelled" },
   completed: { from: ["confirmed"], to: "completed" },

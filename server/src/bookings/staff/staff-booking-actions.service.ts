@@ -2,6 +2,7 @@ import { Injectable } from "@nestjs/common";
 import type { Staff } from "../../access/principals.js";
 import { assertCurrentVersion } from "../../common/assert-current-version.js";
 import { ProblemException } from "../../common/problem.js";
+import type { BookingRow } from "../../database/schema/bookings.js";
 import { BookingChangesService, type ChangeResolver } from "../changes/booking-changes.service.js";
 import { BookingEditsService } from "../changes/booking-edits.service.js";
 import { assertOpenChangeRequest } from "../rules/change-request-rules.js";
@@ -28,9 +29,14 @@ export class StaffBookingActionsService {
   }
 
   updateBooking(staff: Staff, id: string, body: UpdateStaffBookingRequest): Promise<void> {
-    return this.changeBooking(staff, id, body.version, (state, context) =>
-      this.editsService.resolveEdits(context, state, body),
-    );
+    return this.changeBooking(staff, id, body.version, async (state, context) => {
+      const guest = resolveGuestEdits(state.booking, body);
+      const change = await this.editsService.resolveEdits(context, state, body);
+      if (!guest) {
+        return change;
+      }
+      return { action: change?.action ?? "guestEdited", values: { ...change?.values, ...guest } };
+    });
   }
 
   /** Succeeds with any version if the booking is already cancelled. */
@@ -83,4 +89,22 @@ export class StaffBookingActionsService {
       return resolveChange(state, context);
     });
   }
+}
+
+/** The corrected guest of a phone booking, or null if the request repeats what is stored. */
+function resolveGuestEdits(
+  booking: BookingRow,
+  request: UpdateStaffBookingRequest,
+): Pick<BookingRow, "guestName" | "guestPhone"> | null {
+  const { guestName = booking.guestName, guestPhone = booking.guestPhone } = request;
+  if (guestName === booking.guestName && guestPhone === booking.guestPhone) {
+    return null;
+  }
+  if (booking.guestName === null) {
+    throw new ProblemException(
+      "invalid_request",
+      "guestName and guestPhone need source phone, found app",
+    );
+  }
+  return { guestName, guestPhone };
 }

@@ -7,7 +7,11 @@ import {
 } from "../../common/field.schemas.js";
 import { BOOKING_ACTIONS, bookingActorEnum } from "../../database/schema/bookings.js";
 import { MAX_REASON_LENGTH } from "../booking-limits.js";
-import { bookingEditsSchema, pageQuerySchema } from "../booking-requests.schemas.js";
+import {
+  bookingEditsSchema,
+  pageQuerySchema,
+  phoneGuestSchema,
+} from "../booking-requests.schemas.js";
 import { bookingKindSchema, bookingSchema, bookingStatusSchema } from "../bookings.schemas.js";
 
 const MAX_SEARCH_LENGTH = 100;
@@ -39,7 +43,7 @@ export const cancelBookingRequestSchema = z
   .meta({ id: "CancelBookingRequest" });
 
 export const updateStaffBookingRequestSchema = bookingEditsSchema
-  .extend({ version: versionSchema })
+  .extend({ ...phoneGuestSchema.partial().shape, version: versionSchema })
   .meta({ id: "UpdateStaffBookingRequest" });
 
 export const staffBookingSchema = bookingSchema

@@ -48,6 +48,7 @@ export const BOOKING_ACTIONS = [
   "expired",
   "modified",
   "noteEdited",
+  "guestEdited",
   "cancelled",
   "sessionCancelled",
   "completed",

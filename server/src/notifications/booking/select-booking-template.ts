@@ -18,6 +18,7 @@ export function selectBookingTemplate({ entry, booking }: BookingChange): Bookin
         ? BOOKING_TEMPLATES.sailingCancelled
         : BOOKING_TEMPLATES.sessionCancelled;
     case "noteEdited":
+    case "guestEdited":
     case "checkedIn":
     case "checkInUndone":
     case "completed":

@@ -8,17 +8,20 @@ import isEqual from "fast-deep-equal";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
+import { formatPhoneNumber } from "@/domain/phone";
 import { FormDialog } from "@/forms/FormDialog";
 import { useApiForm } from "@/forms/useApiForm";
 import { BookingSummary } from "../actions/BookingSummary";
 import { NotificationNotice } from "../actions/NotificationNotice";
 import { reloadBooking } from "../bookingQueries";
 import type { BookingCatalogue } from "./CatalogueLoader";
+import { GuestFields } from "./GuestFields";
+import { type PhoneBookingValues, toGuestRequest } from "./phoneBooking";
 import { SelectionFields } from "./SelectionFields";
-import { type Selection, toRequestFields, toSelection } from "./selection";
+import { toRequestFields, toSelection } from "./selection";
 import { useBookingOptions } from "./useBookingOptions";
 
-interface ModifyValues extends Selection {
+interface ModifyValues extends PhoneBookingValues {
   version: number;
 }
 
@@ -47,6 +50,7 @@ export function ModifyBookingDialog({
     onError: refreshOptions,
   });
   const optionsQuery = useBookingOptions(form.values, booking);
+  const isPhoneBooking = booking.source === "phone";
 
   function refreshOptions(): void {
     optionsQuery.refetch();
@@ -54,9 +58,10 @@ export function ModifyBookingDialog({
 
   function toRequest(values: ModifyValues): object {
     const { version, note } = values;
-    // A note can be edited even where the booking's room type or time is no longer offered.
-    if (!isSelectionChanged(values, booking)) return { version, note };
-    return { ...toRequestFields(values, optionsQuery.data), version };
+    const guest = isPhoneBooking ? toGuestRequest(values) : {};
+    // These can be edited even where the booking's room type or time is no longer offered.
+    if (!isSelectionChanged(values, booking)) return { ...guest, version, note };
+    return { ...toRequestFields(values, optionsQuery.data), ...guest, version };
   }
 
   return (
@@ -74,15 +79,21 @@ export function ModifyBookingDialog({
         optionsQuery={optionsQuery}
         noteHint={booking.userId ? t("bookings.modify.noteHint") : undefined}
       />
+      {isPhoneBooking && <GuestFields form={form} />}
     </FormDialog>
   );
 }
 
 function toValues(booking: StaffBooking): ModifyValues {
-  return { ...toSelection(booking), version: booking.version };
+  return {
+    ...toSelection(booking),
+    guestName: booking.guestName ?? "",
+    guestPhone: formatPhoneNumber(booking.guestPhone ?? ""),
+    version: booking.version,
+  };
 }
 
-/** Whether `values` change more than the note. */
+/** Whether `values` change more than the note and the guest. */
 function isSelectionChanged(values: ModifyValues, booking: StaffBooking): boolean {
-  return !isEqual(values, { ...toSelection(booking), note: values.note, version: values.version });
+  return !isEqual(values, { ...values, ...toSelection(booking), note: values.note });
 }

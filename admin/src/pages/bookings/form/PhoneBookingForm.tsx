@@ -1,4 +1,3 @@
-import { Divider, SimpleGrid, TextInput } from "@mantine/core";
 import { createPhoneBooking, type StaffBooking } from "@meltem/api-client";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,6 +6,7 @@ import { FormDialog } from "@/forms/FormDialog";
 import { useApiForm } from "@/forms/useApiForm";
 import { useUrlParameters } from "@/hooks/useUrlParameters";
 import type { BookingCatalogue } from "./CatalogueLoader";
+import { GuestFields } from "./GuestFields";
 import { OfferFields } from "./OfferFields";
 import type { Offer, OfferChoice } from "./offers";
 import {
@@ -14,6 +14,7 @@ import {
   createPhoneBookingSchema,
   type PhoneBookingFields,
   type PhoneBookingValues,
+  toGuestRequest,
 } from "./phoneBooking";
 import { SelectionFields } from "./SelectionFields";
 import { toRequestFields } from "./selection";
@@ -67,9 +68,8 @@ export function PhoneBookingForm({
   }
 
   function toRequest(values: PhoneBookingValues): object {
-    const { offerId, guestName } = values;
-    const guestPhone = values.guestPhone.trim() || null;
-    return { ...toRequestFields(values, optionsQuery.data), offerId, guestName, guestPhone };
+    const { offerId } = values;
+    return { ...toRequestFields(values, optionsQuery.data), ...toGuestRequest(values), offerId };
   }
 
   return (
@@ -85,21 +85,7 @@ export function PhoneBookingForm({
         onChange={choice => form.setValues(createOfferValues(choice, catalogue, form.values))}
       />
       <SelectionFields form={form} catalogue={catalogue} optionsQuery={optionsQuery} />
-      <Divider />
-      <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="sm">
-        <TextInput
-          label={t("bookings.fields.guestName")}
-          autoComplete="off"
-          {...form.getInputProps("guestName")}
-        />
-        <TextInput
-          type="tel"
-          label={t("bookings.fields.optionalPhone")}
-          description={t("content.phoneHint")}
-          autoComplete="off"
-          {...form.getInputProps("guestPhone")}
-        />
-      </SimpleGrid>
+      <GuestFields form={form} />
     </FormDialog>
   );
 }

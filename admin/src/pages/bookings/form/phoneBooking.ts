@@ -33,6 +33,13 @@ export function createPhoneBookingSchema(t: TFunction): z.ZodType<PhoneBookingFi
     .transform(({ offerId: _offerId, ...fields }) => fields);
 }
 
+export function toGuestRequest({
+  guestName,
+  guestPhone,
+}: PhoneBookingValues): Omit<CreatePhoneBookingRequest, "booking"> {
+  return { guestName, guestPhone: guestPhone.trim() || null };
+}
+
 /** The values that change when another hotel, restaurant or event is chosen. */
 export function createOfferValues(
   { kind, offerId }: OfferChoice,
