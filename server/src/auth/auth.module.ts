@@ -28,7 +28,7 @@ export class AuthModule implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobWorker.registerSchedule("purge-expired-credentials", "17 * * * *", () =>
+    this.jobWorker.registerSchedule("purge_expired_credentials", "17 * * * *", () =>
       this.authRepository.deleteExpiredCredentials(new Date()),
     );
     this.adapterHost.httpAdapter.getInstance<FastifyInstance>().register(fastifyStatic, {

@@ -17,7 +17,7 @@ export class PhotosModule implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobWorker.registerSchedule("purge-unused-photos", "37 * * * *", () =>
+    this.jobWorker.registerSchedule("purge_unused_photos", "37 * * * *", () =>
       this.photosService.purgeUnusedPhotos(new Date()),
     );
   }

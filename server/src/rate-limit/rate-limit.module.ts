@@ -10,7 +10,7 @@ export class RateLimitModule implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobWorker.registerSchedule("purge-rate-limits", "7 * * * *", () =>
+    this.jobWorker.registerSchedule("purge_rate_limits", "7 * * * *", () =>
       this.rateLimiter.deleteExpiredCounters(new Date()),
     );
   }

@@ -11,7 +11,7 @@ import { createInvitationMail } from "./staff-mails.js";
 import { StaffRepository } from "./staff.repository.js";
 
 export const SEND_INVITATION_JOB: Job<{ staffId: string }> = {
-  name: "send-staff-invitation",
+  name: "send_staff_invitation",
   payloadSchema: z.object({ staffId: idSchema }),
 };
 

@@ -132,7 +132,7 @@ describe("POST /auth/sign-out", () => {
   });
 });
 
-describe("purge-expired-credentials", () => {
+describe("purge_expired_credentials", () => {
   async function createCredentials() {
     await createVisitor(server);
     await createStaff(server, "door");
@@ -149,7 +149,7 @@ describe("purge-expired-credentials", () => {
     await createCredentials();
     vi.setSystemTime(addYears(TEST_START_TIME, 3));
 
-    await server.runScheduledJob("purge-expired-credentials");
+    await server.runScheduledJob("purge_expired_credentials");
 
     expect(await countCredentials()).toEqual([0, 0, 0, 0]);
   });
@@ -157,7 +157,7 @@ describe("purge-expired-credentials", () => {
   it("keeps valid codes and sessions", async () => {
     await createCredentials();
 
-    await server.runScheduledJob("purge-expired-credentials");
+    await server.runScheduledJob("purge_expired_credentials");
 
     expect(await countCredentials()).toEqual([1, 1, 1, 1]);
   });

@@ -36,7 +36,7 @@ describe("the purge of unused photos", () => {
     await runPurgeAfterHours(0);
     vi.setSystemTime(addHours(TEST_START_TIME, 24));
 
-    await server.runScheduledJob("purge-unused-photos");
+    await server.runScheduledJob("purge_unused_photos");
 
     expect(await countPhotos()).toBe(0);
   });

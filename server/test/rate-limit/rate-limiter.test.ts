@@ -65,7 +65,7 @@ describe("RateLimiter", () => {
     vi.setSystemTime(addSeconds(TEST_START_TIME, 60));
     await consumeAllowance("ece@example.com");
 
-    await server.runScheduledJob("purge-rate-limits");
+    await server.runScheduledJob("purge_rate_limits");
 
     expect(await server.database.$count(rateLimits)).toBe(1);
   });
