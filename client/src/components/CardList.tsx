@@ -25,6 +25,7 @@ function CardSeparator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  // flexGrow lets an empty state centre itself.
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
   separator: { height: spacing.md },
 });

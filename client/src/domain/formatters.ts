@@ -83,7 +83,9 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
   const patterns = DATE_PATTERNS[locale];
 
   function formatWithPattern(date: IsoDate, pattern: string): string {
-    return format(parseISO(date), pattern, { locale: DATE_LOCALES[locale] });
+    const text = format(parseISO(date), pattern, { locale: DATE_LOCALES[locale] });
+    // date-fns shortens Cumartesi to "Cts", where phones and Turkish calendars have "Cmt".
+    return text.replace("Cts", "Cmt");
   }
 
   function formatDate(date: IsoDate): string {

@@ -16,21 +16,24 @@ export function locateControls(page: Page): Locator {
   return locateReachable(page, CONTROL_SELECTOR);
 }
 
-function listControlViolations(page: Page): Promise<string[]> {
-  return locateControls(page).evaluateAll((controls: HTMLElement[], minSize) => {
-    const violations: string[] = [];
-    for (const control of controls) {
-      const name = control.ariaLabel || control.textContent;
-      const subject = name || control.outerHTML;
-      const { offsetWidth: width, offsetHeight: height } = control;
-      if (!name) violations.push(`No name: ${subject}`);
-      if (control.matches("div:not([role])")) violations.push(`No role: ${subject}`);
-      // WCAG exempts a link inside a sentence from the minimum size.
-      if (getComputedStyle(control).display === "inline") continue;
-      if (Math.min(width, height) < minSize) violations.push(`${width}×${height}: ${subject}`);
-    }
-    return violations;
-  }, MIN_TARGET_POINTS);
+async function listControlViolations(page: Page): Promise<string[]> {
+  const controls = await locateControls(page).evaluateAll((elements: HTMLElement[]) =>
+    elements.map(element => ({
+      name: element.ariaLabel || element.textContent,
+      html: element.outerHTML,
+      hasRole: !element.matches("div:not([role])"),
+      isInline: getComputedStyle(element).display === "inline",
+      size: Math.min(element.offsetWidth, element.offsetHeight),
+    })),
+  );
+  const violations: string[] = [];
+  for (const { name, html, hasRole, isInline, size } of controls) {
+    if (!name) violations.push(`No name: ${html}`);
+    if (!hasRole) violations.push(`No role: ${name}`);
+    // WCAG exempts a link inside a sentence from the minimum size.
+    if (size < MIN_TARGET_POINTS && !isInline) violations.push(`${size}-point target: ${name}`);
+  }
+  return violations;
 }
 
 async function listContrastViolations(page: Page): Promise<string[]> {

@@ -51,6 +51,6 @@ export const common: typeof en = {
     banner: "Çevrimdışısınız. Kayıtlı bilgiler gösteriliyor.",
     title: "Çevrimdışısınız",
     message: "İnternete bağlandığınızda bu sayfa yüklenecek.",
-    writeDisabled: "Çevrimdışısınız. Devam etmek için internete bağlanın.",
+    writeDisabled: "Devam etmek için internete bağlanın.",
   },
 };

@@ -34,7 +34,7 @@ export const living: typeof en = {
     counts: "{{sentCount}} talep · {{answeredCount}} yanıt",
     status: { new: "Yanıt bekliyor", answered: "Yanıtlandı" },
     emptyTitle: "Henüz talebiniz yok",
-    emptyMessage: "Bir konut hakkında soru sorun, yanıtı burada görün.",
+    emptyMessage: "Konutlarımızla ilgili sorularınız ve aldığınız yanıtlar burada görünür.",
     browse: "Konutlara göz at",
     signedOutTitle: "Sorularınız ve yanıtlarımız",
     signedOutMessage: "Konutlarımız için gönderdiğiniz talepleri görmek için giriş yapın.",

@@ -3,9 +3,9 @@ import type { plan as en } from "../en/plan";
 export const plan: typeof en = {
   title: "Günümü planla",
   addToPlan: "Plana ekle",
-  addToDate: "{{date}} planına ekle",
+  addToDate: "Plana ekle: {{date}}",
   viewInPlan: "Planda gör",
-  added: "{{date}} planınıza eklendi",
+  added: "Planınıza eklendi: {{date}}",
   view: "Görüntüle",
   hasPlans: "planınız var",
   chooseDate: "Başka bir tarih seç",

@@ -37,8 +37,8 @@ export function HomeHero({ bottomInset }: { bottomInset: number }): ReactElement
         { minHeight, paddingTop: insets.top + spacing.sm, paddingBottom: bottomInset + spacing.md },
       ]}
     >
-      <Scrim edge="top" height="50%" />
-      <Scrim edge="bottom" height="65%" />
+      <Scrim edge="top" height="45%" />
+      <Scrim edge="bottom" height="55%" />
       <View style={styles.toolbar}>
         <Text variant="title" color="textInverse" style={layout.fill}>
           {t("common.appName")}

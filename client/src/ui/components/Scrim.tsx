@@ -7,7 +7,11 @@ type ScrimProps = { edge: "top" | "bottom"; height?: DimensionValue };
 
 const GRADIENTS = {
   top: [applyOpacity(colors.scrim, 0.6), applyOpacity(colors.scrim, 0)],
-  bottom: [applyOpacity(colors.scrim, 0), applyOpacity(colors.scrim, 0.8)],
+  bottom: [
+    applyOpacity(colors.scrim, 0),
+    applyOpacity(colors.scrim, 0.55),
+    applyOpacity(colors.scrim, 0.8),
+  ],
 } as const;
 
 /** Darkens one edge of a picture, so that white text or the status bar is legible on it. */

@@ -42,9 +42,14 @@ export function SelectField({
         accessibilityHint={error}
         disabled={disabled}
         onPress={() => onPress()}
-        style={[styles.box, Boolean(error) && styles.invalid, disabled && styles.disabled]}
+        style={[
+          styles.box,
+          icon && styles.withIcon,
+          Boolean(error) && styles.invalid,
+          disabled && styles.disabled,
+        ]}
       >
-        {icon && <Icon icon={icon} color="accent" />}
+        {icon && <Icon icon={icon} color="accent" size={18} />}
         <Text
           variant={value ? "label" : "body"}
           color={value ? "text" : "textSecondary"}
@@ -70,6 +75,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.field,
   },
+  // Tighter, so that two fields with icons share a row on a 360-point screen.
+  withIcon: { gap: 6, paddingHorizontal: spacing.sm },
   invalid: { borderColor: colors.danger, backgroundColor: colors.surface },
   disabled: { opacity: 0.5 },
   value: { marginRight: "auto", flexShrink: 1 },

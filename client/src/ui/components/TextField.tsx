@@ -38,7 +38,7 @@ export function TextField({
   const { value, multiline, editable = true } = inputProps;
 
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field label={label} hint={hint} error={error} showsErrorAbove={multiline} style={style}>
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         <TextInput
           aria-label={label}
