@@ -6,7 +6,7 @@ import {
   recordRowUpdate,
 } from "../audit/record-audit-entry.js";
 import { assertCurrentVersion } from "../common/assert-current-version.js";
-import { ProblemException } from "../common/problem.js";
+import { assertFound } from "../common/assert-found.js";
 import type { Database, Executor } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
 import type { AmenityRow } from "../database/schema/amenities.js";
@@ -63,9 +63,7 @@ export class StaffAmenitiesService {
 
   private async lockAmenity(transaction: Executor, id: string): Promise<AmenityRow> {
     const amenity = await this.repository.lockAmenity(transaction, id);
-    if (!amenity) {
-      throw new ProblemException("not_found", `Amenity ${id} does not exist`);
-    }
+    assertFound(amenity, `Amenity ${id}`);
     return amenity;
   }
 }

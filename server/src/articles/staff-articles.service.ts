@@ -6,7 +6,7 @@ import {
   recordRowUpdate,
 } from "../audit/record-audit-entry.js";
 import { assertCurrentVersion } from "../common/assert-current-version.js";
-import { ProblemException } from "../common/problem.js";
+import { assertFound } from "../common/assert-found.js";
 import type { Database, Executor } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
 import type { ArticleRow } from "../database/schema/articles.js";
@@ -67,9 +67,7 @@ export class StaffArticlesService {
 
   private async lockArticle(transaction: Executor, id: string): Promise<ArticleRow> {
     const article = await this.repository.lockArticle(transaction, id);
-    if (!article) {
-      throw new ProblemException("not_found", `Article ${id} does not exist`);
-    }
+    assertFound(article, `Article ${id}`);
     return article;
   }
 }

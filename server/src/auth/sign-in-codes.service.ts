@@ -2,7 +2,7 @@ import { randomInt } from "node:crypto";
 import { Injectable, Logger } from "@nestjs/common";
 import { addMinutes } from "date-fns/addMinutes";
 import { hashToken } from "../access/tokens.js";
-import { ProblemException } from "../common/problem.js";
+import { createFieldProblem, ProblemException } from "../common/problem.js";
 import type { Locale } from "../database/schema/columns.js";
 import type { SignInAudience } from "../database/schema/sign-in.js";
 import type { MailContent } from "../mail/mail-content.js";
@@ -99,9 +99,7 @@ export class SignInCodesService {
         throw error;
       }
       if (error.isRecipientRefused) {
-        throw new ProblemException("invalid_request", "email was refused by the mail server", {
-          errors: [{ path: "email", message: "must be an address that accepts mail" }],
-        });
+        throw createFieldProblem("invalid_request", "email", "was refused by the mail server");
       }
       this.logger.error(error.message);
       for (const { limit, subject } of consumedAllowances) {

@@ -29,9 +29,6 @@ export const moneySchema = z.string().regex(/^\d{1,10}(\.\d{1,2})?$/);
 
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).check(z.email());
 
-/** E.164. */
-export const phoneSchema = z.e164();
-
 export const latitudeSchema = z.number().min(-90).max(90);
 
 export const longitudeSchema = z.number().min(-180).max(180);

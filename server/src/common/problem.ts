@@ -45,3 +45,12 @@ export class ProblemException extends Error {
     return { title, status, code: this.code, detail: this.message, ...this.extensions };
   }
 }
+
+/** A problem that a form shows at the input for `path`. `message` continues the field's name. */
+export function createFieldProblem(
+  code: ProblemCode,
+  path: string,
+  message: string,
+): ProblemException {
+  return new ProblemException(code, `${path} ${message}`, { errors: [{ path, message }] });
+}

@@ -1,6 +1,7 @@
 import { Inject, Injectable } from "@nestjs/common";
 import { assertVenueAccess, type Staff } from "../access/principals.js";
 import { recordAuditEntry } from "../audit/record-audit-entry.js";
+import { assertFound } from "../common/assert-found.js";
 import { ProblemException } from "../common/problem.js";
 import type { Database } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
@@ -64,7 +65,7 @@ export class StaffEnquiriesService {
         action: "reply",
         entityType: "enquiry",
         entityId: id,
-        entityLabel: record.venue.name[locale],
+        entityLabel: record.venue.name.en,
         venueId: record.enquiry.venueId,
       });
     });
@@ -73,9 +74,7 @@ export class StaffEnquiriesService {
 
   private async getAccessibleRecord(staff: Staff, id: string): Promise<EnquiryRecord> {
     const record = await this.enquiriesRepository.findRecord(id);
-    if (!record) {
-      throw new ProblemException("not_found", `Enquiry ${id} does not exist`);
-    }
+    assertFound(record, `Enquiry ${id}`);
     assertVenueAccess(staff, record.enquiry.venueId);
     return record;
   }

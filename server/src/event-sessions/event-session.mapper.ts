@@ -1,4 +1,5 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import type { AuditSubject } from "../audit/record-audit-entry.js";
 import { toIstanbulDate, toIstanbulTime } from "../common/istanbul-time.js";
 import type { EventRow, EventSessionRow } from "../database/schema/events.js";
 import type { EventSession } from "./event-sessions.schemas.js";
@@ -27,10 +28,7 @@ export function toStaffEventSession(row: EventSessionRow): StaffEventSession {
   };
 }
 
-export function toAuditSubject(
-  event: EventRow,
-  { id, startsAt }: EventSessionRow,
-): { entityType: "eventSession"; entityId: string; entityLabel: string; venueId: string } {
+export function toAuditSubject(event: EventRow, { id, startsAt }: EventSessionRow): AuditSubject {
   const entityLabel = `${event.title.en}, ${toIstanbulDate(startsAt)} ${toIstanbulTime(startsAt)}`;
   return { entityType: "eventSession", entityId: id, entityLabel, venueId: event.venueId };
 }

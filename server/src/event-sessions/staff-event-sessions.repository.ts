@@ -1,6 +1,6 @@
 import { Injectable } from "@nestjs/common";
-import { and, eq, gt, gte, inArray, isNotNull, isNull, lt, sql } from "drizzle-orm";
-import { ACTIVE_STATUSES } from "../bookings/rules/booking-status.js";
+import { and, eq, gt, gte, isNotNull, isNull, lt, sql } from "drizzle-orm";
+import { IS_ACTIVE } from "../bookings/booking-conditions.js";
 import { toInstantRange } from "../common/date-range.js";
 import { type Executor, getOnlyRow } from "../database/database.js";
 import { bookings } from "../database/schema/bookings.js";
@@ -114,7 +114,7 @@ export class StaffEventSessionsRepository {
       })
       .from(bookings)
       .leftJoin(users, eq(users.id, bookings.userId))
-      .where(and(eq(bookings.eventSessionId, sessionId), inArray(bookings.status, ACTIVE_STATUSES)))
+      .where(and(eq(bookings.eventSessionId, sessionId), IS_ACTIVE))
       .orderBy(bookings.createdAt, bookings.id);
   }
 }

@@ -6,11 +6,12 @@ import { listChangedFields } from "../audit/list-changed-fields.js";
 import { recordAuditEntry } from "../audit/record-audit-entry.js";
 import { SessionBookingsService } from "../bookings/changes/session-bookings.service.js";
 import { assertCurrentVersion } from "../common/assert-current-version.js";
+import { assertFound } from "../common/assert-found.js";
 import { toInstant } from "../common/istanbul-time.js";
 import { ProblemException } from "../common/problem.js";
 import type { Database, Executor } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
-import type { EventRow, EventSessionRow } from "../database/schema/events.js";
+import type { EventRow } from "../database/schema/events.js";
 import { toAuditSubject, toStaffEventSession } from "./event-session.mapper.js";
 import {
   assertEditKeepsBookings,
@@ -87,7 +88,8 @@ export class StaffEventSessionsService {
     const now = new Date();
 
     return this.runWithEventLock(event.id, async transaction => {
-      const storedSession = requireSession(await this.repository.lockSession(transaction, id), id);
+      const storedSession = await this.repository.lockSession(transaction, id);
+      assertFound(storedSession, `Session ${id}`);
       assertCurrentVersion(storedSession.version, request.version);
       assertSessionIsActive(storedSession, now);
       assertEditKeepsBookings(storedSession, values);
@@ -109,7 +111,8 @@ export class StaffEventSessionsService {
   async deleteSession(staff: Staff, id: string): Promise<void> {
     const event = await this.getAccessibleEventOfSession(staff, id);
     await this.runWithEventLock(event.id, async transaction => {
-      const session = requireSession(await this.repository.lockSession(transaction, id), id);
+      const session = await this.repository.lockSession(transaction, id);
+      assertFound(session, `Session ${id}`);
       if (await this.repository.hasBookings(transaction, id)) {
         throw new ProblemException("has_bookings", `Session ${id} has bookings; cancel it`);
       }
@@ -137,7 +140,8 @@ export class StaffEventSessionsService {
 
     return this.runWithEventLock(event.id, async transaction => {
       // The session is not locked yet, because every transaction locks booking rows first.
-      const storedSession = requireSession(await this.repository.findSession(transaction, id), id);
+      const storedSession = await this.repository.findSession(transaction, id);
+      assertFound(storedSession, `Session ${id}`);
       assertSessionIsActive(storedSession, now);
       const cancelledBookingCount = await this.sessionBookingsService.cancelSessionBookings(
         transaction,
@@ -156,15 +160,14 @@ export class StaffEventSessionsService {
 
   private async getAccessibleEvent(staff: Staff, eventId: string): Promise<EventRow> {
     const event = await this.repository.findEvent(this.database, eventId);
-    if (!event) {
-      throw new ProblemException("not_found", `Event ${eventId} does not exist`);
-    }
+    assertFound(event, `Event ${eventId}`);
     assertVenueAccess(staff, event.venueId);
     return event;
   }
 
   private async getAccessibleEventOfSession(staff: Staff, id: string): Promise<EventRow> {
-    const session = requireSession(await this.repository.findSession(this.database, id), id);
+    const session = await this.repository.findSession(this.database, id);
+    assertFound(session, `Session ${id}`);
     return this.getAccessibleEvent(staff, session.eventId);
   }
 
@@ -177,11 +180,4 @@ export class StaffEventSessionsService {
       return edit(transaction);
     });
   }
-}
-
-function requireSession(session: EventSessionRow | undefined, id: string): EventSessionRow {
-  if (!session) {
-    throw new ProblemException("not_found", `Session ${id} does not exist`);
-  }
-  return session;
 }

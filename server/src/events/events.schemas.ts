@@ -8,7 +8,7 @@ export const eventCategorySchema = z
   .enum(eventCategoryEnum.enumValues)
   .meta({ id: "EventCategory" });
 
-export const boatTypeSchema = z.enum(["transfer", "trip"]).meta({ id: "BoatType" });
+const boatTypeSchema = z.enum(["transfer", "trip"]).meta({ id: "BoatType" });
 
 export const boatDetailsSchema = z
   .object({

@@ -7,7 +7,8 @@ import {
   recordRowUpdate,
 } from "../audit/record-audit-entry.js";
 import { assertCurrentVersion } from "../common/assert-current-version.js";
-import { ProblemException } from "../common/problem.js";
+import { assertFound } from "../common/assert-found.js";
+import { createFieldProblem, ProblemException } from "../common/problem.js";
 import type { Database, Executor } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
 import type { EventRow } from "../database/schema/events.js";
@@ -87,9 +88,7 @@ export class StaffEventsService {
     id: string,
   ): Promise<EventWithUsage> {
     const event = await this.repository.lockEvent(transaction, id);
-    if (!event) {
-      throw new ProblemException("not_found", `Event ${id} does not exist`);
-    }
+    assertFound(event, `Event ${id}`);
     assertVenueAccess(staff, event.venueId);
     // A second statement sees the bookings that were committed while the first waited for its lock.
     return this.repository.getEvent(transaction, id, new Date());
@@ -99,10 +98,7 @@ export class StaffEventsService {
     for (const path of ["venueId", "programmeId"] as const) {
       const id = request[path];
       if (id !== null && !(await this.repository.lockParent(transaction, path, id))) {
-        const message = `${id} does not exist`;
-        throw new ProblemException("invalid_request", `${path} ${message}`, {
-          errors: [{ path, message }],
-        });
+        throw createFieldProblem("invalid_request", path, `${id} does not exist`);
       }
     }
   }

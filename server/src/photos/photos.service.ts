@@ -2,6 +2,7 @@ import { Inject, Injectable } from "@nestjs/common";
 import { subHours } from "date-fns/subHours";
 import type { Staff } from "../access/principals.js";
 import { recordAuditEntry } from "../audit/record-audit-entry.js";
+import { assertFound } from "../common/assert-found.js";
 import { ProblemException } from "../common/problem.js";
 import type { Database, Executor } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
@@ -54,9 +55,7 @@ export class PhotosService {
 
   async getImage(id: string, size: PhotoSize): Promise<Buffer> {
     const image = await this.repository.findImage(id, size);
-    if (!image) {
-      throw new ProblemException("not_found", `Photo ${id} does not exist`);
-    }
+    assertFound(image, `Photo ${id}`);
     return image;
   }
 }

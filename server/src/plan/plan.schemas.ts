@@ -5,6 +5,7 @@ import {
   bookingSchema,
   bookingStatusSchema,
 } from "../bookings/bookings.schemas.js";
+import { areUnique } from "../common/are-unique.js";
 import { dateSchema, idSchema, instantSchema, versionSchema } from "../common/field.schemas.js";
 
 const MAX_ITEMS_PER_DAY = 30;
@@ -101,7 +102,7 @@ function hasExactlyOne(values: unknown[]): boolean {
 }
 
 function hasUniqueIds(items: { id: string }[]): boolean {
-  return new Set(items.map(item => item.id)).size === items.length;
+  return areUnique(items.map(item => item.id));
 }
 
 export type SavePlanRequest = z.infer<typeof savePlanRequestSchema>;

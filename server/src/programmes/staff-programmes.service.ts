@@ -6,7 +6,7 @@ import {
   recordRowUpdate,
 } from "../audit/record-audit-entry.js";
 import { assertCurrentVersion } from "../common/assert-current-version.js";
-import { ProblemException } from "../common/problem.js";
+import { assertFound } from "../common/assert-found.js";
 import type { Database, Executor } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
 import type { ProgrammeRow } from "../database/schema/events.js";
@@ -83,9 +83,7 @@ export class StaffProgrammesService {
 
   private async lockProgramme(transaction: Executor, id: string): Promise<ProgrammeRow> {
     const programme = await this.repository.lockProgramme(transaction, id);
-    if (!programme) {
-      throw new ProblemException("not_found", `Programme ${id} does not exist`);
-    }
+    assertFound(programme, `Programme ${id}`);
     return programme;
   }
 }

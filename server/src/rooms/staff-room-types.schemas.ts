@@ -1,24 +1,18 @@
 import { z } from "zod";
-import {
-  createLocalizedTextSchema,
-  idSchema,
-  moneySchema,
-  versionSchema,
-} from "../common/field.schemas.js";
+import { descriptionSchema, titleSchema } from "../common/content.schemas.js";
+import { idSchema, moneySchema, versionSchema } from "../common/field.schemas.js";
 import { ROOM_AMENITIES } from "../database/schema/rooms.js";
 import { photoIdsSchema, staffPhotoSchema } from "../photos/photos.schemas.js";
 import { MAX_ROOM_GUESTS } from "./room-availability.schemas.js";
 import { roomAmenitySchema, roomKindSchema } from "./room-type.schemas.js";
 
-const MAX_NAME_LENGTH = 120;
-const MAX_DESCRIPTION_LENGTH = 2000;
 const MAX_SIZE_M2 = 2000;
 
 const editableFields = {
   kind: roomKindSchema,
-  name: createLocalizedTextSchema(MAX_NAME_LENGTH),
-  description: createLocalizedTextSchema(MAX_DESCRIPTION_LENGTH),
-  view: createLocalizedTextSchema(MAX_NAME_LENGTH),
+  name: titleSchema,
+  description: descriptionSchema,
+  view: titleSchema,
   maxGuests: z.int().min(1).max(MAX_ROOM_GUESTS),
   sizeM2: z.int().min(1).max(MAX_SIZE_M2),
   nightlyRate: moneySchema,

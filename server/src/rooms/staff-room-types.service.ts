@@ -1,8 +1,12 @@
 import { Inject, Injectable } from "@nestjs/common";
 import { assertVenueAccess, type Staff } from "../access/principals.js";
-import { listChangedFields } from "../audit/list-changed-fields.js";
-import { recordAuditEntry } from "../audit/record-audit-entry.js";
+import {
+  type AuditSubject,
+  recordAuditEntry,
+  recordRowUpdate,
+} from "../audit/record-audit-entry.js";
 import { assertCurrentVersion } from "../common/assert-current-version.js";
+import { assertFound } from "../common/assert-found.js";
 import { ProblemException } from "../common/problem.js";
 import type { Database, Executor } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
@@ -38,7 +42,7 @@ export class StaffRoomTypesService {
       await getVenueOfType(transaction, fields.venueId, "hotel");
       const photos = await this.photosService.resolveReferences(transaction, photoIds);
       const roomType = await this.repository.insertRoomType(transaction, { ...fields, photos });
-      await recordChange(transaction, staff, "create", roomType);
+      await recordAuditEntry(transaction, staff, { ...toAuditSubject(roomType), action: "create" });
       return toStaffRoomType(roomType);
     });
   }
@@ -52,8 +56,7 @@ export class StaffRoomTypesService {
       const photos = await this.photosService.resolveReferences(transaction, photoIds);
       const values = { ...fields, photos, version: version + 1 };
       const roomType = await this.repository.updateRoomType(transaction, id, values);
-      const changedFields = listChangedFields(storedRoomType, { ...roomType, version });
-      await recordChange(transaction, staff, "update", roomType, changedFields);
+      await recordRowUpdate(transaction, staff, toAuditSubject(roomType), storedRoomType, roomType);
       return toStaffRoomType(roomType);
     });
   }
@@ -65,7 +68,7 @@ export class StaffRoomTypesService {
       const archivedAt = isArchived ? new Date() : null;
       const roomType = await this.repository.updateRoomType(transaction, id, { archivedAt });
       const action = isArchived ? "archive" : "restore";
-      await recordChange(transaction, staff, action, roomType);
+      await recordAuditEntry(transaction, staff, { ...toAuditSubject(roomType), action });
       return toStaffRoomType(roomType);
     });
   }
@@ -78,36 +81,21 @@ export class StaffRoomTypesService {
         throw new ProblemException("has_bookings", `Room type ${id} has bookings; archive it`);
       }
       await this.repository.deleteRoomType(transaction, id);
-      await recordChange(transaction, staff, "delete", roomType);
+      await recordAuditEntry(transaction, staff, { ...toAuditSubject(roomType), action: "delete" });
     });
   }
 
   /** Throws unless the room type exists and `staff` may edit it. */
   async lockRoomType(transaction: Executor, staff: Staff, id: string): Promise<RoomTypeRow> {
     const roomType = await this.repository.lockRoomType(transaction, id);
-    if (!roomType) {
-      throw new ProblemException("not_found", `Room type ${id} does not exist`);
-    }
+    assertFound(roomType, `Room type ${id}`);
     assertVenueAccess(staff, roomType.venueId);
     return roomType;
   }
 }
 
-function recordChange(
-  transaction: Executor,
-  staff: Staff,
-  action: "create" | "update" | "archive" | "restore" | "delete",
-  { id, name, venueId }: RoomTypeRow,
-  changedFields: string[] = [],
-): Promise<void> {
-  return recordAuditEntry(transaction, staff, {
-    action,
-    entityType: "roomType",
-    entityId: id,
-    entityLabel: name.en,
-    venueId,
-    changedFields,
-  });
+function toAuditSubject({ id, name, venueId }: RoomTypeRow): AuditSubject {
+  return { entityType: "roomType", entityId: id, entityLabel: name.en, venueId };
 }
 
 function toStaffRoomType(row: RoomTypeRow): StaffRoomType {

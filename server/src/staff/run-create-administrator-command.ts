@@ -2,13 +2,11 @@ import { z } from "zod";
 import { personNameSchema } from "../account/account.schemas.js";
 import { emailSchema } from "../common/field.schemas.js";
 import { ConfigurationError, parseDatabaseUrl } from "../config/app-config.js";
-import { connectClient } from "../database/connect-client.js";
-import { createDatabase } from "../database/database.js";
+import { runWithDatabase } from "../database/run-with-database.js";
 import { CONSOLE_PATH } from "./console.module.js";
 import { StaffRepository } from "./staff.repository.js";
 
 const USAGE = "Usage: npm run staff:create-administrator -- EMAIL NAME";
-const POOL_SIZE = 1;
 
 const argumentsSchema = z.object({ email: emailSchema, name: personNameSchema });
 
@@ -18,13 +16,7 @@ export async function runCreateAdministratorCommand(
   environment: NodeJS.ProcessEnv,
 ): Promise<string> {
   const { email, name } = parseArguments(args);
-  const databaseUrl = parseDatabaseUrl(environment);
-  // Unlike the pool, this reports an unreachable database in one line.
-  const client = await connectClient(databaseUrl);
-  await client.end();
-
-  const database = createDatabase(databaseUrl, POOL_SIZE);
-  try {
+  await runWithDatabase(parseDatabaseUrl(environment), async database => {
     const staffRepository = new StaffRepository(database);
     const role = "administrator";
     const member = await staffRepository.findMemberByEmail(email);
@@ -33,9 +25,7 @@ export async function runCreateAdministratorCommand(
     } else {
       await staffRepository.insertMember(database, { email, name, role, locale: "en" });
     }
-  } finally {
-    await database.$client.end();
-  }
+  });
   return `${name} is an administrator, and can sign in at ${CONSOLE_PATH} as ${email}.`;
 }
 

@@ -1,9 +1,9 @@
 import { Inject, Injectable } from "@nestjs/common";
 import type { Staff } from "../access/principals.js";
 import { listChangedFields } from "../audit/list-changed-fields.js";
-import { recordAuditEntry } from "../audit/record-audit-entry.js";
+import { type AuditSubject, recordAuditEntry } from "../audit/record-audit-entry.js";
 import { assertCurrentVersion } from "../common/assert-current-version.js";
-import { ProblemException } from "../common/problem.js";
+import { createFieldProblem, ProblemException } from "../common/problem.js";
 import type { Database, Executor } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
 import type { Locale } from "../database/schema/columns.js";
@@ -44,13 +44,11 @@ export class StaffMembersService {
         locale,
       });
       if (!member) {
-        throw new ProblemException("already_exists", "email belongs to another staff member", {
-          errors: [{ path: "email", message: "must not belong to a staff member" }],
-        });
+        throw createFieldProblem("already_exists", "email", "belongs to another staff member");
       }
       await this.staffRepository.replaceVenueIds(transaction, member.id, venueIds);
       await enqueueJob(transaction, SEND_INVITATION_JOB, { staffId: member.id });
-      await recordAuditEntry(transaction, staff, { ...toAuditEntity(member), action: "create" });
+      await recordAuditEntry(transaction, staff, { ...toAuditSubject(member), action: "create" });
       return { ...member, venueIds };
     });
   }
@@ -71,7 +69,7 @@ export class StaffMembersService {
       const member = await this.staffRepository.updateMember(transaction, id, { name, role });
       const storedVenueIds = await this.staffRepository.replaceVenueIds(transaction, id, venueIds);
       await recordAuditEntry(transaction, staff, {
-        ...toAuditEntity(member),
+        ...toAuditSubject(member),
         action: "update",
         changedFields: listChangedFields(
           { ...storedMember, venueIds: storedVenueIds },
@@ -89,7 +87,7 @@ export class StaffMembersService {
       await this.staffRepository.updateMember(transaction, id, { removedAt: new Date() });
       await this.staffRepository.replaceVenueIds(transaction, id, []);
       await this.staffRepository.deleteMemberSessions(transaction, id);
-      await recordAuditEntry(transaction, staff, { ...toAuditEntity(member), action: "delete" });
+      await recordAuditEntry(transaction, staff, { ...toAuditSubject(member), action: "delete" });
     });
   }
 
@@ -123,10 +121,6 @@ function assertNotLastAdministrator(member: LockedMember): void {
   }
 }
 
-function toAuditEntity(member: StaffMemberRow): {
-  entityType: "staffMember";
-  entityId: string;
-  entityLabel: string;
-} {
+function toAuditSubject(member: StaffMemberRow): AuditSubject {
   return { entityType: "staffMember", entityId: member.id, entityLabel: member.name };
 }

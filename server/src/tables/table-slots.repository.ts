@@ -15,7 +15,7 @@ import {
   type SQL,
   sql,
 } from "drizzle-orm";
-import { ACTIVE_STATUSES } from "../bookings/rules/booking-status.js";
+import { IS_ACTIVE } from "../bookings/booking-conditions.js";
 import { type Database, type Executor, getOnlyRow } from "../database/database.js";
 import { BROWSING_DATABASE } from "../database/database.module.js";
 import { createOptionalFilter } from "../database/optional-filter.js";
@@ -126,11 +126,7 @@ export class TableSlotsRepository {
       .from(tableSlots)
       .innerJoin(bookings, eq(bookings.tableSlotId, tableSlots.id))
       .where(
-        and(
-          createUpcomingSlotCondition(venueId, now),
-          eq(tableSlots.closed, true),
-          inArray(bookings.status, ACTIVE_STATUSES),
-        ),
+        and(createUpcomingSlotCondition(venueId, now), eq(tableSlots.closed, true), IS_ACTIVE),
       );
     return getOnlyRow(rows);
   }

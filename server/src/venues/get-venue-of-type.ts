@@ -1,4 +1,5 @@
 import { eq } from "drizzle-orm";
+import { assertFound } from "../common/assert-found.js";
 import { ProblemException } from "../common/problem.js";
 import type { Executor } from "../database/database.js";
 import { type VenueRow, venues } from "../database/schema/venues.js";
@@ -17,9 +18,7 @@ export async function getVenueOfType(
     .from(venues)
     .where(eq(venues.id, venueId))
     .for("key share");
-  if (!venue) {
-    throw new ProblemException("not_found", `Venue ${venueId} does not exist`);
-  }
+  assertFound(venue, `Venue ${venueId}`);
   if (venue.type !== expectedType) {
     throw new ProblemException(
       "not_bookable",

@@ -6,7 +6,8 @@ import {
   recordRowUpdate,
 } from "../audit/record-audit-entry.js";
 import { assertCurrentVersion } from "../common/assert-current-version.js";
-import { ProblemException } from "../common/problem.js";
+import { assertFound } from "../common/assert-found.js";
+import { createFieldProblem, ProblemException } from "../common/problem.js";
 import type { Database, Executor } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
 import type { VenueRow } from "../database/schema/venues.js";
@@ -58,9 +59,7 @@ export class StaffVenuesService {
       }
       if (fields.type !== storedVenue.type && hasInventory) {
         const message = "cannot change while the venue has room types or a table schedule";
-        throw new ProblemException("in_use", `type ${message}`, {
-          errors: [{ path: "type", message }],
-        });
+        throw createFieldProblem("in_use", "type", message);
       }
 
       const photos = await this.photosService.resolveReferences(transaction, photoIds);
@@ -100,9 +99,7 @@ export class StaffVenuesService {
 
   private async lockVenue(transaction: Executor, id: string): Promise<VenueRow> {
     const venue = await this.repository.lockVenue(transaction, id);
-    if (!venue) {
-      throw new ProblemException("not_found", `Venue ${id} does not exist`);
-    }
+    assertFound(venue, `Venue ${id}`);
     return venue;
   }
 

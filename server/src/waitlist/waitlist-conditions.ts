@@ -1,11 +1,10 @@
-import { addMinutes } from "date-fns/addMinutes";
 import { and, eq, exists, gt, gte, isNull, not, type SQL, sql } from "drizzle-orm";
 import { QueryBuilder } from "drizzle-orm/pg-core";
-import { MIN_TABLE_LEAD_MINUTES } from "../bookings/booking-limits.js";
 import { eventSessions, events } from "../database/schema/events.js";
 import { tableSlots } from "../database/schema/tables.js";
 import { venues } from "../database/schema/venues.js";
 import { waitlistEntries } from "../database/schema/waitlist.js";
+import { getEarliestSlotStart } from "../tables/slot-schedule.js";
 
 // `WHERE` conditions on a row of `waitlistEntries`.
 
@@ -83,7 +82,7 @@ function createFutureSlotCondition(now: Date): SQL | undefined {
     eq(tableSlots.venueId, waitlistEntries.venueId),
     eq(tableSlots.date, waitlistEntries.date),
     eq(tableSlots.meal, waitlistEntries.meal),
-    gte(tableSlots.startsAt, addMinutes(now, MIN_TABLE_LEAD_MINUTES)),
+    gte(tableSlots.startsAt, getEarliestSlotStart(now)),
   );
 }
 

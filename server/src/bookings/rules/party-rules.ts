@@ -1,4 +1,4 @@
-import { ProblemException } from "../../common/problem.js";
+import { createFieldProblem, ProblemException } from "../../common/problem.js";
 import type { EventRow } from "../../database/schema/events.js";
 import { MAX_CHILD_AGE_YEARS } from "../booking-limits.js";
 import type { BookingSelection } from "./booking-selection.js";
@@ -19,9 +19,7 @@ export function assertPartySize(
   }
   if (guests - children < minAdults) {
     const message = `must be at most ${guests - minAdults} for ${guests} guests, received ${children}`;
-    throw new ProblemException("invalid_request", `children ${message}`, {
-      errors: [{ path: "children", message }],
-    });
+    throw createFieldProblem("invalid_request", "children", message);
   }
 }
 

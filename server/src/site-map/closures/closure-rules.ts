@@ -1,4 +1,4 @@
-import { ProblemException } from "../../common/problem.js";
+import { createFieldProblem, ProblemException } from "../../common/problem.js";
 import type { MapClosureRow } from "../../database/schema/site-map.js";
 import { findComponents, findPoisWithoutStepFreeRoute } from "../graph/connectivity.js";
 import type { Poi, SiteEdge, SiteGraph } from "../site-map.types.js";
@@ -31,9 +31,7 @@ export function resolveClosureScope(
   const endsAt = input.endsAt ? new Date(input.endsAt) : null;
   if (endsAt !== null && (endsAt <= startsAt || endsAt <= now)) {
     const message = `must be after startsAt and in the future, received ${input.endsAt}`;
-    throw new ProblemException("invalid_request", `endsAt ${message}`, {
-      errors: [{ path: "endsAt", message }],
-    });
+    throw createFieldProblem("invalid_request", "endsAt", message);
   }
 
   const selectedEdges = getClosedEdges(graph, input.edgeIds);

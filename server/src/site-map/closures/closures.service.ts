@@ -1,7 +1,7 @@
 import { Inject, Injectable } from "@nestjs/common";
 import type { Staff } from "../../access/principals.js";
 import { recordAuditEntry } from "../../audit/record-audit-entry.js";
-import { ProblemException } from "../../common/problem.js";
+import { assertFound } from "../../common/assert-found.js";
 import type { Database, Executor } from "../../database/database.js";
 import { DATABASE } from "../../database/database.module.js";
 import type { Locale } from "../../database/schema/columns.js";
@@ -60,9 +60,7 @@ export class ClosuresService {
     await this.database.transaction(async transaction => {
       const graph = await this.siteMapRepository.getGraphForShare(transaction);
       const row = await this.closuresRepository.deleteClosure(transaction, id);
-      if (!row) {
-        throw new ProblemException("not_found", `Closure ${id} does not exist`);
-      }
+      assertFound(row, `Closure ${id}`);
       await recordClosureChange(transaction, staff, "delete", toStaffClosure(row, graph, locale));
     });
   }

@@ -1,15 +1,12 @@
 import { readFile, stat } from "node:fs/promises";
 import path from "node:path";
 import { ConfigurationError, parseDatabaseUrl } from "../../config/app-config.js";
-import { connectClient } from "../../database/connect-client.js";
-import { createDatabase } from "../../database/database.js";
+import { runWithDatabase } from "../../database/run-with-database.js";
 import { ClosuresRepository } from "../closures/closures.repository.js";
 import { assertMapFileSize, type ParsedSiteMap, parseSiteMap } from "../geojson/parse-site-map.js";
 import { SiteMapRepository } from "../site-map.repository.js";
 import { formatImportReport } from "./format-import-report.js";
 import { MapImportService } from "./map-import.service.js";
-
-const DATABASE_POOL_SIZE = 1;
 
 async function readSiteMapFile(filePath: string): Promise<ParsedSiteMap> {
   try {
@@ -36,20 +33,12 @@ export async function runImportCommand(
   // npm runs scripts in the package's directory, and passes the caller's directory in INIT_CWD.
   const siteMap = await readSiteMapFile(path.resolve(environment.INIT_CWD ?? ".", file));
 
-  const databaseUrl = parseDatabaseUrl(environment);
-  // Reports an unreachable database in one line, which the pool does not.
-  const client = await connectClient(databaseUrl);
-  await client.end();
-
-  const database = createDatabase(databaseUrl, DATABASE_POOL_SIZE);
-  try {
+  return runWithDatabase(parseDatabaseUrl(environment), async database => {
     const service = new MapImportService(
       database,
       new ClosuresRepository(),
       new SiteMapRepository(),
     );
     return formatImportReport(await service.applyImport(siteMap, "en"));
-  } finally {
-    await database.$client.end();
-  }
+  });
 }
