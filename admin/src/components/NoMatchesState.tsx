@@ -5,12 +5,23 @@ import { useTranslation } from "react-i18next";
 import { useSearchParams } from "react-router";
 import { EmptyState } from "./EmptyState";
 
-/** For a list whose filters are in the URL. */
-export function NoMatchesState({ description }: { description: string }): ReactElement {
+interface NoMatchesStateProps {
+  description: string;
+  /** Resets the filters that are not in the URL. */
+  onReset?: () => void;
+}
+
+export function NoMatchesState({ description, onReset }: NoMatchesStateProps): ReactElement {
   const { t } = useTranslation();
   const [, setSearchParams] = useSearchParams();
+
+  function resetFilters(): void {
+    setSearchParams({}, { replace: true });
+    onReset?.();
+  }
+
   const resetButton = (
-    <Button variant="default" onClick={() => setSearchParams({}, { replace: true })}>
+    <Button variant="default" onClick={resetFilters}>
       {t("common.resetFilters")}
     </Button>
   );

@@ -7,7 +7,7 @@ const CURRENCY_PATTERN = /^(?:₺|TL|TRY)\s*|\s*(?:₺|TL|TRY)$/gi;
 const AMOUNT_PATTERN = /^(\d+|[1-9]\d{0,2}([.,\s])\d{3}(?:\2\d{3})*(?!\2))(?:[.,](\d{0,2}))?$/;
 const SINGLE_SEPARATOR_PATTERN = /^\d+[.,]\d{3}$/;
 
-export type MoneyError = "invalid" | "ambiguous" | "zero" | "tooLarge";
+type MoneyError = "invalid" | "ambiguous" | "zero" | "tooLarge";
 
 /** `amount` is in the API's form: "8500.50". */
 type MoneyResult = { isValid: true; amount: string } | { isValid: false; error: MoneyError };

@@ -3,7 +3,7 @@ import { useCurrentMember } from "./useCurrentMember";
 import { useUrlParameters } from "./useUrlParameters";
 
 interface VenueSelection {
-  /** The member's venues of the requested types, without archived ones. */
+  /** The member's venues of the requested type, without archived ones. */
   venues: AccessibleVenue[];
   /** The venue that `?venueId=` names, or else the first. */
   selectedVenue: AccessibleVenue | undefined;
@@ -11,12 +11,10 @@ interface VenueSelection {
 }
 
 /** For a page that works on one venue at a time. */
-export function useVenueSelection(types?: VenueType[]): VenueSelection {
+export function useVenueSelection(type: VenueType): VenueSelection {
   const member = useCurrentMember();
   const [parameters, updateParameters] = useUrlParameters();
-  const venues = member.venues.filter(
-    venue => !venue.isArchived && (!types || types.includes(venue.type)),
-  );
+  const venues = member.venues.filter(venue => !venue.isArchived && venue.type === type);
   return {
     venues,
     selectedVenue: venues.find(venue => venue.id === parameters.venueId) ?? venues[0],

@@ -102,7 +102,6 @@ function createComponentDefaults(t: TFunction): MantineThemeComponents {
     Card: { defaultProps: { radius: "lg", shadow: "sm", padding: "lg" } },
     Checkbox: { defaultProps: { radius: 6 } },
     Chip: { defaultProps: { variant: "light" } },
-    DateInput: { defaultProps: dateProps },
     DatePickerInput: { defaultProps: dateProps },
     Drawer: { defaultProps: dialogProps },
     InputClearButton: { defaultProps: { "aria-label": t("common.clear") } },

@@ -27,7 +27,7 @@ export function VenueAvailabilityPage({
 }: VenueAvailabilityPageProps): ReactElement {
   const { t } = useTranslation();
   const venueType = SECTION_VENUE_TYPES[section];
-  const { venues, selectedVenue, selectVenue } = useVenueSelection([venueType]);
+  const { venues, selectedVenue, selectVenue } = useVenueSelection(venueType);
   return (
     <>
       <PageHeader

@@ -1,14 +1,16 @@
-import { Button, TextInput } from "@mantine/core";
+import { Button } from "@mantine/core";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { type LucideIcon, Plus, Search, SearchX } from "lucide-react";
+import { type LucideIcon, Plus } from "lucide-react";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Link, useSearchParams } from "react-router";
+import { Link } from "react-router";
 import { matchesSearch } from "@/domain/search";
 import { EmptyState } from "../EmptyState";
 import { FilterBar } from "../FilterBar";
+import { NoMatchesState } from "../NoMatchesState";
 import { PageHeader } from "../PageHeader";
 import { QueryView } from "../QueryView";
+import { SearchInput } from "../SearchInput";
 
 interface ListPageProps<Row> {
   /** Selects the page's texts. */
@@ -40,17 +42,11 @@ export function ListPage<Row>({
 }: ListPageProps<Row>): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
-  const [, setSearchParams] = useSearchParams();
   const addButton = !creationBlockedReason && (
     <Button component={Link} to="new" leftSection={<Plus size={18} />}>
       {t(`${section}.add`)}
     </Button>
   );
-
-  function resetFilters(): void {
-    setSearchText("");
-    setSearchParams({}, { replace: true });
-  }
 
   function renderMatches(rows: Row[]): ReactNode {
     if (rows.length === 0) {
@@ -68,16 +64,7 @@ export function ListPage<Row>({
       .filter(row => matchesSearch(Object.values(getName(row)).join(" "), searchText));
     if (matches.length > 0) return renderRows(matches);
     return (
-      <EmptyState
-        icon={SearchX}
-        title={t("common.nothingMatches")}
-        description={t("content.noMatches")}
-        action={
-          <Button variant="default" onClick={resetFilters}>
-            {t("common.resetFilters")}
-          </Button>
-        }
-      />
+      <NoMatchesState description={t("content.noMatches")} onReset={() => setSearchText("")} />
     );
   }
 
@@ -90,15 +77,7 @@ export function ListPage<Row>({
       />
       {query.data?.length !== 0 && (
         <FilterBar>
-          <TextInput
-            type="search"
-            flex="2 1 16rem"
-            aria-label={t("content.search")}
-            placeholder={t("content.search")}
-            leftSection={<Search size={18} />}
-            value={searchText}
-            onChange={event => setSearchText(event.currentTarget.value)}
-          />
+          <SearchInput label={t("content.search")} value={searchText} onChange={setSearchText} />
           {filters}
         </FilterBar>
       )}

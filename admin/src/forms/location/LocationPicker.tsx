@@ -1,8 +1,9 @@
-import { SimpleGrid, Skeleton } from "@mantine/core";
+import { SimpleGrid } from "@mantine/core";
 import { getMapGraph } from "@meltem/api-client";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { BlockSkeleton } from "@/components/BlockSkeleton";
 import { MapCanvas } from "@/components/map/MapCanvas";
 import { Notice } from "@/components/Notice";
 import { QueryView } from "@/components/QueryView";
@@ -78,7 +79,7 @@ export function LocationPicker({
           />
         )}
       </SimpleGrid>
-      <QueryView query={query} skeleton={<Skeleton h={MAP_HEIGHT} radius="md" />}>
+      <QueryView query={query} skeleton={<BlockSkeleton h={MAP_HEIGHT} />}>
         {renderMap}
       </QueryView>
     </>

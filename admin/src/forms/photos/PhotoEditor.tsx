@@ -14,23 +14,28 @@ import { usePhotoUploads } from "./usePhotoUploads";
 const ACCEPTED_TYPES = "image/jpeg,image/png,image/webp,image/avif,image/gif,image/tiff";
 
 interface PhotoEditorProps {
-  photos: StaffPhoto[];
-  /** Takes an updater, because the list may change while an upload is in progress. */
-  onChange: (updatePhotos: (photos: StaffPhoto[]) => StaffPhoto[]) => void;
+  form: {
+    values: { photos: StaffPhoto[] };
+    /** Takes an updater, because the list may change while an upload is in progress. */
+    setFieldValue: (path: "photos", updatePhotos: (photos: StaffPhoto[]) => StaffPhoto[]) => void;
+  };
 }
 
 /** A form section that uploads, orders and removes photos. */
-export function PhotoEditor({ photos, onChange }: PhotoEditorProps): ReactElement {
+export function PhotoEditor({ form }: PhotoEditorProps): ReactElement {
   const { t } = useTranslation();
+  const { photos } = form.values;
   const [draggedPhoto, setDraggedPhoto] = useState<StaffPhoto | null>(null);
   const [isFileOver, setIsFileOver] = useState(false);
   const { pendingUploads, failedUploads, uploadFiles, dismissFailure } = usePhotoUploads(
     photos.length,
-    photo => onChange(current => [...current, photo]),
+    photo => form.setFieldValue("photos", current => [...current, photo]),
   );
 
   function movePhoto(photo: StaffPhoto, index: number): void {
-    onChange(current => current.filter(({ id }) => id !== photo.id).toSpliced(index, 0, photo));
+    form.setFieldValue("photos", current =>
+      current.filter(({ id }) => id !== photo.id).toSpliced(index, 0, photo),
+    );
   }
 
   function handleDragOver(event: DragEvent): void {
@@ -67,7 +72,9 @@ export function PhotoEditor({ photos, onChange }: PhotoEditorProps): ReactElemen
               index={index}
               isLast={index === photos.length - 1}
               onMove={targetIndex => movePhoto(photo, targetIndex)}
-              onRemove={() => onChange(current => current.filter(({ id }) => id !== photo.id))}
+              onRemove={() =>
+                form.setFieldValue("photos", current => current.filter(({ id }) => id !== photo.id))
+              }
             />
           </li>
         ))}

@@ -2,7 +2,6 @@ export const team = {
   description: "Who can use the console, and for which venues.",
   search: "Search by name or email",
   noMatches: "Nobody on the team has that name or address.",
-  showEveryone: "Show everyone",
   member: "Member",
   name: "Name",
   ownName: "{{name}} (you)",

@@ -4,7 +4,6 @@ export const team: typeof en = {
   description: "Paneli kimlerin, hangi mekânlar için kullanabileceğini yönetin.",
   search: "Ad veya e-posta ile arayın",
   noMatches: "Ekipte bu ada veya adrese sahip kimse yok.",
-  showEveryone: "Herkesi göster",
   member: "Üye",
   name: "Ad soyad",
   ownName: "{{name}} (siz)",

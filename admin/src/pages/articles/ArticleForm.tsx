@@ -54,10 +54,7 @@ export function ArticleForm({ article }: { article: StaffArticle | undefined }):
           inputProps={form.getInputProps(`body.${locale}`)}
         />
       ))}
-      <PhotoEditor
-        photos={form.values.photos}
-        onChange={updatePhotos => form.setFieldValue("photos", updatePhotos)}
-      />
+      <PhotoEditor form={form} />
       <SectionCard
         title={t("location.title")}
         description={t("articles.locationHint")}

@@ -41,10 +41,7 @@ export function EventForm({ event }: { event: StaffEvent | undefined }): ReactEl
         />
       </SectionCard>
       {form.values.kind === "boat" && <BoatSection form={form} />}
-      <PhotoEditor
-        photos={form.values.photos}
-        onChange={updatePhotos => form.setFieldValue("photos", updatePhotos)}
-      />
+      <PhotoEditor form={form} />
       <SectionCard title={t("events.price.title")} description={t("events.price.description")}>
         <LocalizedTextInput
           form={form}

@@ -1,8 +1,8 @@
 import { Badge } from "@mantine/core";
 import type { StaffEvent } from "@meltem/api-client";
-import { Gift, Music, Sailboat } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { BOOKING_KIND_STYLES } from "@/components/bookingKindStyles";
 import { EditLink, RowLink } from "@/components/content/links";
 import { type Column, DataTable } from "@/components/DataTable";
 import { getEventStatus } from "@/domain/eventStatus";
@@ -10,11 +10,6 @@ import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useLocale } from "@/hooks/useLocale";
 
-const KIND_STYLES = {
-  event: { icon: Music, color: "pink" },
-  package: { icon: Gift, color: "red" },
-  boat: { icon: Sailboat, color: "teal" },
-};
 const STATUS_COLORS = { published: "green", archived: "gray" };
 
 export function EventTable({ events }: { events: StaffEvent[] }): ReactElement {
@@ -38,7 +33,7 @@ export function EventTable({ events }: { events: StaffEvent[] }): ReactElement {
           name={title[locale]}
           caption={venues.find(venue => venue.id === venueId)?.name ?? ""}
           photo={photos[0]}
-          {...KIND_STYLES[kind]}
+          {...BOOKING_KIND_STYLES[kind]}
         />
       ),
     },

@@ -65,10 +65,7 @@ export function ProgrammeForm({
           />
         </SimpleGrid>
       </SectionCard>
-      <PhotoEditor
-        photos={form.values.photos}
-        onChange={updatePhotos => form.setFieldValue("photos", updatePhotos)}
-      />
+      <PhotoEditor form={form} />
     </PageForm>
   );
 }

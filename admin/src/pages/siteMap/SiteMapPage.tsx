@@ -1,9 +1,10 @@
-import { Button, FileButton, Skeleton } from "@mantine/core";
+import { Button, FileButton } from "@mantine/core";
 import { getStaffMapGraph } from "@meltem/api-client";
 import { useQuery } from "@tanstack/react-query";
 import { MapIcon, Upload } from "lucide-react";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { BlockSkeleton } from "@/components/BlockSkeleton";
 import { EmptyState } from "@/components/EmptyState";
 import { PageHeader } from "@/components/PageHeader";
 import { QueryView } from "@/components/QueryView";
@@ -45,12 +46,7 @@ export function SiteMapPage(): ReactElement {
         description={t("siteMap.description")}
         actions={uploadButton}
       />
-      <QueryView
-        query={query}
-        skeleton={
-          <Skeleton role="status" aria-label={t("common.loading")} h={MAP_HEIGHT} radius="lg" />
-        }
-      >
+      <QueryView query={query} skeleton={<BlockSkeleton h={MAP_HEIGHT} radius="lg" />}>
         {map =>
           map ? (
             <ClosureEditor map={map} />

@@ -1,13 +1,14 @@
-import { Button, TextInput } from "@mantine/core";
+import { Button } from "@mantine/core";
 import type { StaffMember } from "@meltem/api-client";
 import { useQuery } from "@tanstack/react-query";
-import { Search, SearchX, UserPlus } from "lucide-react";
+import { UserPlus } from "lucide-react";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "@/components/EmptyState";
 import { FilterBar } from "@/components/FilterBar";
+import { NoMatchesState } from "@/components/NoMatchesState";
 import { PageHeader } from "@/components/PageHeader";
 import { QueryView } from "@/components/QueryView";
+import { SearchInput } from "@/components/SearchInput";
 import { matchesSearch } from "@/domain/search";
 import { EditMemberDialog } from "./EditMemberDialog";
 import { InviteMemberDialog } from "./InviteMemberDialog";
@@ -32,18 +33,7 @@ export function TeamPage(): ReactElement {
       matchesSearch(`${name} ${email}`, searchText),
     );
     if (matches.length === 0) {
-      return (
-        <EmptyState
-          icon={SearchX}
-          title={t("common.nothingMatches")}
-          description={t("team.noMatches")}
-          action={
-            <Button variant="default" onClick={() => setSearchText("")}>
-              {t("team.showEveryone")}
-            </Button>
-          }
-        />
-      );
+      return <NoMatchesState description={t("team.noMatches")} onReset={() => setSearchText("")} />;
     }
     return (
       <MemberTable
@@ -69,14 +59,7 @@ export function TeamPage(): ReactElement {
         }
       />
       <FilterBar>
-        <TextInput
-          type="search"
-          aria-label={t("team.search")}
-          placeholder={t("team.search")}
-          leftSection={<Search size={18} />}
-          value={searchText}
-          onChange={event => setSearchText(event.currentTarget.value)}
-        />
+        <SearchInput label={t("team.search")} value={searchText} onChange={setSearchText} />
       </FilterBar>
       <QueryView query={query}>{renderMembers}</QueryView>
       {dialog?.type === "invite" && <InviteMemberDialog onClose={closeDialog} />}

@@ -5,11 +5,12 @@ import dayjs from "dayjs";
 import { ChartColumn } from "lucide-react";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { BOOKING_KIND_STYLES } from "@/components/bookingKindStyles";
 import { EmptyState } from "@/components/EmptyState";
 import { SectionCard } from "@/components/SectionCard";
+import { getWeekday } from "@/domain/dates";
 import { getPercentage } from "@/domain/occupancy";
 import { useFormatters } from "@/hooks/useFormatters";
-import { KIND_STYLES } from "@/pages/bookings/bookingKinds";
 import classes from "./Today.module.css";
 
 export function OccupancyCard({ occupancy }: { occupancy: Occupancy[] }): ReactElement {
@@ -20,7 +21,7 @@ export function OccupancyCard({ occupancy }: { occupancy: Occupancy[] }): ReactE
     <Button
       key={kind}
       variant={kind === selected?.kind ? "light" : "subtle"}
-      color={kind === selected?.kind ? KIND_STYLES[kind].color : "gray"}
+      color={kind === selected?.kind ? BOOKING_KIND_STYLES[kind].color : "gray"}
       px="sm"
       aria-pressed={kind === selected?.kind}
       onClick={() => setSelectedKind(kind)}
@@ -53,7 +54,7 @@ function OccupancyChart({ kind, days }: Occupancy): ReactElement {
   const { formatShortDate, formatShortWeekday } = useFormatters();
   const unit = kind === "room" ? "rooms" : "seats";
   const bars = days.map(({ date, capacity, bookedCount }) => ({
-    label: `${formatShortWeekday(dayjs(date).day())} ${dayjs(date).date()}`,
+    label: `${formatShortWeekday(getWeekday(date))} ${dayjs(date).date()}`,
     percentage: capacity > 0 ? getPercentage(bookedCount, capacity) : null,
     summary: t(`today.occupancy.${capacity > 0 ? unit : "closed"}`, {
       date: formatShortDate(date),
@@ -70,7 +71,7 @@ function OccupancyChart({ kind, days }: Occupancy): ReactElement {
         h={220}
         data={bars}
         dataKey="label"
-        series={[{ name: "percentage", color: `${KIND_STYLES[kind].color}.5` }]}
+        series={[{ name: "percentage", color: `${BOOKING_KIND_STYLES[kind].color}.5` }]}
         valueFormatter={value => t("today.occupancy.percentage", { value })}
         withBarValueLabel
         tickLine="none"

@@ -54,10 +54,7 @@ export function VenueForm({ venue }: { venue: StaffVenue | undefined }): ReactEl
         <ContactFields form={form} />
       </SectionCard>
       <VenueTypeSection form={form} />
-      <PhotoEditor
-        photos={form.values.photos}
-        onChange={updatePhotos => form.setFieldValue("photos", updatePhotos)}
-      />
+      <PhotoEditor form={form} />
       <ListingSection form={form} />
       <WeeklyHoursSection form={form} />
       <ExceptionsSection form={form} />

@@ -2,7 +2,7 @@ import type { CheckInBooking } from "@meltem/api-client";
 import { CalendarDays, MessageSquareText, Users } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { KIND_STYLES } from "../bookingKinds";
+import { BOOKING_KIND_STYLES } from "@/components/bookingKindStyles";
 import { useBookingFormatters } from "../useBookingFormatters";
 import { FactRow } from "./FactRow";
 
@@ -18,7 +18,7 @@ export function VisitFacts({ booking, venueName }: VisitFactsProps): ReactElemen
   const { kind, title, note } = booking;
   return (
     <>
-      <FactRow {...KIND_STYLES[kind]} label={t(`bookings.kinds.${kind}`)}>
+      <FactRow {...BOOKING_KIND_STYLES[kind]} label={t(`bookings.kinds.${kind}`)}>
         {venueName && venueName !== title ? `${title} · ${venueName}` : title}
       </FactRow>
       <FactRow icon={CalendarDays} label={t("bookings.fields.when")}>

@@ -2,8 +2,8 @@ import { Group, Radio, Select } from "@mantine/core";
 import { zBookingKind } from "@meltem/api-client/zod";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { BOOKING_KIND_STYLES } from "@/components/bookingKindStyles";
 import { filterOptions } from "@/components/filterOptions";
-import { KIND_STYLES } from "../bookingKinds";
 import { getDefaultChoice, listOfferKinds, type Offer, type OfferChoice } from "./offers";
 import type { SelectionForm } from "./SelectionForm";
 
@@ -27,7 +27,7 @@ export function OfferFields({ form, offers, onChange }: OfferFieldsProps): React
         >
           <Group gap="xs">
             {kinds.map(value => {
-              const { icon: Icon, color } = KIND_STYLES[value];
+              const { icon: Icon, color } = BOOKING_KIND_STYLES[value];
               return (
                 <Radio.Card key={value} value={value} flex="1 1 auto" w="auto" px="sm" mih={44}>
                   <Group component="span" gap="xs" justify="center" fz="sm" fw={600}>

@@ -1,7 +1,8 @@
-import { Radio, Skeleton, Text } from "@mantine/core";
+import { Radio, Text } from "@mantine/core";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { BlockSkeleton } from "@/components/BlockSkeleton";
 import { Notice } from "@/components/Notice";
 import { QueryView } from "@/components/QueryView";
 import { useFormatters } from "@/hooks/useFormatters";
@@ -47,10 +48,7 @@ export function OptionPicker({ form, query }: OptionPickerProps): ReactElement {
       errorProps={{ mb: "xs" }}
       {...form.getInputProps("refId")}
     >
-      <QueryView
-        query={query}
-        skeleton={<Skeleton height={120} role="status" aria-label={t("common.loading")} />}
-      >
+      <QueryView query={query} skeleton={<BlockSkeleton height={120} />}>
         {renderOptions}
       </QueryView>
     </Radio.Group>

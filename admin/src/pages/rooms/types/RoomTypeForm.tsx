@@ -79,10 +79,7 @@ export function RoomTypeForm({ venueId, roomType }: RoomTypeFormProps): ReactEle
           <MoneyField label={t("rooms.types.rate")} {...form.getInputProps("nightlyRate")} />
         </SimpleGrid>
       </SectionCard>
-      <PhotoEditor
-        photos={form.values.photos}
-        onChange={updatePhotos => form.setFieldValue("photos", updatePhotos)}
-      />
+      <PhotoEditor form={form} />
       <SectionCard title={t("rooms.types.amenities")} description={t("rooms.types.amenitiesHint")}>
         <Checkbox.Group {...form.getInputProps("amenities")}>
           <SimpleGrid cols={{ base: 1, xs: 2, lg: 4 }} verticalSpacing="lg">

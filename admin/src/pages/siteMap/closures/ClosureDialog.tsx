@@ -1,9 +1,10 @@
-import { Group, SimpleGrid, Skeleton } from "@mantine/core";
+import { Group, SimpleGrid } from "@mantine/core";
 import { createMapClosure, type MapPoi, previewMapClosure } from "@meltem/api-client";
 import { zCreateMapClosureRequest } from "@meltem/api-client/zod";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { BlockSkeleton } from "@/components/BlockSkeleton";
 import { Notice } from "@/components/Notice";
 import { QueryView } from "@/components/QueryView";
 import { getIstanbulDate } from "@/domain/time";
@@ -67,10 +68,7 @@ export function ClosureDialog({
         <DateTimeFields form={form} path="endsAt" />
       </SimpleGrid>
       {isPeriodValid ? (
-        <QueryView
-          query={impactQuery}
-          skeleton={<Skeleton role="status" aria-label={t("common.loading")} h={78} />}
-        >
+        <QueryView query={impactQuery} skeleton={<BlockSkeleton h={78} />}>
           {pois => <ClosureImpact pois={pois} />}
         </QueryView>
       ) : (

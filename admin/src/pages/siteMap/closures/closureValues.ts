@@ -4,7 +4,7 @@ import { parseTime } from "@/domain/typedValues";
 import { EMPTY_TEXT, type LocalizedText, toOptionalText } from "@/forms/values";
 
 /** In Istanbul. Without a date, the time is ignored. */
-export interface DateTimeValue {
+interface DateTimeValue {
   date: string | null;
   time: string;
 }

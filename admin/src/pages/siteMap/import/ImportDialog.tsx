@@ -1,8 +1,9 @@
-import { Button, Group, Skeleton, Stack, Text } from "@mantine/core";
+import { Button, Group, Stack, Text } from "@mantine/core";
 import { importMap, previewMapImport } from "@meltem/api-client";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { type ReactElement, useId } from "react";
 import { useTranslation } from "react-i18next";
+import { BlockSkeleton } from "@/components/BlockSkeleton";
 import { Dialog } from "@/components/Dialog";
 import { MapCanvas } from "@/components/map/MapCanvas";
 import { showSuccessToast } from "@/core/toasts";
@@ -47,7 +48,7 @@ export function ImportDialog({ file, onClose }: { file: File; onClose: () => voi
       onClose={onClose}
     >
       <Stack>
-        {isPending && <Skeleton role="status" aria-label={t("common.loading")} h={MAP_HEIGHT} />}
+        {isPending && <BlockSkeleton h={MAP_HEIGHT} />}
         {error && <ImportError error={error} />}
         {preview?.map && (
           <MapCanvas map={preview.map} label={t("siteMap.import.mapLabel")} height={MAP_HEIGHT} />

@@ -1,4 +1,4 @@
-import { Button, Group, Skeleton, Stack, Text } from "@mantine/core";
+import { Button, Group, Stack, Text } from "@mantine/core";
 import type { Meal, StaffTableSlot } from "@meltem/api-client";
 import { zMeal } from "@meltem/api-client/zod";
 import { CalendarOff } from "lucide-react";
@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { DateStepper } from "@/components/availability/DateStepper";
 import { OccupancyMeter } from "@/components/availability/OccupancyMeter";
+import { BlockSkeleton } from "@/components/BlockSkeleton";
 import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { SectionCard } from "@/components/SectionCard";
@@ -60,10 +61,7 @@ export function DaySlotsCard({ venueId, onEdit }: DaySlotsCardProps): ReactEleme
           {t("tables.day.edit")}
         </Button>
       </Group>
-      <QueryView
-        query={query}
-        skeleton={<Skeleton role="status" aria-label={t("common.loading")} height={320} />}
-      >
+      <QueryView query={query} skeleton={<BlockSkeleton height={320} />}>
         {renderSlots}
       </QueryView>
     </SectionCard>
