@@ -7,7 +7,7 @@ import { pressButton, selectTab } from "@test/interactions";
 import { deliverNotification, listScheduledTitles } from "@test/notifications";
 import { renderApp } from "@test/renderApp";
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
-import { addMinutes } from "./domain/time";
+import { addMinutes } from "date-fns/addMinutes";
 
 const SAVED_VENUES_ROW = ["preference-savedVenueIds", '["venue-1"]'];
 const PERSONAL_ROWS = [

@@ -7,8 +7,9 @@ import {
 } from "@dev/mock-server/factories/catalogue";
 import { DEFAULT_PLAN_DATE } from "@dev/mock-server/factories/plan";
 import type { Event, Venue } from "@meltem/api-client";
+import { addMinutes } from "date-fns/addMinutes";
 import type { SuggestionCriteria, SuggestionInput } from "@/domain/suggestions/types";
-import { addMinutes, createInstant, getMinuteOfDay } from "@/domain/time";
+import { createInstant, getMinuteOfDay } from "@/domain/time";
 
 const STOP_DURATION_MINUTES = 60;
 

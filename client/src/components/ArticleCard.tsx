@@ -2,7 +2,7 @@ import type { Article } from "@meltem/api-client";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { estimateReadingMinutes } from "@/domain/readingTime";
 import { useResolvePhoto } from "@/hooks/useResolvePhoto";
 import { Card } from "@/ui/components/Card";
@@ -11,9 +11,9 @@ import { Text } from "@/ui/components/Text";
 import { joinLabels } from "@/ui/joinLabels";
 import { spacing } from "@/ui/tokens";
 
-type ArticleCardProps = { article: Article; style?: StyleProp<ViewStyle> };
+type ArticleCardProps = { article: Article };
 
-export function ArticleCard({ article, style }: ArticleCardProps): ReactElement {
+export function ArticleCard({ article }: ArticleCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const resolvePhoto = useResolvePhoto();
@@ -24,7 +24,6 @@ export function ArticleCard({ article, style }: ArticleCardProps): ReactElement 
       padded={false}
       aria-label={joinLabels(article.title, overline, article.summary)}
       onPress={() => navigation.navigate("Article", { articleId: article.id })}
-      style={style}
     >
       <Picture {...resolvePhoto(article.photos[0])} style={styles.cover} />
       <View style={styles.text}>

@@ -1,8 +1,8 @@
-import type { ReactElement } from "react";
-import type { IsoDate } from "@/domain/time";
-import { useWeekStripDays } from "@/hooks/useWeekStripDays";
+import { type ReactElement, useMemo } from "react";
+import { countNights, type IsoDate, listDates } from "@/domain/time";
+import { useFormatters } from "@/hooks/formatters";
 import { WeekStrip } from "@/ui/components/WeekStrip";
-import { markDays } from "@/ui/markDays";
+import { joinLabels } from "@/ui/joinLabels";
 
 export type DateStripProps = {
   value: IsoDate;
@@ -14,6 +14,7 @@ export type DateStripProps = {
   markedLabel?: string;
 };
 
+/** Without a `value`, no day is selected. */
 export function DateStrip({
   value,
   onChange,
@@ -21,7 +22,24 @@ export function DateStrip({
   maxDate,
   markedDates,
   markedLabel,
-}: DateStripProps): ReactElement {
-  const days = markDays(useWeekStripDays(minDate, maxDate), markedDates, markedLabel);
+}: Omit<DateStripProps, "value"> & { value: IsoDate | undefined }): ReactElement {
+  const { formatLongDate, formatShortWeekday } = useFormatters();
+  const unmarkedDays = useMemo(
+    () =>
+      listDates(minDate, countNights(minDate, maxDate) + 1).map(date => ({
+        date,
+        weekdayLabel: formatShortWeekday(date),
+        dayLabel: String(Number(date.slice(-2))),
+        accessibilityLabel: formatLongDate(date),
+      })),
+    [minDate, maxDate, formatLongDate, formatShortWeekday],
+  );
+  const markedDateSet = new Set(markedDates);
+  const days = unmarkedDays.map(day => {
+    if (!markedDateSet.has(day.date)) return day;
+    const accessibilityLabel = joinLabels(day.accessibilityLabel, markedLabel);
+    return { ...day, marked: true, accessibilityLabel };
+  });
+
   return <WeekStrip days={days} value={value} onChange={onChange} />;
 }

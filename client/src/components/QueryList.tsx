@@ -13,7 +13,7 @@ import { StaleDataBanner } from "./StaleDataBanner";
 type QueryListProps<Item> = {
   query: UseQueryResult<Item[]>;
   /** Shown only above a list that has items. */
-  header: ReactNode;
+  header?: ReactNode;
   emptyState: ReactElement;
   renderItem(item: Item): ReactElement;
 };

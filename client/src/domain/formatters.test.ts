@@ -28,7 +28,9 @@ test.each([
   ["formatDuration", [45], "45 min", "45 dk"],
   ["formatDuration", [120], "2 h", "2 sa"],
   ["formatDuration", [75], "1 h 15 min", "1 sa 15 dk"],
-  ["formatNumber", [1250.5], "1,250.5", "1.250,5"],
+  ["formatDistance", [43], "45 m", "45 m"],
+  ["formatDistance", [998], "1 km", "1 km"],
+  ["formatDistance", [1240], "1.2 km", "1,2 km"],
   ["formatPrice", ["37000.00"], "₺37,000", "₺37.000"],
   ["formatPrice", ["8500.50"], "₺8,500.50", "₺8.500,50"],
 ])("%s of %j is %j in English and %j in Turkish", (name, inputs, expectedEn, expectedTr) => {

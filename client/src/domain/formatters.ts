@@ -65,8 +65,6 @@ export interface Formatters {
   formatDuration(minuteCount: number): string;
   /** "45 m", "410 m", "1.2 km" or "252 km" */
   formatDistance(meters: number): string;
-  /** "1,250.5" */
-  formatNumber(value: number): string;
   /** "₺37,000" or "₺8,500.50" */
   formatPrice(amount: string | number): string;
 }
@@ -162,7 +160,6 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
     formatTimeRange: (start, end) => `${getIstanbulTime(start)}–${getIstanbulTime(end)}`,
     formatDuration,
     formatDistance,
-    formatNumber: value => NUMBER_FORMATS[locale].format(value),
     formatPrice,
   };
 }

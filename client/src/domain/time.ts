@@ -1,5 +1,7 @@
 import { addDays as addCalendarDays } from "date-fns/addDays";
+import { addMinutes } from "date-fns/addMinutes";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { differenceInMilliseconds } from "date-fns/differenceInMilliseconds";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
@@ -14,17 +16,14 @@ export type Instant = Date | string;
 export const MINUTE_MS = 60_000;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+export const DAYS_PER_WEEK = 7;
 
 // Turkey has no daylight saving time, so the offset needs no time zone database.
 const ISTANBUL_OFFSET_MINUTES = 3 * MINUTES_PER_HOUR;
 
-export function addMinutes(instant: Instant, minuteCount: number): Date {
-  return new Date(new Date(instant).getTime() + minuteCount * MINUTE_MS);
-}
-
 /** Fractional, and negative if `end` is before `start`. */
 export function getMinutesBetween(start: Instant, end: Instant): number {
-  return (new Date(end).getTime() - new Date(start).getTime()) / MINUTE_MS;
+  return differenceInMilliseconds(end, start) / MINUTE_MS;
 }
 
 export function getIstanbulDate(instant: Instant): IsoDate {

@@ -19,7 +19,7 @@ import { getMinutesBetween, type IsoDate } from "@/domain/time";
 import { useDestinationQuery } from "./catalogue";
 import { useNow } from "./useNow";
 
-export type RoomSearch = ListRoomAvailabilityData["query"];
+type RoomSearch = ListRoomAvailabilityData["query"];
 export type TableSearch = ListTableSlotsData["query"];
 type SessionSearch = ListEventSessionsData["query"];
 

@@ -79,7 +79,7 @@ export function useBookingQuery(bookingId: string | undefined): UseQueryResult<B
   });
 }
 
-export interface BookingWrite<Variables, Result> {
+interface BookingWrite<Variables, Result> {
   sendRequest(variables: Variables): Promise<Result>;
   /** The bookings that the request created or changed. */
   getBookings(result: Result): Booking[];

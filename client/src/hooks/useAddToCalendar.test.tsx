@@ -18,7 +18,7 @@ const booking = createBooking({
 });
 
 function AddToCalendarButton() {
-  return <Button {...useAddToCalendar(booking)} />;
+  return <Button label="Add to calendar" onPress={useAddToCalendar(booking)} />;
 }
 
 function renderButton(systemVersion = "17.0") {

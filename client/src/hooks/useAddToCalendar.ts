@@ -3,12 +3,11 @@ import { openSettings } from "expo-linking";
 import { useTranslation } from "react-i18next";
 import { createCalendarEvent } from "@/domain/bookings/calendarEvent";
 import { addCalendarEvent } from "@/services/addCalendarEvent";
-import type { Action } from "@/ui/components/Button";
 import { showToast } from "@/ui/showToast";
 import { useDestinationQuery } from "./catalogue";
 
-/** Opens the phone's calendar editor for `booking`. It works offline. */
-export function useAddToCalendar(booking: Booking): Action {
+/** Returns a function that opens the phone's calendar editor for `booking`. It works offline. */
+export function useAddToCalendar(booking: Booking): () => void {
   const { t } = useTranslation();
   const address = useDestinationQuery().data?.address;
 
@@ -28,5 +27,5 @@ export function useAddToCalendar(booking: Booking): Action {
     }
   }
 
-  return { label: t("notifications.calendar.add"), onPress: openEditor };
+  return openEditor;
 }

@@ -1,6 +1,7 @@
 import type { Photo } from "@meltem/api-client";
 import { Image } from "expo-image";
 import { useEffect, useRef } from "react";
+import { listRoomTypes } from "@/domain/stay/roomTypes";
 import { useArticlesQuery, useEventsQuery, useProgrammesQuery, useVenuesQuery } from "./catalogue";
 import { useIsOffline } from "./useIsOffline";
 import { useServices } from "./useServices";
@@ -10,7 +11,7 @@ function useCovers(): Photo[] {
   const events = useEventsQuery().data ?? [];
   const programmes = useProgrammesQuery().data ?? [];
   const articles = useArticlesQuery().data ?? [];
-  const roomTypes = venues.flatMap(venue => venue.hotel?.roomTypes ?? []);
+  const roomTypes = listRoomTypes(venues);
 
   const items = [...venues, ...events, ...programmes, ...articles, ...roomTypes];
   return items.flatMap(item => item.photos.slice(0, 1));

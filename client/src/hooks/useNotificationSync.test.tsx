@@ -25,13 +25,23 @@ describe("push registration", () => {
     });
   });
 
-  test("a failed registration is silent, and is retried at the next launch", async () => {
+  async function failRegistration() {
     const warn = jest.spyOn(console, "warn").mockImplementation();
     const state = { fault: { code: "internal_error", route: DEVICE_ROUTE } };
-    const { server, restartApp } = await renderApp({ ...PERMITTED, state });
+    const app = await renderApp({ ...PERMITTED, state });
     await waitFor(() => expect(warn).toHaveBeenCalled());
-    expect(screen.queryByText(/went wrong/)).not.toBeOnTheScreen();
     warn.mockRestore();
+    return app;
+  }
+
+  test("a failed registration is silent", async () => {
+    await failRegistration();
+
+    expect(screen.queryByText(/went wrong/)).not.toBeOnTheScreen();
+  });
+
+  test("a failed registration is retried at the next launch", async () => {
+    const { server, restartApp } = await failRegistration();
     server.state.fault = null;
 
     await restartApp();

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { EventSession, RoomType, TableSlot } from "@meltem/api-client";
-import { addDays, addMinutes, createInstant, type IsoDate, listDates } from "@/domain/time";
+import { addMinutes } from "date-fns/addMinutes";
+import { addDays, createInstant, type IsoDate, listDates } from "@/domain/time";
 import type { RoomNight } from "../capacity";
 
 const SESSION_DURATION_MINUTES = 90;

@@ -8,9 +8,9 @@ import type {
   TableSlot,
   Venue,
 } from "@meltem/api-client";
+import { addMinutes } from "date-fns/addMinutes";
 import { getChangeDeadline } from "@/domain/bookings/bookingRules";
 import {
-  addMinutes,
   countNights,
   createInstant,
   getIstanbulDate,

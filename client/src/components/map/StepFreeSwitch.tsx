@@ -4,7 +4,9 @@ import { useTranslation } from "react-i18next";
 import { stepFreeAtom } from "@/state/stepFree";
 import { SwitchRow } from "@/ui/components/SwitchRow";
 
-type StepFreeSwitchProps = Pick<ComponentProps<typeof SwitchRow>, "icon" | "style">;
+type StepFreeSwitchProps = Partial<
+  Pick<ComponentProps<typeof SwitchRow>, "title" | "subtitle" | "icon" | "style">
+>;
 
 export function StepFreeSwitch(props: StepFreeSwitchProps): ReactElement {
   const { t } = useTranslation();
@@ -12,8 +14,8 @@ export function StepFreeSwitch(props: StepFreeSwitchProps): ReactElement {
 
   return (
     <SwitchRow
-      {...props}
       title={t("directions.stepFree")}
+      {...props}
       value={stepFree}
       onChange={setStepFree}
     />

@@ -17,7 +17,7 @@ async function renderStops(venues, state) {
 }
 
 describe("StopsMap", () => {
-  it("draws the walking route between two stops", async () => {
+  test("draws the walking route between two stops", async () => {
     const { hotel, restaurant, mapGraph, state } = createTerraceSite();
 
     await renderStops([hotel, restaurant], state);
@@ -29,7 +29,7 @@ describe("StopsMap", () => {
     );
   });
 
-  it("puts both numbers on a venue that is visited twice", async () => {
+  test("puts both numbers on a venue that is visited twice", async () => {
     const { hotel, restaurant, state } = createTerraceSite();
 
     await renderStops([hotel, restaurant, hotel], state);

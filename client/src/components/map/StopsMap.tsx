@@ -1,6 +1,6 @@
 import type { Venue } from "@meltem/api-client";
 import { type ReactElement, useMemo } from "react";
-import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native";
 import type { FindWalk } from "@/domain/routing/walk";
 import type { Instant } from "@/domain/time";
 import { useFindWalk } from "@/hooks/map";
@@ -20,7 +20,6 @@ type StopsMapProps = {
   stops: MapStop[];
   /** Fills its parent, and pans and zooms. Otherwise it is a card, for use in a scroll view. */
   interactive?: boolean;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** A venue that is visited twice has one pin with both numbers. */
@@ -49,7 +48,7 @@ function listWalkLines(stops: MapStop[], findWalk: FindWalk): MapLine[] {
 }
 
 /** Numbered stops, joined by the walking routes between them. */
-export function StopsMap({ stops, interactive = false, style }: StopsMapProps): ReactElement {
+export function StopsMap({ stops, interactive = false }: StopsMapProps): ReactElement {
   const findWalk = useFindWalk();
   const pins = useMemo(() => listStopPins(stops), [stops]);
   const lines = useMemo(() => listWalkLines(stops, findWalk), [stops, findWalk]);
@@ -61,7 +60,7 @@ export function StopsMap({ stops, interactive = false, style }: StopsMapProps): 
       lines={lines}
       focus={{ key: [...pins.map(pin => pin.id), positions.length].join(), positions }}
       interactive={interactive}
-      style={[interactive ? layout.fill : styles.card, style]}
+      style={interactive ? layout.fill : styles.card}
     />
   );
 }

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { joinFacts } from "@/domain/joinFacts";
-import { addDays, getIstanbulDate, type IsoDate, listDates } from "@/domain/time";
+import { addDays, DAYS_PER_WEEK, getIstanbulDate, type IsoDate, listDates } from "@/domain/time";
 import { findOpeningException, type OpeningSchedule } from "@/domain/venues/openingHours";
 import { listPeriodLabels } from "@/domain/venues/openingLabels";
 import { useFormatters } from "@/hooks/formatters";
@@ -14,7 +14,6 @@ import { Text } from "@/ui/components/Text";
 import { joinLabels } from "@/ui/joinLabels";
 import { colors, layout, radii, spacing } from "@/ui/tokens";
 
-const WEEK_DAY_COUNT = 7;
 /** Later exceptions are too far ahead to matter to a visit. */
 const EXCEPTION_DAYS_AHEAD = 90;
 
@@ -28,8 +27,7 @@ export function OpeningHoursRow({ schedule }: { schedule: OpeningSchedule }): Re
   const laterExceptionDates = schedule.openingExceptions
     .map(exception => exception.date)
     .filter(
-      date =>
-        date >= addDays(today, WEEK_DAY_COUNT) && date <= addDays(today, EXCEPTION_DAYS_AHEAD),
+      date => date >= addDays(today, DAYS_PER_WEEK) && date <= addDays(today, EXCEPTION_DAYS_AHEAD),
     )
     .sort();
 
@@ -44,7 +42,7 @@ export function OpeningHoursRow({ schedule }: { schedule: OpeningSchedule }): Re
       />
       {isExpanded && (
         <View style={styles.table}>
-          {listDates(today, WEEK_DAY_COUNT).map(date => (
+          {listDates(today, DAYS_PER_WEEK).map(date => (
             <DayRow
               key={date}
               schedule={schedule}

@@ -3,22 +3,17 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { joinFacts } from "@/domain/joinFacts";
+import { describeLocation } from "@/domain/map/poiLabels";
 import { FactRow } from "@/ui/components/FactRow";
 import { spacing } from "@/ui/tokens";
 import { MiniMap } from "../map/MiniMap";
 
 export function VenueLocation({ venue }: { venue: Venue }): ReactElement {
   const { t } = useTranslation();
-  const level = venue.level === 0 ? undefined : t("map.level", { level: venue.level });
 
   return (
     <View>
-      <FactRow
-        icon={MapPin}
-        label={t("venue.location")}
-        value={joinFacts(venue.locationName, level)}
-      />
+      <FactRow icon={MapPin} label={t("venue.location")} value={describeLocation(venue, t)} />
       <MiniMap venue={venue} style={styles.map} />
     </View>
   );

@@ -15,6 +15,8 @@ export interface BookingFormatters {
   formatDeadline(deadline: Instant, now: Date): string;
   /** "Saturday night into Sunday", only for a start after the midnight that ends `serviceDate`. */
   formatOvernight(serviceDate: IsoDate, startAt: Instant): string | undefined;
+  /** "Sat–Sun", the short form of `formatOvernight`. */
+  formatShortOvernight(serviceDate: IsoDate, startAt: Instant): string | undefined;
   /** "4 guests", "2 children" or "2 adults, 1 child" */
   formatParty(party: Pick<Booking, "guests" | "children">): string;
   /** "18–20 June" for a stay, otherwise "Sat 12 June, 19:30" */
@@ -37,6 +39,12 @@ export function createBookingFormatters(formatters: Formatters, t: TFunction): B
         evening: formatters.formatWeekday(serviceDate),
         morning: formatters.formatWeekday(startDate),
       });
+    },
+
+    formatShortOvernight(serviceDate, startAt) {
+      const startDate = getIstanbulDate(startAt);
+      if (startDate === serviceDate) return undefined;
+      return [serviceDate, startDate].map(formatters.formatShortWeekday).join("–");
     },
 
     formatParty({ guests, children }) {

@@ -1,6 +1,8 @@
 import type { Booking, BookingKind, BookingLimits, CreateBookingRequest } from "@meltem/api-client";
 import { zUpdateBookingRequest } from "@meltem/api-client/zod-app";
-import { addMinutes, getMinutesBetween, type Instant, MINUTES_PER_HOUR } from "../time";
+import { addMinutes } from "date-fns/addMinutes";
+import { compareAsc } from "date-fns/compareAsc";
+import { type Instant, MINUTES_PER_HOUR } from "../time";
 
 /** A booking in progress is still upcoming. */
 export function isUpcoming({ status, endAt }: Booking, now: Date): boolean {
@@ -9,7 +11,7 @@ export function isUpcoming({ status, endAt }: Booking, now: Date): boolean {
 }
 
 export function compareStartTimes(first: Booking, second: Booking): number {
-  return getMinutesBetween(second.startAt, first.startAt);
+  return compareAsc(first.startAt, second.startAt);
 }
 
 /** Whether both are for one table slot, one session, or one room type on the same dates. */

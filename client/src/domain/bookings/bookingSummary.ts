@@ -10,7 +10,7 @@ interface BookingSummary {
   url: string;
 }
 
-export function summariseBooking(booking: Booking, t: TFunction): BookingSummary {
+export function getBookingSummary(booking: Booking, t: TFunction): BookingSummary {
   const time = getIstanbulTime(booking.startAt);
   const arrival = booking.boardingAt
     ? t("notifications.boarding", { time, boardingTime: getIstanbulTime(booking.boardingAt) })

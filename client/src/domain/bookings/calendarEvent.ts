@@ -1,6 +1,6 @@
 import type { Booking } from "@meltem/api-client";
 import type { TFunction } from "i18next";
-import { summariseBooking } from "./bookingSummary";
+import { getBookingSummary } from "./bookingSummary";
 
 export interface CalendarEvent {
   title: string;
@@ -17,7 +17,7 @@ export function createCalendarEvent(
   destinationAddress: string | null | undefined,
   t: TFunction,
 ): CalendarEvent {
-  const { title, arrival, url } = summariseBooking(booking, t);
+  const { title, arrival, url } = getBookingSummary(booking, t);
   const locationParts = [booking.venueName, booking.venueLocationName, destinationAddress];
 
   return {

@@ -1,8 +1,10 @@
 import type { Booking } from "@meltem/api-client";
+import { addMinutes } from "date-fns/addMinutes";
+import { compareAsc } from "date-fns/compareAsc";
 import type { TFunction } from "i18next";
 import { joinFacts } from "../joinFacts";
-import { addDays, addMinutes, createInstant } from "../time";
-import { summariseBooking } from "./bookingSummary";
+import { addDays, createInstant } from "../time";
+import { getBookingSummary } from "./bookingSummary";
 
 export const REMINDER_KINDS = ["dayBefore", "hourBefore"] as const;
 export const DAY_BEFORE_REMINDER_TIME = "18:00";
@@ -28,7 +30,7 @@ function getTriggerTime(booking: Booking, kind: ReminderKind): Date {
 }
 
 function createReminder(booking: Booking, kind: ReminderKind, t: TFunction): Reminder {
-  const { title, arrival, url } = summariseBooking(booking, t);
+  const { title, arrival, url } = getBookingSummary(booking, t);
   return {
     triggerAt: getTriggerTime(booking, kind),
     title: t(`notifications.reminders.${kind}`, { title }),
@@ -49,6 +51,6 @@ export function listReminders(
     .filter(booking => booking.status === "confirmed" && !booking.checkedInAt)
     .flatMap(booking => enabledKinds.map(kind => createReminder(booking, kind, t)))
     .filter(reminder => reminder.triggerAt > now)
-    .sort((first, second) => first.triggerAt.getTime() - second.triggerAt.getTime())
+    .sort((first, second) => compareAsc(first.triggerAt, second.triggerAt))
     .slice(0, MAX_REMINDER_COUNT);
 }

@@ -10,7 +10,7 @@ function createOrigin(northKm, roadDistanceKm, drivingMinutes) {
 describe("estimateDrive", () => {
   const origins = [createOrigin(20, 40, 60), createOrigin(100, 130, 100)];
 
-  it("returns an origin's own figures at that origin", () => {
+  test("returns an origin's own figures at that origin", () => {
     expect(estimateDrive(origins[0], destination, origins)).toEqual({
       type: "road",
       meters: 40_000,
@@ -18,7 +18,7 @@ describe("estimateDrive", () => {
     });
   });
 
-  it("scales the figures of the nearest origin", () => {
+  test("scales the figures of the nearest origin", () => {
     expect(estimateDrive(createPosition(0, 120_000), destination, origins)).toEqual({
       type: "road",
       meters: expect.closeTo(156_000, -2),
@@ -26,20 +26,20 @@ describe("estimateDrive", () => {
     });
   });
 
-  it("gives only the straight line with no origin within 150 km", () => {
+  test("gives only the straight line with no origin within 150 km", () => {
     expect(estimateDrive(createPosition(0, 252_000), destination, origins)).toEqual({
       type: "straightLine",
       meters: expect.closeTo(252_000, -3),
     });
   });
 
-  it("reports arrival at the destination", () => {
+  test("reports arrival at the destination", () => {
     expect(estimateDrive(createPosition(100, 0), destination, origins)).toEqual({
       type: "arrived",
     });
   });
 
-  it("ignores an origin at the destination", () => {
+  test("ignores an origin at the destination", () => {
     expect(estimateDrive(createPosition(0, 5000), destination, [createOrigin(0, 1, 1)]).type).toBe(
       "straightLine",
     );

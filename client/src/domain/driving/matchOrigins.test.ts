@@ -11,7 +11,7 @@ const origins = ["Bodrum", "Milas–Bodrum Airport", "Milas", "Muğla", "İzmir"
 );
 
 describe("matchOrigins", () => {
-  it.each([
+  test.each([
     ["IZMIR", ["İzmir"]],
     [" mugla ", ["Muğla"]],
     ["ank", ["Ankara"]],

@@ -18,3 +18,8 @@ export function isAgeInRange(age: number, { ageMin, ageMax }: AgeRange): boolean
 export function isChildrenOnly(event: Pick<Event, "category">): boolean {
   return event.category === "kids";
 }
+
+/** A party must include a child for such an event to suit it. */
+export function isForFamilies(event: Pick<Event, "category" | "kind">): boolean {
+  return isChildrenOnly(event) || event.kind === "package";
+}

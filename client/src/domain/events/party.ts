@@ -1,5 +1,11 @@
 import type { Booking, Event, SeatBookingRequest } from "@meltem/api-client";
-import { type ChildAge, hasAgeRange, isAgeInRange, isChildrenOnly } from "./ageRange";
+import {
+  type ChildAge,
+  hasAgeRange,
+  isAgeInRange,
+  isChildrenOnly,
+  isForFamilies,
+} from "./ageRange";
 import { isSoldOut, lacksCapacity, type ScheduledSession } from "./sessions";
 
 export interface Party {
@@ -34,8 +40,7 @@ export function createInitialParty(
   maxGuestCount: number,
 ): Party {
   const adultCount = isChildrenOnly(event) ? 0 : DEFAULT_ADULT_COUNT;
-  const isForFamilies = isChildrenOnly(event) || event.kind === "package";
-  const childAges = isForFamilies ? listInitialAges(event, savedAges) : [];
+  const childAges = isForFamilies(event) ? listInitialAges(event, savedAges) : [];
   return { adultCount, childAges: childAges.slice(0, maxGuestCount - adultCount) };
 }
 

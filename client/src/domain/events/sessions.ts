@@ -1,5 +1,12 @@
-import type { Booking, EventSession } from "@meltem/api-client";
-import { getIstanbulDate, type IsoDate } from "../time";
+import type { BoatDetails, Booking, EventSession } from "@meltem/api-client";
+import { addMinutes } from "date-fns/addMinutes";
+import {
+  type ClockTime,
+  getIstanbulDate,
+  getIstanbulTime,
+  type Instant,
+  type IsoDate,
+} from "../time";
 
 /** At or below this many places, the remaining capacity is highlighted. */
 export const LOW_CAPACITY_LIMIT = 5;
@@ -93,4 +100,8 @@ export function findDefaultSession(
 export function getLowCapacity(sessions: ScheduledSession[]): number | undefined {
   const total = sessions.reduce((sum, session) => sum + (session.remainingCapacity ?? Infinity), 0);
   return sessions.length > 0 && total <= LOW_CAPACITY_LIMIT ? total : undefined;
+}
+
+export function getBoardingTime(departsAt: Instant, boat: BoatDetails): ClockTime {
+  return getIstanbulTime(addMinutes(departsAt, -boat.boardingMinutes));
 }

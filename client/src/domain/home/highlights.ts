@@ -1,12 +1,10 @@
 import type { Programme } from "@meltem/api-client";
 import { type EventListing, getFamilyActivityType, sortByNextSession } from "../events/listings";
-import { addDays, type IsoDate } from "../time";
-
-const WEEK_DAY_COUNT = 7;
+import { addDays, DAYS_PER_WEEK, type IsoDate } from "../time";
 
 /** Events in the next seven days, soonest first. Boats, packages and play sessions run all season. */
 export function listWeekEvents(listings: EventListing[], today: IsoDate): EventListing[] {
-  const endDate = addDays(today, WEEK_DAY_COUNT - 1);
+  const endDate = addDays(today, DAYS_PER_WEEK - 1);
   const weekListings = listings
     .filter(
       ({ event, venue }) =>

@@ -5,7 +5,7 @@ const SIZE = { width: 400, height: 800 };
 const PADDING = { top: 100, bottom: 300, horizontal: 50 };
 
 describe("fitCamera", () => {
-  it("fits the positions between unequal top and bottom padding", () => {
+  test("fits the positions between unequal top and bottom padding", () => {
     const positions = [createPosition(0, 800), createPosition(0, 0)];
 
     const camera = fitCamera(positions, SIZE, PADDING, 0.5);
@@ -15,7 +15,7 @@ describe("fitCamera", () => {
     );
   });
 
-  it("zooms no closer than minMetersPerPoint on a single position", () => {
+  test("zooms no closer than minMetersPerPoint on a single position", () => {
     expect(fitCamera([createPosition(0, 0)], SIZE, PADDING, 0.5).metersPerPoint).toBe(0.5);
   });
 });

@@ -2,7 +2,7 @@ import { createPosition } from "@dev/mock-server/factories/map";
 import { getSiteLocation } from "./location";
 
 describe("getSiteLocation", () => {
-  it.each([
+  test.each([
     { meters: 150, accuracyMeters: 10, expectedStatus: "onSite" },
     { meters: 600, accuracyMeters: 10, expectedStatus: "offSite" },
     { meters: 600, accuracyMeters: 3000, expectedStatus: "imprecise" },

@@ -6,7 +6,7 @@ describe("createOutline", () => {
   // Westwards, where the direction wraps between 180° and -180°.
   const line = [createPosition(100, 20), createPosition(50, 0), createPosition(0, 20)];
 
-  it.each([
+  test.each([
     [1.9, true],
     [-1.9, true],
     [2.5, false],

@@ -3,7 +3,7 @@ import { buildRoutingGraph } from "../routing/graph";
 import { listPathLines } from "./pathLines";
 
 describe("listPathLines", () => {
-  it("joins edges straight through a junction and leaves the side path separate", () => {
+  test("joins edges straight through a junction and leaves the side path separate", () => {
     const graph = buildRoutingGraph({
       nodes: [
         createMapNode("a"),

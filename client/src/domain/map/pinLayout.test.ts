@@ -28,19 +28,19 @@ function listDrawnBoxes(display, x, y) {
 }
 
 describe("layOutPins", () => {
-  it("labels every pin that has room", () => {
+  test("labels every pin that has room", () => {
     const displays = layOutPins([createPin("a", 0, 0), createPin("b", 100, 0)], [], 1);
 
     expect([...displays.values()]).toEqual(["labelBelow", "labelBelow"]);
   });
 
-  it("reduces the later of two pins to a dot when zoomed out", () => {
+  test("reduces the later of two pins to a dot when zoomed out", () => {
     const displays = layOutPins([createPin("a", 0, 0), createPin("b", 100, 0)], [], 4);
 
     expect(Object.fromEntries(displays)).toEqual({ a: "labelBelow", b: "dot" });
   });
 
-  it("gives a required pin priority over earlier pins", () => {
+  test("gives a required pin priority over earlier pins", () => {
     const displays = layOutPins(
       [createPin("a", 0, 0), createPin("b", 0, 0, { isRequired: true })],
       [],
@@ -50,7 +50,7 @@ describe("layOutPins", () => {
     expect([...displays.keys()]).toEqual(["b"]);
   });
 
-  it("moves a label above its pin to keep it off a line", () => {
+  test("moves a label above its pin to keep it off a line", () => {
     const line = [createPosition(0, 0), createPosition(0, -100)];
 
     expect(layOutPins([createPin("a", 0, 0, { isRequired: true })], [line], 1).get("a")).toBe(
@@ -58,7 +58,7 @@ describe("layOutPins", () => {
     );
   });
 
-  it("never overlaps two icons or labels at any zoom", () => {
+  test("never overlaps two icons or labels at any zoom", () => {
     const offsets = fc.array(fc.tuple(fc.nat(300), fc.nat(300)), { minLength: 20, maxLength: 40 });
     const scales = fc.integer({ min: 10, max: 1000 }).map(centimeters => centimeters / 100);
 

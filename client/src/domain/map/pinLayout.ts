@@ -55,7 +55,7 @@ function getBoxes(
   };
 }
 
-function overlaps(a: Box, b: Box, gap: number): boolean {
+function areBoxesOverlapping(a: Box, b: Box, gap: number): boolean {
   return (
     a.left < b.right + gap &&
     b.left < a.right + gap &&
@@ -103,7 +103,9 @@ export function layOutPins(
     const boxes = getBoxes(pin, toPoint(pin.position));
     const others = obstacles.filter(({ pinId }) => (pinId ? pinId !== pin.id : !canCoverLines));
     const display = options.find(option =>
-      boxes[option].every(box => !others.some(other => overlaps(box, other.box, GAPS[option]))),
+      boxes[option].every(
+        box => !others.some(other => areBoxesOverlapping(box, other.box, GAPS[option])),
+      ),
     );
     if (!display) return;
     displays.set(pin.id, display);

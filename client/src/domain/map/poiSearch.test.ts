@@ -7,14 +7,14 @@ const searchPois = createPoiSearch(
 );
 
 describe("createPoiSearch", () => {
-  it.each(["iskele", "ISKELE", "balik", " BALIK isk", "iskela", "where is iskele"])(
+  test.each(["iskele", "ISKELE", "balik", " BALIK isk", "iskela", "where is iskele"])(
     'finds İskele Balık for "%s"',
     query => {
       expect(searchPois(query).map(poi => poi.name)).toEqual(["İskele Balık"]);
     },
   );
 
-  it("lists everything alphabetically for a blank query", () => {
+  test("lists everything alphabetically for a blank query", () => {
     expect(searchPois(" ").map(poi => poi.name)).toEqual([
       "Çınaraltı",
       "İskele Balık",

@@ -12,15 +12,15 @@ function createBookedItem(date: string, time: string) {
 describe("findDefaultDate", () => {
   const saturday = createPlanDay([createVisit(createVenue(), "12:00", "13:00")]);
 
-  it("is the next planned day", () => {
+  test("is the next planned day", () => {
     expect(findDefaultDate([saturday], createInstant("2027-06-10", "12:00"))).toBe("2027-06-12");
   });
 
-  it("is today once every plan has ended", () => {
+  test("is today once every plan has ended", () => {
     expect(findDefaultDate([saturday], createInstant("2027-06-13", "09:00"))).toBe("2027-06-13");
   });
 
-  it("is yesterday while its plan continues past midnight", () => {
+  test("is yesterday while its plan continues past midnight", () => {
     const lateDay = createPlanDay([createBookedItem("2027-06-13", "00:30")]);
 
     expect(findDefaultDate([lateDay], createInstant("2027-06-13", "01:00"))).toBe("2027-06-12");

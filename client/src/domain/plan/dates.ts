@@ -1,11 +1,6 @@
 import type { PlanDay, PlanItem } from "@meltem/api-client";
-import {
-  addMinutes,
-  getIstanbulDate,
-  type IsoDate,
-  MINUTES_PER_DAY,
-  MINUTES_PER_HOUR,
-} from "../time";
+import { addMinutes } from "date-fns/addMinutes";
+import { getIstanbulDate, type IsoDate, MINUTES_PER_DAY, MINUTES_PER_HOUR } from "../time";
 import { toMinute } from "./minuteRange";
 
 /** How long after midnight an item may start and still belong to the evening before. */
@@ -29,14 +24,16 @@ export function hasMovedAway(item: PlanItem, date: IsoDate): boolean {
 }
 
 /** Whether the visitor will be at the item on `date`. */
-export function isActive(item: PlanItem, date: IsoDate): boolean {
+export function isItemActive(item: PlanItem, date: IsoDate): boolean {
   return !item.cancelled && !hasMovedAway(item, date);
 }
 
 /** The earliest day that has an item still to finish, or else today. */
 export function findDefaultDate(days: PlanDay[], now: Date): IsoDate {
   const dates = days
-    .filter(day => day.items.some(item => isActive(item, day.date) && new Date(item.endTime) > now))
+    .filter(day =>
+      day.items.some(item => isItemActive(item, day.date) && new Date(item.endTime) > now),
+    )
     .map(day => day.date);
   return dates.sort()[0] ?? getIstanbulDate(now);
 }

@@ -20,13 +20,13 @@ function createTable(time: string, overrides = {}) {
 }
 
 describe("listOverlaps", () => {
-  it("allows an item to start when another ends", () => {
+  test("allows an item to start when another ends", () => {
     const items = [createVisit(venue, "12:00", "13:00"), createVisit(venue, "13:00", "14:00")];
 
     expect(listOverlaps(items)).toEqual([]);
   });
 
-  it("finds every item that a long one covers", () => {
+  test("finds every item that a long one covers", () => {
     const long = createVisit(venue, "10:00", "16:00");
     const first = createVisit(venue, "11:00", "12:00");
     const second = createVisit(venue, "14:00", "15:00");
@@ -37,14 +37,14 @@ describe("listOverlaps", () => {
     ]);
   });
 
-  it("finds an overlap after midnight", () => {
+  test("finds an overlap after midnight", () => {
     const times = toTimeRange(DEFAULT_PLAN_DATE, { startMinute: 23 * 60, endMinute: 25 * 60 });
     const lateVisit = { ...createVisit(venue, "12:00", "13:00"), ...times };
 
     expect(listOverlaps([lateVisit, createBookingItem(createTable("00:30"))])).toHaveLength(1);
   });
 
-  it("ignores a cancelled booking", () => {
+  test("ignores a cancelled booking", () => {
     const cancelledItem = createBookingItem(createTable("12:00", { status: "cancelled" }));
 
     expect(listOverlaps([cancelledItem, createVisit(venue, "12:00", "13:00")])).toEqual([]);
@@ -52,13 +52,13 @@ describe("listOverlaps", () => {
 });
 
 describe("upsertItem", () => {
-  it("replaces an unbooked visit with the booking for it", () => {
+  test("replaces an unbooked visit with the booking for it", () => {
     const bookedItem = createBookingItem(createTable("19:30"));
 
     expect(upsertItem([createVisit(venue, "19:00", "20:00")], bookedItem)).toEqual([bookedItem]);
   });
 
-  it("keeps a visit to the booked venue at another time", () => {
+  test("keeps a visit to the booked venue at another time", () => {
     const visit = createVisit(venue, "12:00", "13:00");
     const bookedItem = createBookingItem(createTable("19:30"));
 

@@ -6,7 +6,8 @@ import type {
   SavePlanItem,
   Venue,
 } from "@meltem/api-client";
-import { addMinutes, type IsoDate } from "../time";
+import { addMinutes } from "date-fns/addMinutes";
+import type { IsoDate } from "../time";
 import type { TimeRange } from "./minuteRange";
 
 /** The server's limit. */

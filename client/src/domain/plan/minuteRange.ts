@@ -1,4 +1,5 @@
-import { addMinutes, createInstant, getMinutesBetween, type Instant, type IsoDate } from "../time";
+import { addMinutes } from "date-fns/addMinutes";
+import { createInstant, getMinutesBetween, type Instant, type IsoDate } from "../time";
 
 /** Times that the visitor picks, or that the app picks for them, are multiples of this. */
 export const TIME_STEP_MINUTES = 5;

@@ -1,9 +1,10 @@
 import type { Venue } from "@meltem/api-client";
 import type { TFunction } from "i18next";
 import { createBookingFormatters } from "../bookings/bookingFormatters";
+import { getBoardingTime } from "../events/sessions";
 import type { Formatters } from "../formatters";
 import { joinFacts } from "../joinFacts";
-import { addMinutes, getIstanbulTime, type IsoDate } from "../time";
+import type { IsoDate } from "../time";
 import { listOpeningPeriods } from "../venues/openingHours";
 import { listVenueTags } from "../venues/venueLabels";
 import type { Overlap } from "./items";
@@ -56,7 +57,7 @@ export function createPlanFormatters(formatters: Formatters, t: TFunction): Plan
     if (!event)
       return joinFacts(party ?? (venue && listVenueTags(venue, t)[0]), venue?.locationName);
     if (!event.boat) return joinFacts(venue?.name, party);
-    const time = getIstanbulTime(addMinutes(item.startTime, -event.boat.boardingMinutes));
+    const time = getBoardingTime(item.startTime, event.boat);
     return joinFacts(venue?.name, t("plan.stop.boardingAt", { time }));
   }
 

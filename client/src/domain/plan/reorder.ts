@@ -1,6 +1,6 @@
 import type { PlanItem } from "@meltem/api-client";
 import type { IsoDate } from "../time";
-import { hasMovedAway, isActive } from "./dates";
+import { hasMovedAway, isItemActive } from "./dates";
 import { isFlexible, sortItems } from "./items";
 import { roundUpToStep, toMinuteRange, toTimeRange } from "./minuteRange";
 
@@ -40,7 +40,7 @@ function shiftSlot(slot: Slot, startMinute: number): void {
 }
 
 /** Delays each item that a shifted item now runs into, or that was shifted too early. */
-function pushLater(slots: Slot[], getSpacing: GetSpacing): void {
+function delayOverlappingSlots(slots: Slot[], getSpacing: GetSpacing): void {
   for (const [index, slot] of slots.entries()) {
     const previous = slots[index - 1];
     if (!previous || !(previous.isShifted || slot.isShifted)) continue;
@@ -50,7 +50,7 @@ function pushLater(slots: Slot[], getSpacing: GetSpacing): void {
 }
 
 /** Advances items that now run into a fixed one, but never into the fixed item before them. */
-function pullEarlier(slots: Slot[], getSpacing: GetSpacing): void {
+function advanceOverlappingSlots(slots: Slot[], getSpacing: GetSpacing): void {
   for (const [index, slot] of [...slots.entries()].reverse()) {
     const next = slots[index + 1];
     if (!next || !(next.isShifted || slot.isShifted)) continue;
@@ -95,9 +95,9 @@ export function moveItem(items: PlanItem[], move: Move): PlanItem[] {
     shiftSlot(moved, target.startMinute + getSpacing(target, moved));
   }
 
-  const activeSlots = slots.filter(slot => isActive(slot.item, date));
-  pushLater(activeSlots, getSpacing);
-  pullEarlier(activeSlots, getSpacing);
+  const activeSlots = slots.filter(slot => isItemActive(slot.item, date));
+  delayOverlappingSlots(activeSlots, getSpacing);
+  advanceOverlappingSlots(activeSlots, getSpacing);
   return sortItems(slots.map(slot => toItem(slot, date)));
 }
 

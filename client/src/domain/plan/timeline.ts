@@ -1,7 +1,7 @@
 import type { Booking, Event, Photo, PlanItem, Venue } from "@meltem/api-client";
 import type { FindWalk, Walk } from "../routing/walk";
 import { getMinutesBetween, type IsoDate } from "../time";
-import { hasMovedAway, isActive } from "./dates";
+import { hasMovedAway, isItemActive } from "./dates";
 import { areOverlapping, isFlexible } from "./items";
 import { isClosedDuring } from "./visitTimes";
 
@@ -85,11 +85,11 @@ export function buildTimeline(
 
   return items.map((item, index) => {
     const stop = createStop(item, sources);
-    const nextItem = items.slice(index + 1).find(laterItem => isActive(laterItem, date));
+    const nextItem = items.slice(index + 1).find(laterItem => isItemActive(laterItem, date));
     return {
       ...stop,
       problem: findProblem(stop),
-      leg: nextItem && isActive(item, date) ? findLeg(item, nextItem, sources) : undefined,
+      leg: nextItem && isItemActive(item, date) ? findLeg(item, nextItem, sources) : undefined,
     };
   });
 }

@@ -7,13 +7,13 @@ const venue = createVenue({ openingHours: createDailyHours("12:00", "18:00") });
 const DAY_BEFORE = createInstant("2027-06-11", "12:00");
 
 describe("findVisitRange", () => {
-  it("waits for the venue to open", () => {
+  test("waits for the venue to open", () => {
     const range = findVisitRange(venue, DEFAULT_PLAN_DATE, [], DAY_BEFORE);
 
     expect(range.startMinute).toBe(getMinuteOfDay("12:00"));
   });
 
-  it("leaves a break after an existing item", () => {
+  test("leaves a break after an existing item", () => {
     const items = [createVisit(venue, "12:30", "14:00")];
 
     const range = findVisitRange(venue, DEFAULT_PLAN_DATE, items, DAY_BEFORE);
@@ -21,7 +21,7 @@ describe("findVisitRange", () => {
     expect(range.startMinute).toBe(getMinuteOfDay("14:15"));
   });
 
-  it("proposes no time in the past", () => {
+  test("proposes no time in the past", () => {
     const now = createInstant(DEFAULT_PLAN_DATE, "15:20");
 
     expect(findVisitRange(venue, DEFAULT_PLAN_DATE, [], now).startMinute).toBe(
@@ -31,11 +31,11 @@ describe("findVisitRange", () => {
 });
 
 describe("isClosedDuring", () => {
-  it("is true for a visit that outlasts the opening hours", () => {
+  test("is true for a visit that outlasts the opening hours", () => {
     expect(isClosedDuring(venue, createVisit(venue, "17:30", "18:05"))).toBe(true);
   });
 
-  it("is false for a venue that publishes no hours", () => {
+  test("is false for a venue that publishes no hours", () => {
     const park = createVenue({ openingHours: [] });
 
     expect(isClosedDuring(park, createVisit(park, "03:00", "04:00"))).toBe(false);

@@ -1,6 +1,6 @@
 import type { PlanItem, Venue } from "@meltem/api-client";
 import { type IsoDate, MINUTES_PER_DAY, MINUTES_PER_HOUR } from "../time";
-import { isOpenThroughout } from "../venues/openingHours";
+import { hasOpeningHours, isOpenThroughout } from "../venues/openingHours";
 import {
   type MinuteRange,
   roundUpToStep,
@@ -17,8 +17,7 @@ const SEARCH_STEP_MINUTES = 15;
 
 /** False for a venue that publishes no hours. */
 export function isClosedDuring(venue: Venue, { startTime, endTime }: TimeRange): boolean {
-  const hasHours = venue.openingHours.length > 0 || venue.openingExceptions.length > 0;
-  return hasHours && !isOpenThroughout(venue, startTime, endTime);
+  return hasOpeningHours(venue) && !isOpenThroughout(venue, startTime, endTime);
 }
 
 function createVisitRange(startMinute: number): MinuteRange {

@@ -2,7 +2,7 @@ import { createMapClosure } from "@dev/mock-server/factories/map";
 import { listActiveClosures } from "./closures";
 
 describe("listActiveClosures", () => {
-  it.each([
+  test.each([
     ["2027-06-10T08:59:59Z", 0],
     ["2027-06-10T09:00:00Z", 1],
     ["2027-06-10T10:00:00Z", 0],
@@ -15,7 +15,7 @@ describe("listActiveClosures", () => {
     expect(listActiveClosures([closure], instant)).toHaveLength(expectedCount);
   });
 
-  it("keeps a closure without an end in force", () => {
+  test("keeps a closure without an end in force", () => {
     const closure = createMapClosure("lift", { endsAt: null });
 
     expect(listActiveClosures([closure], "2040-01-01T00:00:00Z")).toEqual([closure]);

@@ -19,7 +19,7 @@ function listBlockingEdgeIds(toNodeId: string, closedIds: string[]) {
 }
 
 describe("getDirections", () => {
-  it("reports what the step-free route adds", () => {
+  test("reports what the step-free route adds", () => {
     const { stepFreeDetour } = getDirections(graph, "a", "b", {
       stepFree: true,
       closedEdgeIds: new Set(),
@@ -28,15 +28,15 @@ describe("getDirections", () => {
     expect(stepFreeDetour).toEqual({ meters: 60, minutes: 1 });
   });
 
-  it("lists every closure that lengthens the route", () => {
+  test("lists every closure that lengthens the route", () => {
     expect(listBlockingEdgeIds("b", ["nearLift", "farLift"])).toEqual(["nearLift", "farLift"]);
   });
 
-  it("omits closures that leave the route unchanged", () => {
+  test("omits closures that leave the route unchanged", () => {
     expect(listBlockingEdgeIds("b", ["farLift", "stairs", "pier"])).toEqual([]);
   });
 
-  it("lists the closure that leaves no route", () => {
+  test("lists the closure that leaves no route", () => {
     expect(listBlockingEdgeIds("c", ["pier"])).toEqual(["pier"]);
   });
 });

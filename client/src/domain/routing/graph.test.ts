@@ -11,19 +11,19 @@ describe("findNearestNode", () => {
   });
   const closedEdgeIds = new Set<string>();
 
-  it("returns the node nearest to the position", () => {
+  test("returns the node nearest to the position", () => {
     expect(
       findNearestNode(graph, createPosition(5, 5), { stepFree: false, closedEdgeIds })?.id,
     ).toBe("landing");
   });
 
-  it("prefers a step-free node within GPS error for a step-free route", () => {
+  test("prefers a step-free node within GPS error for a step-free route", () => {
     expect(
       findNearestNode(graph, createPosition(8, 0), { stepFree: true, closedEdgeIds })?.id,
     ).toBe("quay");
   });
 
-  it("does not skip stairs that lie between the position and the step-free paths", () => {
+  test("does not skip stairs that lie between the position and the step-free paths", () => {
     expect(
       findNearestNode(graph, createPosition(0, 0), { stepFree: true, closedEdgeIds })?.id,
     ).toBe("landing");

@@ -9,7 +9,7 @@ const STEP_FREE = { ...ANY_ROUTE, stepFree: true };
 describe("findRoute", () => {
   const nodes = [createMapNode("a"), createMapNode("b", 10), createMapNode("c", 20)];
 
-  it.each([
+  test.each([
     { stepFree: false, expectedMeters: 40 },
     { stepFree: true, expectedMeters: 150 },
   ])(
@@ -30,7 +30,7 @@ describe("findRoute", () => {
     },
   );
 
-  it("walks edges against their stored direction", () => {
+  test("walks edges against their stored direction", () => {
     const edges = [createMapEdge("a", "b", 10), createMapEdge("b", "c", 10)];
 
     const route = findRoute(buildRoutingGraph({ nodes, edges }), "c", "a", ANY_ROUTE);
@@ -38,13 +38,13 @@ describe("findRoute", () => {
     expect(route?.nodes.map(node => node.id)).toEqual(["c", "b", "a"]);
   });
 
-  it("never falls back to stairs for a step-free route", () => {
+  test("never falls back to stairs for a step-free route", () => {
     const edges = [createMapEdge("a", "b", 10), createMapEdge("b", "c", 10, { kind: "stairs" })];
 
     expect(findRoute(buildRoutingGraph({ nodes, edges }), "a", "c", STEP_FREE)).toBeNull();
   });
 
-  it.each(["a", "b", "c"])("finds no step-free route if node %s is a barrier", barrierId => {
+  test.each(["a", "b", "c"])("finds no step-free route if node %s is a barrier", barrierId => {
     const graph = buildRoutingGraph({
       nodes: nodes.map(node => ({ ...node, stepFree: node.id !== barrierId })),
       edges: [createMapEdge("a", "b", 10), createMapEdge("b", "c", 10)],
@@ -53,13 +53,13 @@ describe("findRoute", () => {
     expect(findRoute(graph, "a", "c", STEP_FREE)).toBeNull();
   });
 
-  it("returns an empty route from a node to itself", () => {
+  test("returns an empty route from a node to itself", () => {
     const route = findRoute(buildRoutingGraph({ nodes, edges: [] }), "a", "a", ANY_ROUTE);
 
     expect(route).toMatchObject({ meters: 0, segments: [] });
   });
 
-  it("returns null for a node that is not in the graph", () => {
+  test("returns null for a node that is not in the graph", () => {
     expect(
       findRoute(buildRoutingGraph({ nodes, edges: [] }), "a", "removed", ANY_ROUTE),
     ).toBeNull();
@@ -96,7 +96,7 @@ describe("findRoute on random graphs", () => {
     .array(fc.nat(23).map(String), { maxLength: 6 })
     .map(ids => new Set(ids));
 
-  it("never uses an inaccessible or closed node or edge on a step-free route", () => {
+  test("never uses an inaccessible or closed node or edge on a step-free route", () => {
     let routeCount = 0;
 
     fc.assert(
@@ -124,7 +124,7 @@ describe("findRoute on random graphs", () => {
     expect(routeCount).toBeGreaterThan(PARAMETERS.numRuns / 4);
   });
 
-  it("finds the same distance as Bellman-Ford", () => {
+  test("finds the same distance as Bellman-Ford", () => {
     fc.assert(
       fc.property(
         nodesArbitrary,
@@ -152,7 +152,7 @@ describe("findRoute on random graphs", () => {
 });
 
 describe("getWalkingMinutes", () => {
-  it.each([
+  test.each([
     [0, 0],
     [1, 1],
     [150, 2],

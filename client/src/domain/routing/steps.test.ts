@@ -27,30 +27,30 @@ function createTwoEdgeMap(eastMeters, northMeters, names = ["Quay", "Quay"]) {
 }
 
 describe("listRouteSteps", () => {
-  it("merges a straight run into one step", () => {
+  test("merges a straight run into one step", () => {
     expect(listSteps(createTwoEdgeMap(200, 0), "a", "c")).toMatchObject([
       { kind: "walk", turn: null, heading: "east", name: "Quay", meters: 200 },
     ]);
   });
 
-  it("starts a step where the path's name changes", () => {
+  test("starts a step where the path's name changes", () => {
     const steps = listSteps(createTwoEdgeMap(200, 0, ["Quay", "Pier"]), "a", "c");
 
     expect(steps[1]).toMatchObject({ turn: "straight", name: "Pier" });
   });
 
-  it.each([
+  test.each([
     ["a", "c", "left"],
     ["c", "a", "right"],
   ])("from %s to %s, turns %s at the corner", (from, to, expectedTurn) => {
     expect(listSteps(createTwoEdgeMap(100, 100), from, to)[1].turn).toBe(expectedTurn);
   });
 
-  it("merges a gentle bend that has no side path", () => {
+  test("merges a gentle bend that has no side path", () => {
     expect(listSteps(createTwoEdgeMap(170, -60), "a", "c")).toHaveLength(1);
   });
 
-  it("reports a gentle bend at a fork", () => {
+  test("reports a gentle bend at a fork", () => {
     const map = createTwoEdgeMap(170, -60);
     map.nodes.push(createMapNode("d", 170, 60));
     map.edges.push(createMapEdge("b", "d", 100));
@@ -58,7 +58,7 @@ describe("listRouteSteps", () => {
     expect(listSteps(map, "a", "c")[1]).toMatchObject({ turn: "slightRight", staysOnPath: true });
   });
 
-  it("names the nearest landmark on the level of a turn", () => {
+  test("names the nearest landmark on the level of a turn", () => {
     const landmarks = [
       { name: "Upstairs", ...createPosition(100, -2), level: 1 },
       { name: "Keten", ...createPosition(100, -8), level: 0 },
@@ -83,7 +83,7 @@ describe("listRouteSteps", () => {
       ],
     };
 
-    it("makes the ride one step with its first and last level", () => {
+    test("makes the ride one step with its first and last level", () => {
       expect(listSteps(map, "lift0", "roof")[0]).toMatchObject({
         kind: "lift",
         start: { level: 0 },
@@ -91,7 +91,7 @@ describe("listRouteSteps", () => {
       });
     });
 
-    it("gives a heading and no turn on leaving the lift", () => {
+    test("gives a heading and no turn on leaving the lift", () => {
       expect(listSteps(map, "lift0", "roof")[1]).toMatchObject({ turn: null, heading: "south" });
     });
   });

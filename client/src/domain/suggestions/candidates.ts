@@ -1,6 +1,12 @@
 import type { Event, SeatBookingRequest, Venue } from "@meltem/api-client";
-import { type AgeRange, hasAgeRange, isAgeInRange, isChildrenOnly } from "../events/ageRange";
-import { isActive } from "../plan/dates";
+import {
+  type AgeRange,
+  hasAgeRange,
+  isAgeInRange,
+  isChildrenOnly,
+  isForFamilies,
+} from "../events/ageRange";
+import { isItemActive } from "../plan/dates";
 import type { MinuteRange } from "../plan/minuteRange";
 import { createInstant, MINUTE_MS } from "../time";
 import { getActivityType, getSubjectId, getWalkInType } from "./stopTypes";
@@ -21,10 +27,9 @@ function isVenueSuitable(venue: Venue, criteria: SuggestionCriteria): boolean {
 
 function isEventSuitable(event: Event, venue: Venue, criteria: SuggestionCriteria): boolean {
   if (criteria.stepFree && event.boat?.stepFreeBoarding === false) return false;
-  const isForFamilies = isChildrenOnly(event) || event.kind === "package";
-  if (criteria.childAges.length === 0) return !isForFamilies;
+  if (criteria.childAges.length === 0) return !isForFamilies(event);
   if (hasAgeRange(event)) return admitsEveryChild(criteria, event);
-  return isForFamilies || event.kind === "boat" || isVenueSuitable(venue, criteria);
+  return isForFamilies(event) || event.kind === "boat" || isVenueSuitable(venue, criteria);
 }
 
 function createSessionRequest(
@@ -58,8 +63,9 @@ function listActivities(
 
     const type = getActivityType(event, venue);
     const request = createSessionRequest(event, session.id, criteria);
-    const isFree = request.guests <= Math.min(session.remainingCapacity, limits.maxSessionGuests);
-    if (!type || !isFree || Date.parse(session.startsAt) <= now.getTime()) return [];
+    const hasCapacity =
+      request.guests <= Math.min(session.remainingCapacity, limits.maxSessionGuests);
+    if (!type || !hasCapacity || Date.parse(session.startsAt) <= now.getTime()) return [];
     return { id: session.id, type, venue, event, request, ...toRange(session) };
   });
 }
@@ -76,8 +82,8 @@ function listMeals(
   return slots.flatMap(slot => {
     const { id, meal } = slot;
     const venue = venuesById.get(slot.venueId);
-    const isFree = guests <= Math.min(slot.remainingCapacity, limits.maxTablePartySize);
-    if (!venue || !isFree || !isVenueSuitable(venue, criteria)) return [];
+    const hasCapacity = guests <= Math.min(slot.remainingCapacity, limits.maxTablePartySize);
+    if (!venue || !hasCapacity || !isVenueSuitable(venue, criteria)) return [];
 
     const type = meal === "brunch" ? "lunch" : meal;
     const range = toRange(slot);
@@ -108,7 +114,7 @@ export function listCandidates(input: SuggestionInput): SuggestedStop[] {
   const venuesById = new Map(venues.map(venue => [venue.id, venue]));
   const existingSubjectIds = new Set(
     existingItems
-      .filter(item => isActive(item, criteria.date))
+      .filter(item => isItemActive(item, criteria.date))
       .map(item => item.eventId ?? item.hostVenueId),
   );
 

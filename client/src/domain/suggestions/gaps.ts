@@ -1,5 +1,5 @@
 import { type MinuteRange, roundDownToStep, roundUpToStep } from "../plan/minuteRange";
-import type { Commitment, GetWalkMinutes, Planner } from "./planner";
+import type { BusyRange, GetWalkMinutes, Planner } from "./planner";
 import { getArrivalMinute } from "./stopTypes";
 import type { SuggestedStop, Waypoint } from "./types";
 
@@ -19,7 +19,7 @@ export function sortByStart<Range extends MinuteRange>(ranges: Range[]): Range[]
 }
 
 /** The parts of the visit that neither an existing item nor one of `stops` takes. */
-export function listGaps({ visit, entrance, commitments }: Planner, stops: SuggestedStop[]): Gap[] {
+export function listGaps({ visit, entrance, busyRanges }: Planner, stops: SuggestedStop[]): Gap[] {
   const gaps: Gap[] = [];
   let from = entrance;
   let busyUntilMinute = -Infinity;
@@ -30,12 +30,12 @@ export function listGaps({ visit, entrance, commitments }: Planner, stops: Sugge
     if (startMinute < endMinute) gaps.push({ from, to, startMinute, endMinute });
   }
 
-  for (const commitment of sortByStart<Commitment>([...commitments, ...stops])) {
-    addGap(commitment.venue, getArrivalMinute(commitment));
+  for (const busyRange of sortByStart<BusyRange>([...busyRanges, ...stops])) {
+    addGap(busyRange.venue, getArrivalMinute(busyRange));
     // Existing bookings may overlap each other.
-    if (commitment.endMinute > busyUntilMinute) {
-      busyUntilMinute = commitment.endMinute;
-      from = commitment.venue;
+    if (busyRange.endMinute > busyUntilMinute) {
+      busyUntilMinute = busyRange.endMinute;
+      from = busyRange.venue;
     }
   }
   addGap(entrance, visit.endMinute);

@@ -5,7 +5,7 @@ import { isClosedDuring } from "../plan/visitTimes";
 import { getWalkingMinutes } from "../routing/route";
 import { getMinuteOfDay } from "../time";
 import { fitStop, type Gap } from "./gaps";
-import type { Commitment, Planner } from "./planner";
+import type { BusyRange, Planner } from "./planner";
 import { getSubjectId } from "./stopTypes";
 import { getMealTimes, MEAL_TYPES } from "./timetable";
 import type { StopType, SuggestedStop, Waypoint } from "./types";
@@ -83,7 +83,7 @@ function isRepeat(candidate: SuggestedStop, stop: SuggestedStop): boolean {
 }
 
 /** A café is too close to other food, except for a dessert after a meal. */
-function isTooCloseToFood(stop: SuggestedStop, others: Commitment[]): boolean {
+function isTooCloseToFood(stop: SuggestedStop, others: BusyRange[]): boolean {
   if (stop.venue.type !== "cafe") return false;
   return others.some(({ venue, startMinute, endMinute }) => {
     if (!FOOD_VENUE_TYPES.includes(venue?.type)) return false;
@@ -100,7 +100,7 @@ function rankPlacements(planner: Planner, search: StopSearch): Placement[] {
     .filter(candidate => search.types.includes(candidate.type))
     .filter(candidate => !search.stops.some(stop => isRepeat(candidate, stop)));
 
-  const others = [...planner.commitments, ...search.stops];
+  const others = [...planner.busyRanges, ...search.stops];
   const placements: Placement[] = [];
   for (const gap of search.gaps) {
     for (const candidate of candidates) {

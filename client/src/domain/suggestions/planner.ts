@@ -1,5 +1,5 @@
 import type { Event, Venue } from "@meltem/api-client";
-import { isActive } from "../plan/dates";
+import { isItemActive } from "../plan/dates";
 import { type MinuteRange, toInstant, toMinute, toMinuteRange } from "../plan/minuteRange";
 import { listCandidates } from "./candidates";
 import type { SuggestedStop, SuggestionCriteria, SuggestionInput, Waypoint } from "./types";
@@ -8,7 +8,7 @@ import type { SuggestedStop, SuggestionCriteria, SuggestionInput, Waypoint } fro
 const UNKNOWN_WALK_MINUTES = 10;
 
 /** Something that takes time in the day: an existing item or a suggested stop. */
-export interface Commitment extends MinuteRange {
+export interface BusyRange extends MinuteRange {
   venue: Venue | undefined;
   event?: Event;
 }
@@ -22,7 +22,7 @@ export interface Planner {
   /** The part of the visit that is still ahead. */
   visit: MinuteRange;
   entrance: Waypoint | undefined;
-  commitments: Commitment[];
+  busyRanges: BusyRange[];
   candidates: SuggestedStop[];
   getWalkMinutes: GetWalkMinutes;
 }
@@ -48,8 +48,8 @@ function createWalkLookup({ criteria, findWalk }: SuggestionInput): GetWalkMinut
 export function createPlanner(input: SuggestionInput): Planner {
   const { criteria, now, venues, events, existingItems, entrance } = input;
   const { date, startMinute, endMinute } = criteria;
-  const commitments = existingItems
-    .filter(item => isActive(item, date))
+  const busyRanges = existingItems
+    .filter(item => isItemActive(item, date))
     .map(item => ({
       ...toMinuteRange(date, item),
       venue: venues.find(({ id }) => id === item.hostVenueId),
@@ -60,7 +60,7 @@ export function createPlanner(input: SuggestionInput): Planner {
     criteria,
     visit: { startMinute: Math.max(startMinute, Math.ceil(toMinute(date, now))), endMinute },
     entrance,
-    commitments,
+    busyRanges,
     candidates: listCandidates(input),
     getWalkMinutes: createWalkLookup(input),
   };

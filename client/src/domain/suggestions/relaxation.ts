@@ -28,7 +28,7 @@ function extendVisit({ startMinute, endMinute }: MinuteRange, minutes: number): 
 export function findRelaxation(input: SuggestionInput, findWalkWithSteps: FindWalk): Relaxation {
   const { criteria } = input;
 
-  function givesDay(
+  function hasSuggestedDay(
     criteriaChanges: Partial<SuggestionCriteria>,
     inputChanges: Partial<SuggestionInput> = {},
   ): boolean {
@@ -41,28 +41,29 @@ export function findRelaxation(input: SuggestionInput, findWalkWithSteps: FindWa
   }
 
   const range = EXTENSION_MINUTES.map(minutes => extendVisit(criteria, minutes)).find(
-    extendedRange => givesDay(extendedRange),
+    extendedRange => hasSuggestedDay(extendedRange),
   );
   if (range) return { choice: "times", range };
-  if (givesDay({}, { existingItems: [] })) return { choice: "existingItems" };
-  if (givesDay({}, removeCapacityLimits(input))) return { choice: "partySize" };
-  if (criteria.childAges.some(age => givesDay({ childAges: [age] })))
+  if (hasSuggestedDay({}, { existingItems: [] })) return { choice: "existingItems" };
+  if (hasSuggestedDay({}, removeCapacityLimits(input))) return { choice: "partySize" };
+  if (criteria.childAges.some(age => hasSuggestedDay({ childAges: [age] })))
     return { choice: "childAges" };
-  if (givesDay({ stepFree: false }, { findWalk: findWalkWithSteps })) return { choice: "stepFree" };
+  if (hasSuggestedDay({ stepFree: false }, { findWalk: findWalkWithSteps }))
+    return { choice: "stepFree" };
   return { choice: "date" };
 }
 
 /** Treats whatever has at least one free place as large enough for any party. */
 function removeCapacityLimits(input: SuggestionInput): Partial<SuggestionInput> {
-  function enlargeAll<Item extends { remainingCapacity: number }>(items: Item[]): Item[] {
+  function setUnlimitedCapacity<Item extends { remainingCapacity: number }>(items: Item[]): Item[] {
     return items
       .filter(item => item.remainingCapacity > 0)
       .map(item => ({ ...item, remainingCapacity: Infinity }));
   }
 
   return {
-    sessions: enlargeAll(input.sessions),
-    slots: enlargeAll(input.slots),
+    sessions: setUnlimitedCapacity(input.sessions),
+    slots: setUnlimitedCapacity(input.slots),
     limits: { ...input.limits, maxSessionGuests: Infinity, maxTablePartySize: Infinity },
   };
 }

@@ -61,10 +61,13 @@ test("a one-way sea transfer is not suggested", () => {
   expect(listStopNames(input).flat()).not.toContain("Cruise");
 });
 
-test("without a map there are days, but none that claims to be step-free", () => {
+test.each([
+  [false, 2],
+  [true, 0],
+])("without a map, stepFree %p gives %i days", (stepFree, expectedCount) => {
   const findWalk = () => ({ status: "unknown" });
-  const countDays = stepFree =>
-    listStopNames({ ...createSuggestionInput(undefined, { stepFree }), findWalk }).length;
 
-  expect([countDays(false), countDays(true)]).toEqual([2, 0]);
+  const days = listStopNames({ ...createSuggestionInput(undefined, { stepFree }), findWalk });
+
+  expect(days).toHaveLength(expectedCount);
 });

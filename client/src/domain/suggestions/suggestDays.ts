@@ -16,8 +16,8 @@ const VISIT_MINUTES_PER_ACTIVITY = 150;
 /** One attempt per entry to fill the time that is left. */
 const WALK_IN_SEQUENCE: WalkInType[] = ["treat", "sight", "cafe", "shop", "drink", "sight", "shop"];
 
-function hasMeal({ commitments }: Planner, meal: MealType): boolean {
-  return commitments.some(
+function hasMeal({ busyRanges }: Planner, meal: MealType): boolean {
+  return busyRanges.some(
     ({ venue, startMinute }) =>
       venue?.type === "restaurant" && containsMinute(MEAL_PERIODS[meal], startMinute),
   );
@@ -25,12 +25,12 @@ function hasMeal({ commitments }: Planner, meal: MealType): boolean {
 
 /** Greedy insertion: meals, then the theme's activities, then walk-ins. Nothing is moved again. */
 function buildStops(planner: Planner, theme: Theme, usedIds: ReadonlySet<string>): SuggestedStop[] {
-  const { visit, commitments } = planner;
+  const { visit, busyRanges } = planner;
   const stops: SuggestedStop[] = [];
   const unusedCandidates = planner.candidates.filter(stop => !usedIds.has(getSubjectId(stop)));
 
   function addStop(types: StopType[], candidates = planner.candidates): boolean {
-    if (commitments.length + stops.length >= MAX_STOP_COUNT) return false;
+    if (busyRanges.length + stops.length >= MAX_STOP_COUNT) return false;
     const bestStops = findBestStops(
       { ...planner, candidates },
       { stops, gaps: listGaps(planner, stops), types, usedIds, limit: 1 },
@@ -48,7 +48,7 @@ function buildStops(planner: Planner, theme: Theme, usedIds: ReadonlySet<string>
   const activityLimit = Math.round(
     (visit.endMinute - visit.startMinute) / VISIT_MINUTES_PER_ACTIVITY,
   );
-  let activityCount = [...commitments, ...stops].filter(({ event }) => event).length;
+  let activityCount = [...busyRanges, ...stops].filter(({ event }) => event).length;
   while (activityCount < activityLimit && addStop(theme.optionalTypes, unusedCandidates)) {
     activityCount += 1;
   }
@@ -74,7 +74,7 @@ export function suggestDays(planner: Planner): SuggestedDay[] {
     const usedStops = days.flatMap(day => day.stops);
     const usedIds = new Set(usedStops.flatMap(stop => [stop.id, getSubjectId(stop)]));
     const stops = buildStops(planner, theme, usedIds);
-    if (planner.commitments.length + stops.length >= MIN_STOP_COUNT && isDistinct(stops, usedIds)) {
+    if (planner.busyRanges.length + stops.length >= MIN_STOP_COUNT && isDistinct(stops, usedIds)) {
       days.push({ theme: theme.name, stops });
     }
   }

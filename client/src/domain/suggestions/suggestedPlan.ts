@@ -1,5 +1,5 @@
 import type { Booking, BookPlanRequest, PlanDay, PlanItem } from "@meltem/api-client";
-import { isActive } from "../plan/dates";
+import { isItemActive } from "../plan/dates";
 import {
   createBookingItem,
   createSessionItem,
@@ -51,7 +51,7 @@ export function buildSuggestedTimeline(
   stops: SuggestedStop[],
   sources: TimelineSources,
 ): SuggestedTimelineStop[] {
-  const activeItems = items.filter(item => isActive(item, date));
+  const activeItems = items.filter(item => isItemActive(item, date));
 
   return buildTimeline(date, activeItems, sources).map(timelineStop => {
     const suggestion = stops.find(({ id }) => id === timelineStop.item.id);

@@ -1,5 +1,6 @@
 import type { BookingLimits } from "@meltem/api-client";
-import { addDays, addMinutes, getIstanbulDate, type IsoDate, MINUTES_PER_HOUR } from "../time";
+import { addMinutes } from "date-fns/addMinutes";
+import { addDays, getIstanbulDate, type IsoDate, MINUTES_PER_HOUR } from "../time";
 
 /** How long after midnight the previous evening's dinner may still have a slot to book. */
 const LATE_SERVICE_MINUTES = 2 * MINUTES_PER_HOUR;

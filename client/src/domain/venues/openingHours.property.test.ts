@@ -1,7 +1,7 @@
+import { addMinutes } from "date-fns/addMinutes";
 import fc from "fast-check";
 import {
   addDays,
-  addMinutes,
   createInstant,
   getIstanbulTime,
   getMinutesBetween,

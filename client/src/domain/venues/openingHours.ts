@@ -1,7 +1,7 @@
 import type { OpeningException, OpeningPeriod, Venue } from "@meltem/api-client";
+import { addMinutes } from "date-fns/addMinutes";
 import {
   addDays,
-  addMinutes,
   createInstant,
   getIstanbulDate,
   getIstanbulTime,

@@ -57,7 +57,6 @@ export const notifications = {
   },
   boarding: "Boarding at {{boardingTime}}, departs at {{time}}",
   calendar: {
-    add: "Add to calendar",
     saved: "Added to your calendar",
     denied: "Meltem needs calendar access to add this.",
     failed: "We couldn’t open your calendar.",

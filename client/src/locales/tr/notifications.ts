@@ -63,7 +63,6 @@ export const notifications: typeof en = {
   },
   boarding: "Biniş {{boardingTime}}, kalkış {{time}}",
   calendar: {
-    add: "Takvime ekle",
     saved: "Takviminize eklendi",
     denied: "Eklemek için takvim izni gerekiyor.",
     failed: "Takviminizi açamadık.",

@@ -1,21 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import { useAtom } from "jotai";
 import Accessibility from "lucide-react-native/icons/accessibility";
 import Bell from "lucide-react-native/icons/bell";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StepFreeSwitch } from "@/components/map/StepFreeSwitch";
 import { useIsSignedIn } from "@/hooks/session";
-import { stepFreeAtom } from "@/state/stepFree";
 import { ListCard } from "@/ui/components/ListCard";
 import { ListRow } from "@/ui/components/ListRow";
-import { SwitchRow } from "@/ui/components/SwitchRow";
 import { LanguageRow } from "./LanguageRow";
 
 export function PreferenceRows(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
-  const [isStepFree, setIsStepFree] = useAtom(stepFreeAtom);
 
   return (
     <ListCard>
@@ -27,12 +24,10 @@ export function PreferenceRows(): ReactElement {
         />
       )}
       <LanguageRow />
-      <SwitchRow
+      <StepFreeSwitch
         icon={Accessibility}
         title={t("account.stepFree.title")}
         subtitle={t("account.stepFree.hint")}
-        value={isStepFree}
-        onChange={setIsStepFree}
       />
     </ListCard>
   );

@@ -3,12 +3,11 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { QueryErrorNotice } from "@/components/QueryErrorNotice";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { useAccountQuery } from "@/hooks/account";
-import { getErrorMessage } from "@/services/getErrorMessage";
 import { Card } from "@/ui/components/Card";
 import { Icon } from "@/ui/components/Icon";
-import { Notice } from "@/ui/components/Notice";
 import { Picture } from "@/ui/components/Picture";
 import { Skeleton } from "@/ui/components/Skeleton";
 import { TextPair } from "@/ui/components/TextPair";
@@ -26,13 +25,7 @@ export function ProfileCard(): ReactElement {
   return (
     <>
       <StaleDataBanner query={query} />
-      {query.isLoadingError && (
-        <Notice
-          tone="danger"
-          message={getErrorMessage(query.error, t)}
-          action={{ label: t("common.retry"), onPress: query.refetch }}
-        />
-      )}
+      {query.isLoadingError && <QueryErrorNotice error={query.error} onRetry={query.refetch} />}
       <Card
         padded={false}
         aria-label={joinLabels(t("account.profile.title"), name, account?.email)}

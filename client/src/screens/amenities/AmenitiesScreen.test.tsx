@@ -43,7 +43,7 @@ function listToiletWalks() {
 }
 
 describe("AmenitiesScreen", () => {
-  it("lists each amenity with its location and hours", async () => {
+  test("lists each amenity with its location and hours", async () => {
     await renderAmenities({ path: "/amenities" });
 
     expect(
@@ -53,14 +53,14 @@ describe("AmenitiesScreen", () => {
     ).toBeOnTheScreen();
   });
 
-  it("says that admission is free and pets are welcome", async () => {
+  test("says that admission is free and pets are welcome", async () => {
     await renderAmenities();
 
     expect(await screen.findByText("Admission is free")).toBeOnTheScreen();
     expect(screen.getByText("Pets are welcome")).toBeOnTheScreen();
   });
 
-  it("filters by kind", async () => {
+  test("filters by kind", async () => {
     await renderAmenities({ path: "/amenities" });
 
     await pressControl("checkbox", "ATM");
@@ -69,7 +69,7 @@ describe("AmenitiesScreen", () => {
     expect(screen.queryByText("Quay toilets")).toBeNull();
   });
 
-  it("shows a tapped amenity on the map", async () => {
+  test("shows a tapped amenity on the map", async () => {
     await renderAmenities();
 
     await pressButton(/^Quay toilets, /);
@@ -78,7 +78,7 @@ describe("AmenitiesScreen", () => {
     expect(screen.getByRole("button", { name: "Search the map" })).toBeOnTheScreen();
   });
 
-  it("sorts by walking distance for Nearest", async () => {
+  test("sorts by walking distance for Nearest", async () => {
     await renderAmenities();
 
     await pressControl("checkbox", "Nearest");
@@ -91,7 +91,7 @@ describe("AmenitiesScreen", () => {
     );
   });
 
-  it("measures along step-free routes when step-free is on", async () => {
+  test("measures along step-free routes when step-free is on", async () => {
     await renderAmenities();
     await pressControl("checkbox", "Nearest");
 
@@ -105,7 +105,7 @@ describe("AmenitiesScreen", () => {
     );
   });
 
-  it("lists an amenity without a step-free route last", async () => {
+  test("lists an amenity without a step-free route last", async () => {
     await renderAmenities({ connectorKinds: ["stairs"] });
     await pressControl("checkbox", "Nearest");
 
@@ -114,7 +114,7 @@ describe("AmenitiesScreen", () => {
     await waitFor(() => expect(listToiletWalks()[1]).toBe("Terrace toilets, No step-free route"));
   });
 
-  it("measures from a chosen venue when location is denied", async () => {
+  test("measures from a chosen venue when location is denied", async () => {
     await renderAmenities({ location: { permission: "denied" } });
     await pressControl("checkbox", "Nearest");
 
@@ -124,7 +124,7 @@ describe("AmenitiesScreen", () => {
     await waitFor(() => expect(listToiletWalks()[0]).toBe("Terrace toilets, 1 min · 60 m"));
   });
 
-  it("says that nothing is listed on an unseeded server", async () => {
+  test("says that nothing is listed on an unseeded server", async () => {
     await renderApp({ path: "/amenities" });
 
     expect(await screen.findByText("Nothing listed yet")).toBeOnTheScreen();

@@ -32,14 +32,14 @@ async function submitAddress(address: string) {
 }
 
 describe("GettingHereScreen", () => {
-  it("describes each way to arrive", async () => {
+  test("describes each way to arrive", async () => {
     await renderGettingHere();
 
     expect(await screen.findByText("Sea taxis call at the pier.")).toBeOnTheScreen();
     expect(screen.getByText("Two hours are free.")).toBeOnTheScreen();
   });
 
-  it("shows a car park on the map", async () => {
+  test("shows a car park on the map", async () => {
     await renderGettingHere();
 
     await pressButton("Show Main car park on the map");
@@ -47,7 +47,7 @@ describe("GettingHereScreen", () => {
     expect(await screen.findByRole("heading", { name: "Main car park" })).toBeOnTheScreen();
   });
 
-  it("estimates the drive from the visitor's location", async () => {
+  test("estimates the drive from the visitor's location", async () => {
     await renderGettingHere({ position: createPosition(0, 30_000) });
 
     await pressButton("Route from my location");
@@ -56,7 +56,7 @@ describe("GettingHereScreen", () => {
     expect(screen.getByText(/^About 40 km by road/)).toBeOnTheScreen();
   });
 
-  it("labels the distance as a straight line far from every origin", async () => {
+  test("labels the distance as a straight line far from every origin", async () => {
     await renderGettingHere({ position: createPosition(0, -300_000) });
 
     await pressButton("Route from my location");
@@ -64,7 +64,7 @@ describe("GettingHereScreen", () => {
     expect(await screen.findByText("300 km in a straight line")).toBeOnTheScreen();
   });
 
-  it("estimates from a typed address when permission is denied", async () => {
+  test("estimates from a typed address when permission is denied", async () => {
     await renderGettingHere({ promptResponse: "denied" });
     await pressButton("Route from my location");
 
@@ -73,7 +73,7 @@ describe("GettingHereScreen", () => {
     expect(await screen.findByText("About 1 h 55 min")).toBeOnTheScreen();
   });
 
-  it("uses the phone's geocoder for an address that names no origin", async () => {
+  test("uses the phone's geocoder for an address that names no origin", async () => {
     await renderGettingHere({
       permission: "granted",
       addresses: { Torba: createPosition(0, 30_000) },
@@ -85,7 +85,7 @@ describe("GettingHereScreen", () => {
     expect(await screen.findByText("About 1 h")).toBeOnTheScreen();
   });
 
-  it("lets the visitor choose when an address names two origins", async () => {
+  test("lets the visitor choose when an address names two origins", async () => {
     await renderGettingHere();
     await pressButton("Type an address");
     await submitAddress("Bodrum, Muğla");
@@ -95,7 +95,7 @@ describe("GettingHereScreen", () => {
     expect(await screen.findByText("About 30 min")).toBeOnTheScreen();
   });
 
-  it("keeps an unknown address and says that it wasn't found", async () => {
+  test("keeps an unknown address and says that it wasn't found", async () => {
     await renderGettingHere();
     await pressButton("Type an address");
 
@@ -105,7 +105,7 @@ describe("GettingHereScreen", () => {
     expect(screen.getByDisplayValue("Atlantis")).toBeOnTheScreen();
   });
 
-  it("opens driving directions in the platform's maps app", async () => {
+  test("opens driving directions in the platform's maps app", async () => {
     await renderGettingHere();
 
     await pressButton("Open in Maps");
@@ -119,7 +119,7 @@ describe("GettingHereScreen", () => {
     );
   });
 
-  it("says that there is no information on an unseeded server", async () => {
+  test("says that there is no information on an unseeded server", async () => {
     await renderApp({
       path: "/getting-here",
       state: { destination: createDestination({ lat: null, lon: null }) },

@@ -15,7 +15,7 @@ export function BookingShortcuts({ booking }: { booking: Booking }): ReactElemen
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openUrl = useOpenUrl();
-  const calendarAction = useAddToCalendar(booking);
+  const addToCalendar = useAddToCalendar(booking);
 
   return (
     <Grid>
@@ -28,7 +28,7 @@ export function BookingShortcuts({ booking }: { booking: Booking }): ReactElemen
       <ActionTile
         icon={CalendarPlus}
         label={t("bookings.detail.calendar")}
-        onPress={calendarAction.onPress}
+        onPress={addToCalendar}
       />
       <ActionTile
         icon={Phone}

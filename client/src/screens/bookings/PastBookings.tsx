@@ -2,11 +2,10 @@ import History from "lucide-react-native/icons/history";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { QueryErrorNotice } from "@/components/QueryErrorNotice";
 import { usePastBookingsQuery } from "@/hooks/bookings";
 import { useFormatters } from "@/hooks/formatters";
-import { getErrorMessage } from "@/services/getErrorMessage";
 import { EmptyState } from "@/ui/components/EmptyState";
-import { Notice } from "@/ui/components/Notice";
 import { SkeletonList } from "@/ui/components/SkeletonList";
 import { spacing } from "@/ui/tokens";
 import { BookingList } from "./BookingList";
@@ -32,11 +31,7 @@ export function PastBookings(): ReactElement {
             <SkeletonList aria-label={t("common.loading")} variant="thumbnail" count={1} />
           )}
           {query.isFetchNextPageError && !query.isFetching && (
-            <Notice
-              tone="danger"
-              message={getErrorMessage(query.error, t)}
-              action={{ label: t("common.retry"), onPress: fetchNextPage }}
-            />
+            <QueryErrorNotice error={query.error} onRetry={fetchNextPage} />
           )}
         </View>
       }

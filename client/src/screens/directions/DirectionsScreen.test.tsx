@@ -30,14 +30,14 @@ async function findStepLabels(name = /^Step \d/) {
 }
 
 describe("a route between two venues", () => {
-  it("shows the distance and the minutes, rounded up", async () => {
+  test("shows the distance and the minutes, rounded up", async () => {
     await renderHotelToRestaurant(createTerraceSite());
 
     expect(await screen.findByText("130 m")).toBeOnTheScreen();
     expect(screen.getByText("2 min")).toBeOnTheScreen();
   });
 
-  it("lists numbered steps for a screen reader", async () => {
+  test("lists numbered steps for a screen reader", async () => {
     await renderHotelToRestaurant(createTerraceSite());
 
     expect(await findStepLabels()).toEqual([
@@ -48,7 +48,7 @@ describe("a route between two venues", () => {
     ]);
   });
 
-  it("reverses turns, sides and levels after a swap", async () => {
+  test("reverses turns, sides and levels after a swap", async () => {
     await renderHotelToRestaurant(createTerraceSite(["stairs"]));
 
     await pressButton("Swap start and destination");
@@ -61,13 +61,13 @@ describe("a route between two venues", () => {
     ]);
   });
 
-  it("words the steps in Turkish", async () => {
+  test("words the steps in Turkish", async () => {
     await renderHotelToRestaurant(createTerraceSite(["ramp"]), { deviceLanguages: ["tr"] });
 
     expect(await screen.findByText("Sağa dönün ve rampadan zemin kata inin")).toBeOnTheScreen();
   });
 
-  it("highlights a tapped step in the list and on the map", async () => {
+  test("highlights a tapped step in the list and on the map", async () => {
     const site = createTerraceSite();
     await renderHotelToRestaurant(site);
     await loadMap();
@@ -80,7 +80,7 @@ describe("a route between two venues", () => {
     );
   });
 
-  it("says so when the start is the destination", async () => {
+  test("says so when the start is the destination", async () => {
     await renderHotelToRestaurant(createTerraceSite());
 
     await pressButton("From, Meltem Palas");
@@ -89,13 +89,13 @@ describe("a route between two venues", () => {
     expect(await screen.findByText("You’re already there")).toBeOnTheScreen();
   });
 
-  it("asks for another destination when a link names a removed venue", async () => {
+  test("asks for another destination when a link names a removed venue", async () => {
     await renderApp({ path: "/directions?toId=removed", state: createTerraceSite().state });
 
     expect(await screen.findByText("That place isn’t on the map")).toBeOnTheScreen();
   });
 
-  it("refers to the information desk before a map has been imported", async () => {
+  test("refers to the information desk before a map has been imported", async () => {
     await renderHotelToRestaurant(createTerraceSite(), { state: { mapGraph: createMapGraph() } });
 
     expect(await screen.findByText(/^Directions aren’t available yet/)).toBeOnTheScreen();
@@ -103,7 +103,7 @@ describe("a route between two venues", () => {
 });
 
 describe("step-free", () => {
-  it("acceptance check 8: shows the no-route message when only stairs join two venues", async () => {
+  test("acceptance check 8: shows the no-route message when only stairs join two venues", async () => {
     await renderHotelToRestaurant(createTerraceSite(["stairs"]));
 
     await toggleStepFree();
@@ -114,7 +114,7 @@ describe("step-free", () => {
     expect(screen.queryByRole("button", { name: /^Step 1/ })).toBeNull();
   });
 
-  it("calls the information desk when there is no route", async () => {
+  test("calls the information desk when there is no route", async () => {
     const destination = createDestination({ phone: "+902521234567" });
     await renderHotelToRestaurant(createTerraceSite(["stairs"]), { state: { destination } });
     await toggleStepFree();
@@ -124,7 +124,7 @@ describe("step-free", () => {
     expect(Linking.openURL).toHaveBeenCalledWith("tel:+902521234567");
   });
 
-  it("shows what the detour adds", async () => {
+  test("shows what the detour adds", async () => {
     await renderHotelToRestaurant(createTerraceSite(["stairs", "ramp"]));
 
     await toggleStepFree();
@@ -132,7 +132,7 @@ describe("step-free", () => {
     expect(await screen.findByText("2 min longer than by the stairs")).toBeOnTheScreen();
   });
 
-  it("is remembered after a restart", async () => {
+  test("is remembered after a restart", async () => {
     const { restartApp } = await renderHotelToRestaurant(createTerraceSite());
     await toggleStepFree();
 
@@ -151,7 +151,7 @@ describe("closures", () => {
     return site;
   }
 
-  it("reroutes around a closed lift and names it", async () => {
+  test("reroutes around a closed lift and names it", async () => {
     await renderHotelToRestaurant(createSiteWithClosedLift());
 
     expect(await screen.findByText("Bazaar Lift closed, route changed")).toBeOnTheScreen();
@@ -159,7 +159,7 @@ describe("closures", () => {
     expect(screen.getByText("Grand Steps · 40 m")).toBeOnTheScreen();
   });
 
-  it("takes the ramp around a closed lift when step-free", async () => {
+  test("takes the ramp around a closed lift when step-free", async () => {
     await renderHotelToRestaurant(createSiteWithClosedLift());
 
     await toggleStepFree();
@@ -167,7 +167,7 @@ describe("closures", () => {
     expect(await screen.findByText("Garden Ramp · 150 m")).toBeOnTheScreen();
   });
 
-  it("uses the lift again once its closure has ended", async () => {
+  test("uses the lift again once its closure has ended", async () => {
     await renderHotelToRestaurant(createSiteWithClosedLift());
     await screen.findByText("Bazaar Lift closed, route changed");
 
@@ -176,7 +176,7 @@ describe("closures", () => {
     expect(await screen.findByText("Take the lift down to ground level")).toBeOnTheScreen();
   });
 
-  it("routes offline after a restart, and gives the age of the closure list", async () => {
+  test("routes offline after a restart, and gives the age of the closure list", async () => {
     const { restartApp } = await renderHotelToRestaurant(createTerraceSite(), {
       now: "2027-06-10T09:00:00Z",
     });
@@ -195,7 +195,7 @@ describe("closures", () => {
 describe("from the visitor's location", () => {
   const nearHotel = createPosition(-58, 3);
 
-  it("does not ask for permission on opening", async () => {
+  test("does not ask for permission on opening", async () => {
     await renderFromLocation({ position: nearHotel });
 
     await screen.findByRole("button", { name: "Use my location", disabled: false });
@@ -203,7 +203,7 @@ describe("from the visitor's location", () => {
     expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
-  it("routes from the nearest path once permission is given", async () => {
+  test("routes from the nearest path once permission is given", async () => {
     await renderFromLocation({ position: nearHotel });
 
     await pressButton("Use my location");
@@ -211,7 +211,7 @@ describe("from the visitor's location", () => {
     expect(await screen.findByText("130 m")).toBeOnTheScreen();
   });
 
-  it("drops the steps that the visitor has walked", async () => {
+  test("drops the steps that the visitor has walked", async () => {
     await renderFromLocation({ permission: "granted", position: nearHotel });
     await screen.findByText("130 m");
 
@@ -220,7 +220,7 @@ describe("from the visitor's location", () => {
     expect((await findStepLabels())[0]).toBe("Step 1 of 2, Walk east along West Quay, 50 m");
   });
 
-  it("starts from a chosen venue when permission is denied", async () => {
+  test("starts from a chosen venue when permission is denied", async () => {
     await renderFromLocation({ permission: "denied" });
     await screen.findByText("Location access is off");
 
@@ -230,7 +230,7 @@ describe("from the visitor's location", () => {
     expect(await screen.findByText("130 m")).toBeOnTheScreen();
   });
 
-  it("offers Getting here when off site", async () => {
+  test("offers Getting here when off site", async () => {
     await renderFromLocation({ permission: "granted", position: createPosition(20_000, 0) });
 
     await pressButton("Getting here");
@@ -238,7 +238,7 @@ describe("from the visitor's location", () => {
     expect(await screen.findByRole("heading", { name: "Getting here" })).toBeOnTheScreen();
   });
 
-  it("says so when location services are off", async () => {
+  test("says so when location services are off", async () => {
     await renderFromLocation({ permission: "granted" });
 
     expect(await screen.findByText("We couldn’t find your location")).toBeOnTheScreen();

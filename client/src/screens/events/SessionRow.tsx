@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import { CapacityBadge } from "@/components/event/CapacityBadge";
 import { NotifyMeButton } from "@/components/notifications/NotifyMeButton";
 import { formatCapacity } from "@/domain/events/eventLabels";
-import { isSoldOut, type ScheduledSession } from "@/domain/events/sessions";
+import { getBoardingTime, isSoldOut, type ScheduledSession } from "@/domain/events/sessions";
 import { joinFacts } from "@/domain/joinFacts";
-import { addMinutes, getIstanbulTime } from "@/domain/time";
 import { useFormatters } from "@/hooks/formatters";
 import { ChoiceCard } from "@/ui/components/ChoiceCard";
 import { joinLabels } from "@/ui/joinLabels";
@@ -35,7 +34,7 @@ export function SessionRow({
   const { formatLongDate, formatTimeRange } = useFormatters();
   const date = formatLongDate(session.date);
   const times = formatTimeRange(session.startsAt, session.endsAt);
-  const boardingTime = boat && getIstanbulTime(addMinutes(session.startsAt, -boat.boardingMinutes));
+  const boardingTime = boat && getBoardingTime(session.startsAt, boat);
   const details = [
     boardingTime ? t("events.boat.boardingTime", { time: boardingTime }) : undefined,
     isBooked ? t("events.sessions.booked") : undefined,

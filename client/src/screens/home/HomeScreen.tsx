@@ -10,13 +10,13 @@ import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { useEventListings } from "@/hooks/eventSchedule";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { FocusedStatusBar } from "@/ui/components/FocusedStatusBar";
+import { PromoCard } from "@/ui/components/PromoCard";
 import { Screen } from "@/ui/components/Screen";
 import { SearchButton } from "@/ui/components/SearchButton";
 import { colors, spacing } from "@/ui/tokens";
 import { EventHighlights } from "./EventHighlights";
 import { HomeHero } from "./HomeHero";
 import { NextBookingCard } from "./NextBookingCard";
-import { PlanCard } from "./PlanCard";
 import { Shortcuts } from "./Shortcuts";
 import { VenueCarousels } from "./VenueCarousels";
 import { VisitSection } from "./VisitSection";
@@ -52,7 +52,11 @@ export function HomeScreen(): ReactElement {
           {query.data !== undefined && <StaleDataBanner query={query} />}
           <Shortcuts />
           <NextBookingCard />
-          <PlanCard />
+          <PromoCard
+            title={t("home.planTitle")}
+            message={t("home.planMessage")}
+            onPress={() => navigation.navigate("SuggestDay")}
+          />
         </View>
         <View style={styles.sections}>
           <QueryState

@@ -47,9 +47,7 @@ export function ResidenceScreen({ route }: StaticScreenProps<{ venueId: string }
           footer={<ResidenceFooter venueId={venue.id} />}
         >
           <ResidenceSummary venue={venue} residence={residence} />
-          <View>
-            <VenueLocation venue={venue} />
-          </View>
+          <VenueLocation venue={venue} />
           <SalesOffice venue={venue} />
         </DetailScreen>
       )}

@@ -28,7 +28,7 @@ async function pressPin(name: string) {
 }
 
 describe("MapScreen", () => {
-  it("opens directions from a pin's sheet", async () => {
+  test("opens directions from a pin's sheet", async () => {
     await renderMap();
 
     await pressPin("İskele Balık");
@@ -37,7 +37,7 @@ describe("MapScreen", () => {
     expect(await screen.findByRole("button", { name: "To, İskele Balık" })).toBeOnTheScreen();
   });
 
-  it("opens a venue's details from its pin's sheet", async () => {
+  test("opens a venue's details from its pin's sheet", async () => {
     await renderMap();
 
     await pressPin("İskele Balık");
@@ -46,7 +46,7 @@ describe("MapScreen", () => {
     expect(await screen.findByText(restaurant.description)).toBeOnTheScreen();
   });
 
-  it("closes the sheet on a tap beside the pins", async () => {
+  test("closes the sheet on a tap beside the pins", async () => {
     await renderMap();
     await pressPin("İskele Balık");
 
@@ -57,7 +57,7 @@ describe("MapScreen", () => {
     expect(screen.queryByRole("button", { name: "Details" })).toBeNull();
   });
 
-  it("shows only the pins of the chosen category", async () => {
+  test("shows only the pins of the chosen category", async () => {
     await renderMap();
 
     await selectRadio("Stay");
@@ -66,7 +66,7 @@ describe("MapScreen", () => {
     expect(screen.queryByRole("button", { name: "İskele Balık" })).toBeNull();
   });
 
-  it("selects an amenity found by a synonym", async () => {
+  test("selects an amenity found by a synonym", async () => {
     await renderMap();
     await pressButton("Search the map");
 
@@ -76,7 +76,7 @@ describe("MapScreen", () => {
     expect(await screen.findByRole("heading", { name: "Quay toilets" })).toBeOnTheScreen();
   });
 
-  it("says when a search matches nothing", async () => {
+  test("says when a search matches nothing", async () => {
     await renderMap();
     await pressButton("Search the map");
 
@@ -85,7 +85,7 @@ describe("MapScreen", () => {
     expect(await screen.findByText("Nothing matches")).toBeOnTheScreen();
   });
 
-  it("selects the pin named by a link while the tab is open", async () => {
+  test("selects the pin named by a link while the tab is open", async () => {
     await renderMap();
 
     openLink(`/map?poiId=${toilets.id}`);
@@ -93,25 +93,25 @@ describe("MapScreen", () => {
     expect(await screen.findByRole("heading", { name: "Quay toilets" })).toBeOnTheScreen();
   });
 
-  it("shows a labelled point from a link", async () => {
+  test("shows a labelled point from a link", async () => {
     await renderMap({ path: "/map?lat=37.04&lon=27.43&label=Windmills" });
 
     expect(await screen.findByRole("heading", { name: "Windmills" })).toBeOnTheScreen();
   });
 
-  it("ignores a point with invalid coordinates", async () => {
+  test("ignores a point with invalid coordinates", async () => {
     await renderMap({ path: "/map?lat=north&lon=27.43&label=Windmills" });
 
     expect(screen.queryByRole("heading", { name: "Windmills" })).toBeNull();
   });
 
-  it("does not ask for location permission on opening", async () => {
+  test("does not ask for location permission on opening", async () => {
     await renderMap();
 
     expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
-  it("centres on the visitor after My location", async () => {
+  test("centres on the visitor after My location", async () => {
     const animateToRegion = jest.spyOn(MapView.prototype, "animateToRegion");
     const position = createPosition(-80, 0);
     await renderMap({ location: { position } });
@@ -121,7 +121,7 @@ describe("MapScreen", () => {
     await waitFor(() => expect(animateToRegion.mock.lastCall?.[0].longitude).toBe(position.lon));
   });
 
-  it("offers the phone's settings once location is denied", async () => {
+  test("offers the phone's settings once location is denied", async () => {
     await renderMap({ location: { promptResponse: "denied" } });
 
     await pressButton("My location");
@@ -129,7 +129,7 @@ describe("MapScreen", () => {
     expect(await screen.findByRole("button", { name: "Open settings" })).toBeOnTheScreen();
   });
 
-  it("shows cached pins under a banner when offline", async () => {
+  test("shows cached pins under a banner when offline", async () => {
     const { restartApp } = await renderMap();
 
     await restartApp({ network: "offline" });
@@ -139,7 +139,7 @@ describe("MapScreen", () => {
     expect(screen.getByRole("button", { name: "İskele Balık" })).toBeOnTheScreen();
   });
 
-  it("retries every failed request with one tap", async () => {
+  test("retries every failed request with one tap", async () => {
     const { server } = await renderApp({
       path: "/map",
       state: { ...state, fault: { code: "internal_error" } },
@@ -152,7 +152,7 @@ describe("MapScreen", () => {
     expect(await screen.findByRole("button", { name: "Search the map" })).toBeOnTheScreen();
   });
 
-  it("says that the map isn't ready on an unseeded server", async () => {
+  test("says that the map isn't ready on an unseeded server", async () => {
     await renderApp({ path: "/map" });
 
     expect(await screen.findByText("The map isn’t ready yet")).toBeOnTheScreen();

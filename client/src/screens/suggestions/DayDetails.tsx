@@ -53,7 +53,7 @@ export function DayDetails({ day, planner, ...stopActions }: DayDetailsProps): R
         overlaps={listOverlaps(day.items)}
         action={{ label: t("plan.overlap.resolve"), onPress: () => openPlan(date) }}
       />
-      {planner.commitments.length > 0 && <Notice message={t("suggestions.results.existing")} />}
+      {planner.busyRanges.length > 0 && <Notice message={t("suggestions.results.existing")} />}
       <View style={styles.timeline}>{day.timeline.map(renderStop)}</View>
       {strictestStop?.request && (
         <DeadlineNotice

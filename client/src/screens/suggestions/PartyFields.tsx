@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ChildAgeFields } from "@/components/event/ChildAgeFields";
 import type { ChildAge } from "@/domain/events/ageRange";
+import { resizeChildAges } from "@/domain/events/party";
 import { Stepper } from "@/ui/components/Stepper";
 
 type PartyFieldsProps = {
@@ -40,7 +41,7 @@ export function PartyFields({
         max={maxGuests - adultCount}
         decrementLabel={t("events.party.removeChild")}
         incrementLabel={t("events.party.addChild")}
-        onChange={length => onAgesChange(Array.from({ length }, (_, index) => ages[index] ?? null))}
+        onChange={count => onAgesChange(resizeChildAges(ages, count))}
       />
       {ages.length > 0 && <ChildAgeFields ages={ages} onChange={onAgesChange} />}
     </>

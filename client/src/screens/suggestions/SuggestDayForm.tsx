@@ -7,6 +7,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { DateStripPicker } from "@/components/DateStripPicker";
+import { StepFreeSwitch } from "@/components/map/StepFreeSwitch";
 import { TimeRangePicker } from "@/components/plan/TimeRangePicker";
 import type { ChildAge } from "@/domain/events/ageRange";
 import { toMinute } from "@/domain/plan/minuteRange";
@@ -15,11 +16,9 @@ import { getTableDateRange } from "@/domain/tables/tableDates";
 import { getIstanbulDate, type IsoDate } from "@/domain/time";
 import { useNow } from "@/hooks/useNow";
 import { childAgesAtom } from "@/state/childAges";
-import { stepFreeAtom } from "@/state/stepFree";
 import { Button } from "@/ui/components/Button";
 import { Divider } from "@/ui/components/Divider";
 import { Footer } from "@/ui/components/Footer";
-import { SwitchRow } from "@/ui/components/SwitchRow";
 import { layout } from "@/ui/tokens";
 import { FormIntro } from "./FormIntro";
 import { PartyFields } from "./PartyFields";
@@ -32,7 +31,6 @@ export function SuggestDayForm({ limits, initialDate }: SuggestDayFormProps): Re
   const now = useNow();
   const { maxDate } = getTableDateRange(now, limits);
   const [savedAges, saveAges] = useAtom(childAgesAtom);
-  const [stepFree, setStepFree] = useAtom(stepFreeAtom);
   const [ages, setAges] = useState<ChildAge[]>(savedAges);
   const [choices, setChoices] = useState(() => parseVisitChoices({ date: initialDate }, now));
 
@@ -82,13 +80,7 @@ export function SuggestDayForm({ limits, initialDate }: SuggestDayFormProps): Re
           onAgesChange={setAges}
         />
         <Divider />
-        <SwitchRow
-          icon={Accessibility}
-          title={t("directions.stepFree")}
-          subtitle={t("suggestions.form.stepFreeHint")}
-          value={stepFree}
-          onChange={setStepFree}
-        />
+        <StepFreeSwitch icon={Accessibility} subtitle={t("suggestions.form.stepFreeHint")} />
       </ScrollView>
       <Footer hint={problem}>
         <Button

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { BookingQueryState } from "@/components/booking/BookingQueryState";
 import { QueryState } from "@/components/QueryState";
 import { ScreenHeader } from "@/components/ScreenHeader";
+import { takesTableBookings } from "@/domain/venues/venueFilters";
 import { useDestinationQuery, useVenueQuery } from "@/hooks/catalogue";
 import { Screen } from "@/ui/components/Screen";
 import { NoTableService } from "./NoTableService";
@@ -34,7 +35,7 @@ export function TableBookingScreen({ route }: TableBookingScreenProps): ReactEle
         {({ limits }) => (
           <QueryState query={venueQuery} skeleton={skeleton}>
             {venue =>
-              venue.type === "restaurant" && venue.bookable ? (
+              takesTableBookings(venue) ? (
                 <TableBookingForm
                   venue={venue}
                   limits={limits}

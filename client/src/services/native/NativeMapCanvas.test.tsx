@@ -63,13 +63,13 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 describe("NativeMapCanvas", () => {
-  it("turns off the provider's map only where that is supported", () => {
+  test("turns off the provider's map only where that is supported", () => {
     renderCanvas();
 
     expect(getMapProps().mapType).toBe(Platform.select({ android: "none", ios: undefined }));
   });
 
-  it("stacks an opaque ground, the areas and the route in that order", () => {
+  test("stacks an opaque ground, the areas and the route in that order", () => {
     renderCanvas();
 
     const shapes = [
@@ -84,7 +84,7 @@ describe("NativeMapCanvas", () => {
     ]);
   });
 
-  it("leaves the polygons untouched when the route changes", () => {
+  test("leaves the polygons untouched when the route changes", () => {
     const { updateProps } = renderCanvas();
     const polygonProps = screen.UNSAFE_getAllByType(Polygon)[1].props;
 
@@ -93,7 +93,7 @@ describe("NativeMapCanvas", () => {
     expect(screen.UNSAFE_getAllByType(Polygon)[1].props).toBe(polygonProps);
   });
 
-  it("adds the route again when the areas change, so that it stays on top", () => {
+  test("adds the route again when the areas change, so that it stays on top", () => {
     const { updateProps } = renderCanvas();
     const polyline = screen.UNSAFE_getByType(Polyline).instance;
 
@@ -102,7 +102,7 @@ describe("NativeMapCanvas", () => {
     expect(screen.UNSAFE_getByType(Polyline).instance === polyline).toBe(false);
   });
 
-  it("anchors a marker at the same point for both providers", () => {
+  test("anchors a marker at the same point for both providers", () => {
     renderCanvas();
 
     expect(screen.UNSAFE_getByType(Marker).props).toMatchObject({
@@ -111,7 +111,7 @@ describe("NativeMapCanvas", () => {
     });
   });
 
-  it("stops redrawing a marker after it has appeared", () => {
+  test("stops redrawing a marker after it has appeared", () => {
     renderCanvas();
 
     act(() => jest.runOnlyPendingTimers());
@@ -119,7 +119,7 @@ describe("NativeMapCanvas", () => {
     expect(screen.UNSAFE_getByType(Marker).props.tracksViewChanges).toBe(false);
   });
 
-  it("appends a new marker after those already mounted", () => {
+  test("appends a new marker after those already mounted", () => {
     const { updateProps } = renderCanvas();
 
     updateProps({ markers: [createMarker("Telve"), createMarker("Keten")] });
@@ -127,7 +127,7 @@ describe("NativeMapCanvas", () => {
     expect(listMarkerLabels()).toEqual(["Keten", "Telve"]);
   });
 
-  it("exempts every child from React Native's zIndex sorting, on Android only", () => {
+  test("exempts every child from React Native's zIndex sorting, on Android only", () => {
     renderCanvas();
 
     const staticChildren = [Polygon, Polyline, Marker]
@@ -137,7 +137,7 @@ describe("NativeMapCanvas", () => {
     expect(staticChildren.length).toBe(Platform.select({ android: 4, ios: 0 }));
   });
 
-  it("runs a marker's action on a press", () => {
+  test("runs a marker's action on a press", () => {
     const onPress = jest.fn();
     renderCanvas({ markers: [createMarker("Keten", onPress)] });
 
@@ -146,7 +146,7 @@ describe("NativeMapCanvas", () => {
     expect(onPress).toHaveBeenCalledTimes(1);
   });
 
-  it("does not report a marker press as a map press", () => {
+  test("does not report a marker press as a map press", () => {
     const { props } = renderCanvas();
 
     fireEvent.press(screen.getByTestId("map-view"), { nativeEvent: { action: "marker-press" } });
@@ -154,7 +154,7 @@ describe("NativeMapCanvas", () => {
     expect(props.onPress).not.toHaveBeenCalled();
   });
 
-  it("reports the scale after a zoom", () => {
+  test("reports the scale after a zoom", () => {
     const { props } = renderCanvas();
     const { initialRegion } = getMapProps();
 
@@ -163,7 +163,7 @@ describe("NativeMapCanvas", () => {
     expect(props.onScaleChange).toHaveBeenCalledWith(expect.closeTo(0.5));
   });
 
-  it("animates to a new camera", () => {
+  test("animates to a new camera", () => {
     const animateToRegion = jest.spyOn(MapView.prototype, "animateToRegion");
     const { updateProps } = renderCanvas();
 
@@ -175,7 +175,7 @@ describe("NativeMapCanvas", () => {
     });
   });
 
-  it("keeps its markers unchanged while the screen is hidden", () => {
+  test("keeps its markers unchanged while the screen is hidden", () => {
     const { updateProps } = renderCanvas();
     jest.mocked(useIsFocused).mockReturnValue(false);
     updateProps({});
@@ -185,7 +185,7 @@ describe("NativeMapCanvas", () => {
     expect(listMarkerLabels()).toEqual(["Keten"]);
   });
 
-  it("is remounted at the last region on returning to the screen, on Android only", () => {
+  test("is remounted at the last region on returning to the screen, on Android only", () => {
     const { updateProps } = renderCanvas();
     const { initialRegion } = getMapProps();
     const pannedRegion = { ...initialRegion, longitude: 27.5 };

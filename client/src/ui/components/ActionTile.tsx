@@ -12,24 +12,12 @@ type ActionTileProps = Action & {
   icon: LucideIcon;
   /** Puts the icon on a tile of this colour. Without it, the icon is plain and blue. */
   iconColor?: ColorName;
-  disabled?: boolean;
 };
 
 /** A shortcut for a cell of `Grid`. */
-export function ActionTile({
-  label,
-  onPress,
-  icon,
-  iconColor,
-  disabled,
-}: ActionTileProps): ReactElement {
+export function ActionTile({ label, onPress, icon, iconColor }: ActionTileProps): ReactElement {
   return (
-    <Touchable
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={[styles.tile, disabled && styles.disabled]}
-    >
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.tile}>
       {iconColor ? (
         <IconTile icon={icon} color={iconColor} size={sizes.iconButton} />
       ) : (
@@ -53,5 +41,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  disabled: { opacity: 0.5 },
 });

@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { type ReactElement, type ReactNode, useContext } from "react";
 import { StyleSheet, View } from "react-native";
@@ -13,7 +12,6 @@ export type BackHeaderProps = {
   subtitle?: string;
   backLabel: string;
   onBack: () => void;
-  backIcon?: LucideIcon;
   actions?: ReactNode;
   /** Controls under the title. With them, the header becomes a rounded white panel. */
   children?: ReactNode;
@@ -24,7 +22,6 @@ export function BackHeader({
   subtitle,
   backLabel,
   onBack,
-  backIcon = ChevronLeft,
   actions,
   children,
 }: BackHeaderProps): ReactElement {
@@ -41,7 +38,7 @@ export function BackHeader({
     >
       <View style={styles.row}>
         <IconButton
-          icon={backIcon}
+          icon={ChevronLeft}
           variant={isOnGreyPage ? "surface" : "field"}
           aria-label={backLabel}
           onPress={onBack}

@@ -18,7 +18,6 @@ export function HeroHeader({
   title,
   backLabel,
   onBack,
-  backIcon = ChevronLeft,
   actions,
   isOpaque,
 }: HeroHeaderProps & { isOpaque: boolean }): ReactElement {
@@ -35,7 +34,7 @@ export function HeroHeader({
       <View style={[StyleSheet.absoluteFill, styles.inert]}>
         <Animated.View style={[styles.bar, fadeStyle]} />
       </View>
-      <IconButton icon={backIcon} variant="surface" aria-label={backLabel} onPress={onBack} />
+      <IconButton icon={ChevronLeft} variant="surface" aria-label={backLabel} onPress={onBack} />
       <View aria-hidden style={[layout.fill, styles.inert]}>
         <Animated.View style={fadeStyle}>
           {isOpaque && (

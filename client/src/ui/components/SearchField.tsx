@@ -1,6 +1,6 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
-import type { ReactElement, Ref } from "react";
+import type { ReactElement } from "react";
 import {
   type StyleProp,
   StyleSheet,
@@ -19,7 +19,6 @@ type SearchFieldProps = Omit<TextInputProps, "style"> & {
   /** Also the accessible name. */
   placeholder: string;
   clearLabel: string;
-  ref?: Ref<TextInput>;
   style?: StyleProp<ViewStyle>;
 };
 

@@ -19,7 +19,6 @@ type SelectFieldProps = {
   /** A leading icon, which replaces the chevron. */
   icon?: LucideIcon;
   error?: string;
-  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -32,7 +31,6 @@ export function SelectField({
   onPress,
   icon,
   error,
-  disabled,
   style,
 }: SelectFieldProps): ReactElement {
   return (
@@ -40,14 +38,8 @@ export function SelectField({
       <Touchable
         aria-label={joinLabels(label, value)}
         accessibilityHint={error}
-        disabled={disabled}
         onPress={() => onPress()}
-        style={[
-          styles.box,
-          icon && styles.withIcon,
-          Boolean(error) && styles.invalid,
-          disabled && styles.disabled,
-        ]}
+        style={[styles.box, icon && styles.withIcon, Boolean(error) && styles.invalid]}
       >
         {icon && <Icon icon={icon} color="accent" size={18} />}
         <Text
@@ -78,6 +70,5 @@ const styles = StyleSheet.create({
   // Tighter, so that two fields with icons share a row on a 360-point screen.
   withIcon: { gap: 6, paddingHorizontal: spacing.sm },
   invalid: { borderColor: colors.danger, backgroundColor: colors.surface },
-  disabled: { opacity: 0.5 },
   value: { marginRight: "auto", flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-export const categoryColors = {
+const categoryColors = {
   stay: "#6D4FD1",
   dine: "#A85800",
   events: "#B8189A",

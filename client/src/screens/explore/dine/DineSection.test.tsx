@@ -53,11 +53,19 @@ test("Open now hides a closed venue", async () => {
   expect(listShownVenues()).toEqual(["İskele", "Forno"]);
 });
 
-test("an empty result says that nothing matches, and can be reset", async () => {
+test("an empty result says that nothing matches", async () => {
+  await renderDine();
+  await selectOption("Meal", "Breakfast");
+
+  await pressButton("Show 0 results");
+
+  expect(screen.getByText("Nothing matches")).toBeOnTheScreen();
+});
+
+test("resetting an empty result lists every venue again", async () => {
   await renderDine();
   await selectOption("Meal", "Breakfast");
   await pressButton("Show 0 results");
-  expect(screen.getByText("Nothing matches")).toBeOnTheScreen();
 
   await pressButton("Reset filters");
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { getErrorMessage } from "@/services/getErrorMessage";
+import { QueryErrorNotice } from "@/components/QueryErrorNotice";
 import { Notice } from "@/ui/components/Notice";
 import { spacing } from "@/ui/tokens";
 import type { FreeTables } from "./useFreeTables";
@@ -13,11 +13,10 @@ export function FreeTablesNotice({ tables }: { tables: FreeTables }): ReactEleme
 
   if (query.isError && !query.isFetching) {
     return (
-      <Notice
-        tone="danger"
+      <QueryErrorNotice
         title={t("explore.dine.timesFailed")}
-        message={getErrorMessage(query.error, t)}
-        action={{ label: t("common.retry"), onPress: query.refetch }}
+        error={query.error}
+        onRetry={query.refetch}
         style={styles.notice}
       />
     );

@@ -6,9 +6,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MAX_SLOTS_PER_VENUE } from "@/domain/tables/tableSearch";
-import { getIstanbulDate } from "@/domain/time";
 import { isWalkInOnly } from "@/domain/venues/venueFilters";
-import { useBookingFormatters, useFormatters } from "@/hooks/formatters";
+import { useBookingFormatters } from "@/hooks/formatters";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { Button } from "@/ui/components/Button";
 import { ChoiceTile } from "@/ui/components/ChoiceTile";
@@ -91,18 +90,15 @@ type SlotTileProps = { venueName: string; slot: TableSlot; onPress(): void };
 
 function SlotTile({ venueName, slot, onPress }: SlotTileProps): ReactElement {
   const { t } = useTranslation();
-  const { formatShortWeekday } = useFormatters();
-  const overnight = useBookingFormatters().formatOvernight(slot.date, slot.startsAt);
+  const { formatOvernight, formatShortOvernight } = useBookingFormatters();
 
   return (
     <ChoiceTile
       label={slot.time}
-      caption={
-        overnight && [slot.date, getIstanbulDate(slot.startsAt)].map(formatShortWeekday).join("–")
-      }
+      caption={formatShortOvernight(slot.date, slot.startsAt)}
       aria-label={joinLabels(
         t("explore.dine.reserveSlot", { time: slot.time, name: venueName }),
-        overnight,
+        formatOvernight(slot.date, slot.startsAt),
       )}
       onPress={onPress}
     />

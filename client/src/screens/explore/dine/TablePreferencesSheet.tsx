@@ -3,14 +3,9 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DateStripPicker } from "@/components/DateStripPicker";
+import { getTableDateRange } from "@/domain/tables/tableDates";
 import type { TablePreferences } from "@/domain/tables/tableSearch";
-import {
-  addDays,
-  type ClockTime,
-  createInstant,
-  getIstanbulDate,
-  type IsoDate,
-} from "@/domain/time";
+import { type ClockTime, createInstant, getIstanbulDate, type IsoDate } from "@/domain/time";
 import { useNow } from "@/hooks/useNow";
 import { Button } from "@/ui/components/Button";
 import { ChoiceGrid } from "@/ui/components/ChoiceGrid";
@@ -51,7 +46,7 @@ export function TablePreferencesSheet({
   const { t } = useTranslation();
   const now = useNow();
   const today = getIstanbulDate(now);
-  const maxDate = addDays(today, limits.tableSlotDaysAhead);
+  const { maxDate } = getTableDateRange(now, limits);
   const [draft, setDraft] = useState(initialPreferences);
 
   const timeOptions = [

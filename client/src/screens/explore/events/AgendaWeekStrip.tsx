@@ -1,14 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { DateStrip } from "@/components/DateStrip";
 import type { DateFilter } from "@/domain/events/agenda";
 import { addDays, type IsoDate } from "@/domain/time";
 import { SCHEDULE_DAYS_AHEAD } from "@/hooks/eventSchedule";
 import { useFormatters } from "@/hooks/formatters";
-import { useWeekStripDays } from "@/hooks/useWeekStripDays";
 import { SectionHeader } from "@/ui/components/SectionHeader";
-import { WeekStrip } from "@/ui/components/WeekStrip";
-import { markDays } from "@/ui/markDays";
 import { spacing } from "@/ui/tokens";
 import type { Agenda } from "./useAgenda";
 
@@ -28,7 +26,6 @@ export function AgendaWeekStrip({
 }: AgendaWeekStripProps): ReactElement {
   const { t } = useTranslation();
   const { formatMonth, formatDateRange } = useFormatters();
-  const days = useWeekStripDays(today, addDays(today, SCHEDULE_DAYS_AHEAD));
   const selectedDate = span?.startDate === span?.endDate ? span?.startDate : undefined;
   const title =
     span && !selectedDate
@@ -42,8 +39,11 @@ export function AgendaWeekStrip({
         title={title}
         action={{ label: t("events.agenda.calendar"), onPress: onOpenCalendar }}
       />
-      <WeekStrip
-        days={markDays(days, markedDates, t("events.agenda.marked"))}
+      <DateStrip
+        minDate={today}
+        maxDate={addDays(today, SCHEDULE_DAYS_AHEAD)}
+        markedDates={markedDates}
+        markedLabel={t("events.agenda.marked")}
         value={selectedDate}
         onChange={date => onChange(date === selectedDate ? {} : { startDate: date, endDate: date })}
       />

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SECTION_ICONS } from "@/components/categoryIcons";
+import { QueryErrorNotice } from "@/components/QueryErrorNotice";
 import type { StaySearch } from "@/hooks/useStaySearch";
-import { getErrorMessage } from "@/services/getErrorMessage";
 import { ListCard } from "@/ui/components/ListCard";
 import { ListRow } from "@/ui/components/ListRow";
 import { Notice } from "@/ui/components/Notice";
@@ -19,11 +19,10 @@ export function AvailabilitySummary({ search }: { search: StaySearch }): ReactEl
   if (datesError) return <Notice tone="danger" message={datesError} style={styles.summary} />;
   if (query.isError && !query.isFetching) {
     return (
-      <Notice
-        tone="danger"
+      <QueryErrorNotice
         title={t("stay.section.searchFailed")}
-        message={getErrorMessage(query.error, t)}
-        action={{ label: t("common.retry"), onPress: query.refetch }}
+        error={query.error}
+        onRetry={query.refetch}
         style={styles.summary}
       />
     );
