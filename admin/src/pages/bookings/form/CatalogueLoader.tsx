@@ -1,11 +1,13 @@
-import { type BookingLimits, type Event, getDestination, listEvents } from "@meltem/api-client";
+import { type BookingLimits, getDestination, type StaffEvent } from "@meltem/api-client";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { Dialog } from "@/components/Dialog";
 import { QueryView } from "@/components/QueryView";
+import { loadEvents } from "@/queries/eventQueries";
 
 export interface BookingCatalogue {
-  events: Event[];
+  /** Includes archived events, whose bookings can still be modified. */
+  events: StaffEvent[];
   limits: BookingLimits;
 }
 
@@ -27,6 +29,6 @@ export function CatalogueLoader({ title, onClose, children }: CatalogueLoaderPro
 }
 
 async function loadCatalogue(): Promise<BookingCatalogue> {
-  const [events, destination] = await Promise.all([listEvents(), getDestination()]);
-  return { events: events.data, limits: destination.data.limits };
+  const [events, destination] = await Promise.all([loadEvents(), getDestination()]);
+  return { events, limits: destination.data.limits };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/Dialog";
 import { EmptyState } from "@/components/EmptyState";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
+import { useLocale } from "@/hooks/useLocale";
 import type { BookingCatalogue } from "./CatalogueLoader";
 import { getDefaultChoice, listOfferKinds, listOffers } from "./offers";
 import { PhoneBookingForm } from "./PhoneBookingForm";
@@ -15,7 +16,11 @@ interface PhoneBookingDialogProps {
 
 export function PhoneBookingDialog({ catalogue, onClose }: PhoneBookingDialogProps): ReactElement {
   const { t } = useTranslation();
-  const offers = listOffers(useCurrentMember().venues, catalogue.events);
+  const locale = useLocale();
+  const publishedEvents = catalogue.events
+    .filter(event => !event.archivedAt)
+    .map(event => ({ ...event, title: event.title[locale] }));
+  const offers = listOffers(useCurrentMember().venues, publishedEvents);
   const [firstKind] = listOfferKinds(offers);
   if (!firstKind) {
     return (
