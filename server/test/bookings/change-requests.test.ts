@@ -139,23 +139,31 @@ describe("a change request", () => {
     expect(await listBookedDates(server, roomType)).toEqual([]);
   });
 
-  it.each([
+  describe.each([
     ["when the stay starts", NEW_DATES, toInstant("2027-06-10", "15:00")],
     ["when its own check-in day ends", { checkIn: "2027-06-08" }, toInstant("2027-06-09", "00:00")],
-  ])("expires %s", async (_, edits, expiresAt) => {
-    const { roomType, client, path } = await requestChange(edits);
-    vi.setSystemTime(expiresAt.getTime() - 1);
-    await server.runScheduledJob("expire_booking_requests");
-    expect((await client.get(path)).body.changeRequest).not.toBeNull();
+  ])("%s", (_, edits, expiresAt) => {
+    it("is still open 1 ms earlier", async () => {
+      const { client, path } = await requestChange(edits);
+      vi.setSystemTime(expiresAt.getTime() - 1);
 
-    vi.setSystemTime(expiresAt);
-    await server.runScheduledJob("expire_booking_requests");
+      await server.runScheduledJob("expire_booking_requests");
 
-    expect((await client.get(path)).body).toMatchObject({
-      status: "confirmed",
-      changeRequest: null,
+      expect((await client.get(path)).body.changeRequest).not.toBeNull();
     });
-    expect(await listBookedDates(server, roomType)).toEqual(ORIGINAL_NIGHTS);
+
+    it("expires", async () => {
+      const { roomType, client, path } = await requestChange(edits);
+      vi.setSystemTime(expiresAt);
+
+      await server.runScheduledJob("expire_booking_requests");
+
+      expect((await client.get(path)).body).toMatchObject({
+        status: "confirmed",
+        changeRequest: null,
+      });
+      expect(await listBookedDates(server, roomType)).toEqual(ORIGINAL_NIGHTS);
+    });
   });
 
   it("cannot be accepted after the start, even before the job has run", async () => {

@@ -71,8 +71,13 @@ describe("seedDatabase", () => {
     );
     expect(await fetchCatalogue(server, "/programmes")).toHaveLength(4);
     expect(await fetchCatalogue(server, "/articles")).toHaveLength(5);
-    expect(await server.database.$count(roomNights)).toBe(8 * 395);
     expect(await server.database.$count(staffMembers)).toBe(4);
+  });
+
+  it("stores availability whose booked counts match the demo bookings", async () => {
+    await seedDatabase(server.app);
+
+    expect(await server.database.$count(roomNights)).toBe(8 * 395);
     expect(await countDaysWithAdultEvents()).toBe(90);
     expect(await countSoldOutSessions()).toBe(1);
     expect(await listCapacityMismatches(server.database)).toEqual([]);
