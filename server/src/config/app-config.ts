@@ -4,6 +4,8 @@ import { z } from "zod";
 const APP_REDIRECT_URI = "meltem://auth";
 const CATALOGUE_CACHE_TTL_MS = 1000;
 
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
@@ -19,7 +21,10 @@ const environmentSchema = z.object({
     .refine(url => !hasCredentials(new URL(url)), "must not contain a user name or password")
     .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .refine(isProxyAddressList, "must be comma-separated IP addresses or CIDR ranges")
+    .optional(),
 });
 
 export interface AppConfig {
@@ -85,4 +90,8 @@ export function parseVariables<Variables>(
 
 function hasCredentials(url: URL): boolean {
   return url.username !== "" || url.password !== "";
+}
+
+function isProxyAddressList(text: string): boolean {
+  return text.split(",").every(address => proxyAddressSchema.safeParse(address.trim()).success);
 }

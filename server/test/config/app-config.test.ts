@@ -30,6 +30,18 @@ describe("parseConfig", () => {
 
     expect(config.publicUrl).toBe("https://meltem.example");
   });
+
+  it("accepts addresses and CIDR ranges in TRUSTED_PROXIES", () => {
+    const config = parseConfig({ ...TEST_ENVIRONMENT, TRUSTED_PROXIES: "::1, 10.0.0.0/8" });
+
+    expect(config.trustedProxies).toBe("::1, 10.0.0.0/8");
+  });
+
+  it("names TRUSTED_PROXIES if it holds a host name", () => {
+    const environment = { ...TEST_ENVIRONMENT, TRUSTED_PROXIES: "localhost" };
+
+    expect(() => parseConfig(environment)).toThrow("TRUSTED_PROXIES");
+  });
 });
 
 describe("assertProductionConfig", () => {
