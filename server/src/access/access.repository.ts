@@ -19,6 +19,26 @@ const findVisitorStatement = new PreparedStatement("find_visitor", executor =>
     ),
 );
 
+const findStaffStatement = new PreparedStatement("find_staff", executor =>
+  executor
+    .select({
+      id: staffMembers.id,
+      sessionId: staffSessions.id,
+      role: staffMembers.role,
+      venueId: staffVenues.venueId,
+    })
+    .from(staffSessions)
+    .innerJoin(staffMembers, eq(staffMembers.id, staffSessions.staffId))
+    .leftJoin(staffVenues, eq(staffVenues.staffId, staffMembers.id))
+    .where(
+      and(
+        eq(staffSessions.tokenHash, sql.placeholder("tokenHash")),
+        gt(staffSessions.expiresAt, sql.placeholder("now")),
+        isNull(staffMembers.removedAt),
+      ),
+    ),
+);
+
 @Injectable()
 export class AccessRepository {
   constructor(@Inject(DATABASE) private readonly database: Database) {}
@@ -29,23 +49,7 @@ export class AccessRepository {
   }
 
   async findStaff(tokenHash: string, now: Date): Promise<Staff | undefined> {
-    const rows = await this.database
-      .select({
-        id: staffMembers.id,
-        sessionId: staffSessions.id,
-        role: staffMembers.role,
-        venueId: staffVenues.venueId,
-      })
-      .from(staffSessions)
-      .innerJoin(staffMembers, eq(staffMembers.id, staffSessions.staffId))
-      .leftJoin(staffVenues, eq(staffVenues.staffId, staffMembers.id))
-      .where(
-        and(
-          eq(staffSessions.tokenHash, tokenHash),
-          gt(staffSessions.expiresAt, now),
-          isNull(staffMembers.removedAt),
-        ),
-      );
+    const rows = await findStaffStatement.execute(this.database, { tokenHash, now });
 
     const [member] = rows;
     if (!member) {
