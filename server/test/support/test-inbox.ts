@@ -1,6 +1,6 @@
 import { once } from "node:events";
-import { simpleParser } from "mailparser";
-import { SMTPServer } from "smtp-server";
+import { type ParsedMail, simpleParser } from "mailparser";
+import { SMTPServer, type SMTPServerSession } from "smtp-server";
 import { afterAll, beforeAll, beforeEach } from "vitest";
 import { z } from "zod";
 
@@ -71,19 +71,27 @@ export class TestInbox {
         const error = new Error(`${this.refusal.text} <${address}>`);
         callback(Object.assign(error, { responseCode: this.refusal.code }));
       },
-      onData: async (stream, session, callback) => {
-        const mail = await simpleParser(stream);
-        const calendar = mail.attachments.find(({ filename }) => filename?.endsWith(".ics"));
-        this.messages.push({
-          recipients: session.envelope.rcptTo.map(({ address }) => address),
-          replyTo: mail.replyTo?.text,
-          subject: mail.subject ?? "",
-          text: mail.text ?? "",
-          html: mail.html || "",
-          calendar: calendar?.content.toString().replaceAll("\r\n ", ""),
+      // The stream fails if the sender disconnects in the middle of a message.
+      onData: (stream, session, callback) => {
+        simpleParser(stream, (error, mail) => {
+          if (!error) {
+            this.storeMessage(mail, session);
+          }
+          callback(error);
         });
-        callback();
       },
+    });
+  }
+
+  private storeMessage(mail: ParsedMail, session: SMTPServerSession) {
+    const calendar = mail.attachments.find(({ filename }) => filename?.endsWith(".ics"));
+    this.messages.push({
+      recipients: session.envelope.rcptTo.map(({ address }) => address),
+      replyTo: mail.replyTo?.text,
+      subject: mail.subject ?? "",
+      text: mail.text ?? "",
+      html: mail.html || "",
+      calendar: calendar?.content.toString().replaceAll("\r\n ", ""),
     });
   }
 }
