@@ -104,6 +104,7 @@ for (const phone of [...PHONES, LARGE_TEXT_PHONE]) {
         const recorder = new PageRecorder(page, `${phone.name}/${scenario.name}`);
         const app = new AppDriver(page, recorder, readDemo().apiUrl);
 
+        if (scenario.emptyResource) await app.returnEmptyList(scenario.emptyResource);
         if (scenario.networkStates && phone.fontScale === 1) {
           await captureNetworkStates(app, url);
         } else {

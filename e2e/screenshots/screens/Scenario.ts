@@ -9,6 +9,8 @@ export interface Scenario {
   account?: "guest" | "newcomer";
   /** Values of the app's persisted atoms. */
   preferences?: Record<string, unknown>;
+  /** An API path, without the leading slash, that answers with an empty list. */
+  emptyResource?: string;
   /** Also captures the screen loading, failed and offline. */
   networkStates?: true;
   /** Also runs the scenario with text at 200%. */

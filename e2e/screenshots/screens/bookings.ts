@@ -1,4 +1,4 @@
-import { failRequests, press, scrollPages } from "../support/actions";
+import { blockRequests, failRequests, press, scrollPages } from "../support/actions";
 import type { Translations } from "../support/translations";
 import type { Scenario } from "./Scenario";
 
@@ -14,7 +14,8 @@ export function listBookingScenarios({ bookings, common, stay }: Translations): 
       states: {
         "calendar-sheet": [press(bookings.datePicker.calendar)],
         selected: [press(common.close, "19:30")],
-        conflict: [failRequests("bookings", "capacity_unavailable"), press(common.confirm)],
+        submitting: [blockRequests(), press(common.confirm)],
+        conflict: [failRequests("bookings", "capacity_unavailable")],
       },
     },
     {
@@ -47,6 +48,7 @@ export function listBookingScenarios({ bookings, common, stay }: Translations): 
         details: [scrollPages(1)],
         "note-sheet": [press(bookings.note.title)],
         "cancel-sheet": [press(common.close, bookings.detail.cancel)],
+        modify: [press(common.close, bookings.detail.modify)],
       },
     },
     {
@@ -59,7 +61,11 @@ export function listBookingScenarios({ bookings, common, stay }: Translations): 
       path: "/bookings/{boat}",
       states: { toast: [press(bookings.detail.calendar)] },
     },
-    { name: "ticket-pending", path: "/bookings/{pending-stay}" },
+    {
+      name: "ticket-pending",
+      path: "/bookings/{pending-stay}",
+      states: { modify: [press(bookings.detail.modify)] },
+    },
     { name: "ticket-declined", path: "/bookings/{declined-stay}" },
     {
       name: "ticket-change-request",

@@ -33,6 +33,7 @@ export function listDirectoryScenarios(text: Translations): Scenario[] {
         ],
       },
     },
+    { name: "shop-empty", path: "/explore?tab=shop", emptyResource: "venues" },
     { name: "shop", path: "/explore?tab=shop", networkStates: true },
     {
       name: "restaurant",

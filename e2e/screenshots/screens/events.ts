@@ -43,7 +43,6 @@ export function listEventScenarios(text: Translations): Scenario[] {
       states: {
         form: [scrollPages(1)],
         "age-sheet": [press(family.ages.fieldLabel)],
-        party: [press(common.close)],
       },
     },
     {

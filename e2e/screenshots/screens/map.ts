@@ -30,6 +30,7 @@ export function listMapScenarios({ arrival, directions, map }: Translations): Sc
       preferences: { stepFree: true },
     },
     { name: "directions-no-start", path: "/directions?toId={Sedef}" },
+    { name: "amenities-empty", path: "/amenities", emptyResource: "amenities" },
     { name: "amenities", path: "/amenities", networkStates: true, largeText: true },
     {
       name: "getting-here",

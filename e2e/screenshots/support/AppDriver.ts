@@ -42,6 +42,10 @@ export class AppDriver {
     await Promise.all(this.blockedRoutes.splice(0).map(route => route.fulfill({ status, json })));
   }
 
+  async returnEmptyList(path: string): Promise<void> {
+    await this.page.route(`${this.apiUrl}/${path}`, route => route.fulfill({ json: [] }));
+  }
+
   /** Takes a screenshot, and checks that what it shows is accessible. */
   async captureState(name: string): Promise<void> {
     await this.recorder.takeScreenshot(name);

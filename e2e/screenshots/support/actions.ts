@@ -18,6 +18,10 @@ export function fillField(label: string, value: string): Action {
   return app => app.locateControl(label).fill(value);
 }
 
+export function blockRequests(): Action {
+  return app => app.blockRequests();
+}
+
 export function failRequests(pathGlob: string, code: ProblemCode = "internal_error"): Action {
   return app => app.failRequests(pathGlob, code);
 }

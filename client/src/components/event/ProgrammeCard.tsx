@@ -2,7 +2,13 @@ import type { Programme } from "@meltem/api-client";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
 import { isDateInSpan } from "@/domain/events/sessions";
 import { getIstanbulDate } from "@/domain/time";
 import { useFormatters } from "@/hooks/formatters";
@@ -18,9 +24,13 @@ import { spacing } from "@/ui/tokens";
 
 type ProgrammeCardProps = { programme: Programme; style?: StyleProp<ViewStyle> };
 
+/** Points. It grows with the text, which must stay on the dark part of the scrim. */
+const COVER_MIN_HEIGHT = 148;
+
 export function ProgrammeCard({ programme, style }: ProgrammeCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const resolvePhoto = useResolvePhoto();
   const dates = useFormatters().formatDateRange(programme.startDate, programme.endDate);
   const isCurrent = isDateInSpan(getIstanbulDate(useNow()), programme);
@@ -33,7 +43,10 @@ export function ProgrammeCard({ programme, style }: ProgrammeCardProps): ReactEl
       onPress={() => navigation.navigate("Programme", { programmeId: programme.id })}
       style={style}
     >
-      <Picture {...resolvePhoto(programme.photos[0])} style={styles.cover}>
+      <Picture
+        {...resolvePhoto(programme.photos[0])}
+        style={[styles.cover, { minHeight: COVER_MIN_HEIGHT * fontScale }]}
+      >
         <Scrim edge="bottom" height="85%" />
         {statusLabel && <Badge label={statusLabel} tone="success" variant="surface" />}
         <View style={styles.text}>
@@ -50,6 +63,6 @@ export function ProgrammeCard({ programme, style }: ProgrammeCardProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  cover: { flexGrow: 1, minHeight: 148, gap: spacing.xl, padding: spacing.md },
+  cover: { flexGrow: 1, gap: spacing.xl, padding: spacing.md },
   text: { marginTop: "auto", paddingHorizontal: spacing.xs },
 });

@@ -25,7 +25,7 @@ export function ResultCount({ count, resultKind, onReset }: ResultCountProps): R
 
   return (
     <View style={styles.row}>
-      <Text variant="labelSmall" color="textSecondary" style={layout.fill}>
+      <Text variant="labelSmall" color="textSecondary" style={styles.count}>
         {label}
       </Text>
       {onReset && (
@@ -51,5 +51,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginBottom: -spacing.md,
   },
+  // Fills the row at the default text size, and keeps larger text clear of the first card.
+  count: { flex: 1, paddingBottom: spacing.xl },
   reset: { minHeight: sizes.touchTarget },
 });

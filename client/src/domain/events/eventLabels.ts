@@ -26,7 +26,12 @@ export function formatAge(age: number, t: TFunction): string {
 
 /** "Ages 4, 9" */
 export function formatAges(ages: number[], t: TFunction): string {
-  return t("family.ages.list", { count: ages.length, ages: ages.join(", ") });
+  return t("family.ages.list", { count: ages.length, ages: joinAges(ages, t) });
+}
+
+/** Turkish needs a conjunction, because "4, 9" looks like a decimal number there. */
+export function joinAges(ages: number[], t: TFunction): string {
+  return ages.join(", ").replace(/, (?=\d+$)/, t("family.ages.lastSeparator"));
 }
 
 /** "4 places left" or "Sold out"; undefined while the capacity is unknown. */

@@ -6,6 +6,7 @@ export const family = {
     from: "Ages {{ageMin}}+",
     upTo: "Up to age {{ageMax}}",
     underOne: "Under 1",
+    lastSeparator: ", ",
     list_one: "Age {{ages}}",
     list_other: "Ages {{ages}}",
     fieldLabel: "Age of child {{position}}",

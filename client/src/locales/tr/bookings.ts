@@ -31,7 +31,8 @@ export const bookings: typeof en = {
     today: "Değişiklik ve iptal için son saat: bugün {{time}}.",
     onDate: "Değişiklik ve iptal için son tarih: {{date}}, {{time}}.",
     callVenue: "Değişiklik ya da iptal için lütfen arayın: {{phone}}",
-    alreadyPassed: "Süre dolduğu için değişiklik ve iptal yalnızca telefonla yapılabilir.",
+    alreadyPassed:
+      "Başlamasına az kaldığı için değişiklik ve iptal yalnızca telefonla yapılabilir.",
   },
   note: {
     label: "Mekâna notunuz (isteğe bağlı)",
@@ -73,7 +74,7 @@ export const bookings: typeof en = {
   },
   detail: {
     title: "Rezervasyonunuz",
-    signedOutTitle: "Bu rezervasyonu görmek için giriş yapın",
+    signedOutTitle: "Biletiniz için giriş yapın",
     signedOutMessage: "Rezervasyonu yaptığınız e-posta adresini kullanın.",
     calendar: "Takvim",
     call: "Ara",

@@ -8,6 +8,7 @@ export const family: typeof en = {
     from: "{{ageMin}} yaş ve üzeri",
     upTo: "{{ageMax}} yaş ve altı",
     underOne: "1 yaş altı",
+    lastSeparator: " ve ",
     list_one: "{{ages}} yaş",
     list_other: "{{ages}} yaş",
     fieldLabel: "{{position}}. çocuğun yaşı",

@@ -24,7 +24,7 @@ export const plan: typeof en = {
     action: "Vazgeç",
     confirm: "Sil",
     title: "Değişiklikler silinsin mi?",
-    message: "Bu günde yaptığınız değişiklikler henüz kaydedilmedi.",
+    message: "Planınızdaki değişiklikler henüz kaydedilmedi.",
     keepEditing: "Düzenlemeye dön",
   },
   signedOut: {

@@ -32,7 +32,13 @@ export function AmenitiesScreen({
       <ScreenHeader title={t("amenities.title")} />
       <QueryState
         query={useAmenitiesQuery()}
-        skeleton={<SkeletonList variant="thumbnail" aria-label={t("common.loading")} />}
+        skeleton={
+          <SkeletonList
+            variant="thumbnail"
+            aria-label={t("common.loading")}
+            style={layout.content}
+          />
+        }
       >
         {amenities => <AmenityList amenities={amenities} kind={route.params?.kind} />}
       </QueryState>

@@ -26,7 +26,7 @@ export function GettingHereScreen(): ReactElement {
       <ScreenHeader title={t("arrival.title")} />
       <QueryState
         query={useDestinationQuery()}
-        skeleton={<SkeletonList aria-label={t("common.loading")} />}
+        skeleton={<SkeletonList aria-label={t("common.loading")} style={layout.content} />}
       >
         {destination => <ArrivalGuide destination={destination} />}
       </QueryState>

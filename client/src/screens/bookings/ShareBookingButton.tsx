@@ -15,7 +15,6 @@ export function ShareBookingButton({ booking }: { booking: Booking }): ReactElem
   const overnight = formatOvernight(serviceDate, startAt);
   return (
     <ShareButton
-      variant="field"
       message={joinFacts(title, formatSchedule(booking), overnight, formatParty(booking))}
       path={eventId ? `events/${eventId}` : `venues/${venueId}`}
     />

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChildAgeFields } from "@/components/event/ChildAgeFields";
 import { type ChildAge, hasAgeRange, isAgeInRange, isChildrenOnly } from "@/domain/events/ageRange";
-import { formatAgeRange } from "@/domain/events/eventLabels";
+import { formatAgeRange, joinAges } from "@/domain/events/eventLabels";
 import { type Party, resizeChildAges } from "@/domain/events/party";
 import { childAgesAtom } from "@/state/childAges";
 import { Notice } from "@/ui/components/Notice";
@@ -96,7 +96,7 @@ function OmittedChildrenNotice({
 
   const values = {
     count: omittedAges.length,
-    ages: omittedAges.join(", "),
+    ages: joinAges(omittedAges, t),
     range: formatAgeRange(event, t),
   };
   return <Notice tone="neutral" message={t("events.party.omittedAges", values)} />;

@@ -14,6 +14,7 @@ import { IconButton } from "@/ui/components/IconButton";
 import { Picture } from "@/ui/components/Picture";
 import { Scrim } from "@/ui/components/Scrim";
 import { Text } from "@/ui/components/Text";
+import { useIsTextLarge } from "@/ui/hooks/useIsTextLarge";
 import { joinLabels } from "@/ui/joinLabels";
 import { illustrations, layout, sizes, spacing } from "@/ui/tokens";
 
@@ -24,6 +25,7 @@ export function HomeHero({ bottomInset }: { bottomInset: number }): ReactElement
   const { t } = useTranslation();
   const { formatLongDate } = useFormatters();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const now = useNow();
   const insets = useSafeAreaInsets();
   const minHeight = insets.top + useWindowDimensions().height * HEIGHT_RATIO;
@@ -38,7 +40,7 @@ export function HomeHero({ bottomInset }: { bottomInset: number }): ReactElement
       ]}
     >
       <Scrim edge="top" height="45%" />
-      <Scrim edge="bottom" height="55%" />
+      <Scrim edge="bottom" height={isTextLarge ? "85%" : "55%"} />
       <View style={styles.toolbar}>
         <Text variant="title" color="textInverse" style={layout.fill}>
           {t("common.appName")}

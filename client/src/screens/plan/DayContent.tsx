@@ -49,6 +49,7 @@ export function DayContent({
   const emptyState = (
     <EmptyState
       picture={hasRoomForPicture ? illustrations.emptyPlan : undefined}
+      icon={hasRoomForPicture ? undefined : Sparkles}
       title={t("plan.empty.title")}
       message={t("plan.empty.message")}
       action={{ label: t("suggestions.title"), onPress: onSuggestDay }}

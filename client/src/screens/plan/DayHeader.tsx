@@ -46,7 +46,9 @@ export function DayHeader({ draft, stops, onAdd, onChooseDate }: DayHeaderProps)
           </Text>
           <Icon icon={ChevronDown} size={sizes.iconSmall} color="textSecondary" />
         </Touchable>
-        {stops.some(isStopActive) && <Badge tone="info" label={formatSummary(stops)} />}
+        {stops.some(isStopActive) && (
+          <Badge tone="info" label={formatSummary(stops)} style={styles.summary} />
+        )}
       </View>
       {/* The server saves no overlap, so one in a saved day comes from a changed booking. */}
       {!isDirty && (
@@ -58,8 +60,9 @@ export function DayHeader({ draft, stops, onAdd, onChooseDate }: DayHeaderProps)
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingVertical: spacing.sm },
+  header: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
   titleRow: { ...layout.wrap, rowGap: 0, justifyContent: "space-between" },
   date: { ...layout.row, gap: spacing.xs, minHeight: sizes.touchTarget, flexShrink: 1 },
+  summary: { marginVertical: spacing.xs },
   dateLabel: { flexShrink: 1 },
 });

@@ -59,7 +59,10 @@ export function PlanMapScreen({
 
   return (
     <Screen background="surface">
-      <ScreenHeader title={formatLongDate(date)} subtitle={formatSummary(stops)} />
+      <ScreenHeader
+        title={formatLongDate(date)}
+        subtitle={stops.length > 0 ? formatSummary(stops) : undefined}
+      />
       <MapDataState header={null}>
         {mappedStops.length > 0 ? (
           <TimelineMap interactive stops={stops} />

@@ -3,10 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Picture } from "@/ui/components/Picture";
 import { Text } from "@/ui/components/Text";
+import { useIsTextLarge } from "@/ui/hooks/useIsTextLarge";
 import { colors, illustrations, radii, spacing } from "@/ui/tokens";
 
 export function FormIntro(): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={styles.intro}>
@@ -16,7 +18,7 @@ export function FormIntro(): ReactElement {
           {t("suggestions.form.explanation")}
         </Text>
       </View>
-      <Picture source={illustrations.emptyPlan} style={styles.picture} />
+      {!isTextLarge && <Picture source={illustrations.emptyPlan} style={styles.picture} />}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { type ReactElement, type ReactNode, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, radii, sizes, spacing } from "../tokens";
+import { colors, HEADER_MAX_FONT_SCALE, radii, sizes, spacing } from "../tokens";
 import { IconButton } from "./IconButton";
 import { ScreenBackgroundContext } from "./Screen";
 import { Text } from "./Text";
@@ -44,11 +44,21 @@ export function BackHeader({
           onPress={onBack}
         />
         <View style={styles.titles}>
-          <Text role="heading" variant="heading" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, layout, spacing } from "../tokens";
+import { colors, HEADER_MAX_FONT_SCALE, layout, spacing } from "../tokens";
 import type { BackHeaderProps } from "./BackHeader";
 import { FocusedStatusBar } from "./FocusedStatusBar";
 import { IconButton } from "./IconButton";
@@ -20,7 +20,8 @@ export function HeroHeader({
   onBack,
   actions,
   isOpaque,
-}: HeroHeaderProps & { isOpaque: boolean }): ReactElement {
+  hasPhoto,
+}: HeroHeaderProps & { isOpaque: boolean; hasPhoto: boolean }): ReactElement {
   const insets = useSafeAreaInsets();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isOpaque ? 1 : 0, { duration: FADE_DURATION_MS }),
@@ -30,7 +31,7 @@ export function HeroHeader({
     <View
       style={[styles.header, !isOpaque && styles.floating, { paddingTop: insets.top + spacing.sm }]}
     >
-      <FocusedStatusBar style={isOpaque ? "dark" : "light"} />
+      <FocusedStatusBar style={hasPhoto && !isOpaque ? "light" : "dark"} />
       <View style={[StyleSheet.absoluteFill, styles.inert]}>
         <Animated.View style={[styles.bar, fadeStyle]} />
       </View>
@@ -38,7 +39,7 @@ export function HeroHeader({
       <View aria-hidden style={[layout.fill, styles.inert]}>
         <Animated.View style={fadeStyle}>
           {isOpaque && (
-            <Text variant="heading" numberOfLines={1}>
+            <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
               {title}
             </Text>
           )}

@@ -30,12 +30,13 @@ export function HeroScreen({
   const insets = useSafeAreaInsets();
   const heroHeight = Math.round(useWindowDimensions().height * HERO_HEIGHT_RATIO);
   const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
+  const hasPhoto = photos.length > 0;
   const headerBottom = insets.top + HEADER_HEIGHT;
   const opaqueOffset = heroHeight - radii.sheet - headerBottom;
 
   return (
     <Screen background="surface">
-      <HeroHeader {...headerProps} isOpaque={isHeaderOpaque} />
+      <HeroHeader {...headerProps} isOpaque={isHeaderOpaque} hasPhoto={hasPhoto} />
       <FormScrollView
         contentContainerStyle={styles.content}
         refreshControl={refreshControl}
@@ -43,7 +44,7 @@ export function HeroScreen({
         onScroll={event => setIsHeaderOpaque(event.nativeEvent.contentOffset.y > opaqueOffset)}
       >
         <PhotoGallery photos={photos} height={heroHeight} bottomInset={radii.sheet} />
-        <Scrim edge="top" height={headerBottom} />
+        {hasPhoto && <Scrim edge="top" height={headerBottom} />}
         <View style={[styles.sheet, !footer && { marginBottom: insets.bottom }]}>{children}</View>
       </FormScrollView>
       {footer}

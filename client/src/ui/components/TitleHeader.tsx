@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, radii, sizes, spacing } from "../tokens";
+import { colors, HEADER_MAX_FONT_SCALE, radii, sizes, spacing } from "../tokens";
 import { Text } from "./Text";
 
 type TitleHeaderProps = {
@@ -26,7 +26,12 @@ export function TitleHeader({
       style={[styles.header, !flush && styles.rounded, { paddingTop: insets.top + spacing.sm }]}
     >
       <View style={[styles.row, styles.inset]}>
-        <Text role="heading" variant="title" style={styles.title}>
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {actions}

@@ -27,3 +27,6 @@ export const inputTypography = { fontFamily: fontFamilies.regular, fontSize: 16 
 
 /** Font scale limit for text in a cell that can neither wrap nor widen, such as a calendar day. */
 export const CELL_MAX_FONT_SCALE = 1.4;
+
+/** Font scale limit for a pinned header, which must leave room for the content under it. */
+export const HEADER_MAX_FONT_SCALE = 1.4;

@@ -3,7 +3,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { isAgeInRange } from "@/domain/events/ageRange";
-import { formatAgeRange } from "@/domain/events/eventLabels";
+import { formatAgeRange, joinAges } from "@/domain/events/eventLabels";
 import { getMinimumGuestCount } from "@/domain/events/familyFilters";
 import type { EventListing } from "@/domain/events/listings";
 import { joinFacts } from "@/domain/joinFacts";
@@ -35,7 +35,7 @@ export function FamilyCard({
           color="warning"
           text={t("family.partialMatch", {
             count: excludedAges.length,
-            ages: excludedAges.join(", "),
+            ages: joinAges(excludedAges, t),
           })}
         />
       )}
