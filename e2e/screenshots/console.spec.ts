@@ -1,4 +1,4 @@
-import { type Page, test } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
 import { type Language, NOW, readDemo, resolveIds } from "./demo/demo";
 import { PageRecorder } from "./support/PageRecorder";
 import { REGULAR_VIEWPORT } from "./support/phones";
@@ -42,6 +42,7 @@ for (const language of LANGUAGES) {
       await openConsole(page, language, "/");
       for (const link of await page.locator("nav a").all()) {
         await link.click();
+        await expect(link).toHaveAttribute("aria-current", "page");
         await recorder.takeScreenshot(
           String(await link.getAttribute("href")).replace("/admin/", ""),
         );

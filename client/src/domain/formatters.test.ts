@@ -15,6 +15,7 @@ test.each([
   ["formatMonthName", ["2027-02-01"], "February", "Şubat"],
   ["formatWeekday", ["2027-06-09"], "Wednesday", "Çarşamba"],
   ["formatShortWeekday", ["2027-06-09"], "Wed", "Çar"],
+  ["formatShortWeekday", ["2027-06-12"], "Sat", "Cmt"],
   ["formatDateRange", ["2027-06-18", "2027-06-18"], "18 June", "18 Haziran"],
   ["formatDateRange", ["2027-06-18", "2027-06-20"], "18–20 June", "18–20 Haziran"],
   ["formatDateRange", ["2027-06-30", "2027-07-02"], "30 June – 2 July", "30 Haziran – 2 Temmuz"],

@@ -15,6 +15,7 @@ export function createTextPattern(template: string): RegExp {
 /** Operates the app's preview, and the network between it and the API. */
 export class AppDriver {
   private readonly blockedRoutes: Route[] = [];
+  private isBlocking = false;
 
   constructor(
     readonly page: Page,
@@ -28,6 +29,7 @@ export class AppDriver {
 
   /** Leaves API requests unanswered until `failRequests` is called. */
   async blockRequests(): Promise<void> {
+    this.isBlocking = true;
     await this.page.route(`${this.apiUrl}/**`, route => {
       this.blockedRoutes.push(route);
       this.recorder.ignoreRequest(route.request());
@@ -36,6 +38,7 @@ export class AppDriver {
 
   /** `pathGlob` has no leading slash. */
   async failRequests(pathGlob: string, code: ProblemCode): Promise<void> {
+    this.isBlocking = false;
     const status = PROBLEM_STATUSES[code];
     const json = { type: "about:blank", title: code, detail: code, status, code };
     await this.page.route(`${this.apiUrl}/${pathGlob}`, route => route.fulfill({ status, json }));
@@ -48,6 +51,9 @@ export class AppDriver {
 
   /** Takes a screenshot, and checks that what it shows is accessible. */
   async captureState(name: string): Promise<void> {
+    if (!this.isBlocking) {
+      await expect(locateReachable(this.page, "[role=progressbar]")).toHaveCount(0);
+    }
     await this.recorder.takeScreenshot(name);
     const violations = await listAccessibilityViolations(this.page);
     expect.soft(violations, `accessibility of ${name}`).toEqual([]);

@@ -1,7 +1,7 @@
 import { createEvent, createVenue } from "@dev/mock-server/factories/catalogue";
 import { createBoat, createKidsEvent, createPackage } from "@dev/mock-server/factories/events";
 import { createI18n } from "@/core/i18n";
-import { formatAgeRange, formatEventType } from "./eventLabels";
+import { formatAgeRange, formatAges, formatEventType } from "./eventLabels";
 
 const { t } = createI18n("en");
 
@@ -24,4 +24,12 @@ test.each([
   ["Boat trip", createBoat(), []],
 ])("names the type %s", (expected, event, category) => {
   expect(formatEventType(event, createVenue({ category }), t)).toBe(expected);
+});
+
+test.each([
+  [[4], "4 yaş"],
+  [[4, 9], "4 ve 9 yaş"],
+  [[2, 4, 12], "2, 4 ve 12 yaş"],
+])("in Turkish, the ages %j read %s", (ages, expected) => {
+  expect(formatAges(ages, createI18n("tr").t)).toBe(expected);
 });

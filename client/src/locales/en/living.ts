@@ -25,7 +25,7 @@ export const living = {
     send: "Send enquiry",
     sent: "Your enquiry has been sent",
     signedOutTitle: "Ask about this residence",
-    signedOutMessage: "Sign in so that we can show you the answer here.",
+    signedOutMessage: "Sign in to see the answer here.",
   },
   enquiries: {
     title: "My enquiries",

@@ -24,7 +24,7 @@ export const venue = {
   walkIns: "Walk-ins welcome",
   walkInsHint: "No need to book: just come in and take a seat.",
   checkTimes: "Check-in and check-out",
-  checkTimesValue: "From {{checkIn}}, until {{checkOut}}",
+  checkTimesValue: "Arrive from {{checkIn}}, leave by {{checkOut}}",
   reserveTable: "Reserve a table",
   bookActivity: "Book an activity",
   bookBoat: "Book a boat",
