@@ -189,7 +189,7 @@ describe("reserving", () => {
   test("says beside the button when the deadline has already passed", async () => {
     await renderEvent([createSaturdaySession()], { now: createInstant("2027-06-11", "21:01") });
 
-    expect(await screen.findByText(/no changes or cancelling in the app/)).toBeOnTheScreen();
+    expect(await screen.findByText(/change or cancel by phone only/)).toBeOnTheScreen();
   });
 });
 
