@@ -1,3 +1,4 @@
+import type { Account } from "@meltem/api-client";
 import type { QueryClient } from "@tanstack/react-query";
 import type { i18n as I18n } from "i18next";
 import { createStore } from "jotai";
@@ -13,7 +14,7 @@ import type { Services } from "./services/Services";
 import type { TokenStorage } from "./services/TokenStorage";
 import { localeAtom } from "./state/locale";
 import { resetPersonalAtoms, restorePersistedAtoms, type Store } from "./state/persistedAtom";
-import { savedVenueIdsAtom } from "./state/savedVenues";
+import { retainedVenuesAtom, savedVenueIdsAtom } from "./state/savedVenues";
 import { createSession, sessionAtom, signOutCountAtom } from "./state/session";
 import { showToast } from "./ui/showToast";
 
@@ -53,18 +54,23 @@ export async function startRuntime(services: Services): Promise<Runtime> {
 
   const i18n = createI18n(store.get(localeAtom));
 
+  function expireSession(): void {
+    const sessionId = store.get(sessionAtom)?.id;
+    const account = queryClient.getQueryData<Account>(["user", sessionId, "account"]);
+    const venueIds = store.get(savedVenueIdsAtom);
+    store.set(sessionAtom, null);
+    if (account && venueIds.length > 0) {
+      store.set(retainedVenuesAtom, { accountId: account.id, venueIds });
+    }
+    showToast({ type: "error", message: i18n.t("errors.unauthenticated") });
+  }
+
   configureApiClient({
     apiUrl,
     getLocale: () => store.get(localeAtom),
     getToken: () => store.get(sessionAtom)?.token,
     onRequestFailed: recordFailedRequest,
-    onUnauthorized: () => {
-      // The phone holds the only copy of the saved venues, so an expired session keeps them.
-      const savedVenueIds = store.get(savedVenueIdsAtom);
-      store.set(sessionAtom, null);
-      if (savedVenueIds.length > 0) store.set(savedVenueIdsAtom, savedVenueIds);
-      showToast({ type: "error", message: i18n.t("errors.unauthenticated") });
-    },
+    onUnauthorized: expireSession,
   });
 
   function handleSessionChange(): void {

@@ -1,31 +1,27 @@
+import { DEFAULT_ACCOUNT_ID } from "@dev/mock-server/factories/account";
 import { createBooking } from "@dev/mock-server/factories/bookings";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { signOut } from "@test/account";
-import { openLink, readDeviceStorage, setNow } from "@test/device";
+import { expireSession, signOut } from "@test/account";
+import { openLink, readDeviceStorage } from "@test/device";
 import { notificationState } from "@test/expoNotifications";
 import { pressButton, selectTab } from "@test/interactions";
 import { deliverNotification, listScheduledTitles } from "@test/notifications";
 import { renderApp } from "@test/renderApp";
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
-import { addMinutes } from "date-fns/addMinutes";
 
-const SAVED_VENUES_ROW = ["preference-savedVenueIds", '["venue-1"]'];
+const RETAINED_VENUES_ROW = [
+  "preference-retainedVenues",
+  JSON.stringify({ accountId: DEFAULT_ACCOUNT_ID, venueIds: ["venue-1"] }),
+];
 const PERSONAL_ROWS = [
   ["preference-childAges", "[4,7]"],
   ["preference-recentSearches", '["prayer room"]'],
-  SAVED_VENUES_ROW,
+  ["preference-savedVenueIds", '["venue-1"]'],
 ];
 const DEVICE_ROWS = [
   ["preference-locale", '"en"'],
   ["preference-stepFree", "true"],
 ];
-
-async function expireSession(server) {
-  server.state.accountIdsByToken.clear();
-  // Returning to the foreground a minute later refetches the stale queries.
-  setNow(addMinutes(new Date(), 1));
-  await screen.findByText(/You’ve been signed out/);
-}
 
 async function deleteAccount() {
   await pressButton("Delete my account");
@@ -35,7 +31,7 @@ async function deleteAccount() {
 
 describe.each([
   ["signing out", signOut, DEVICE_ROWS],
-  ["a 401", expireSession, [...DEVICE_ROWS, SAVED_VENUES_ROW]],
+  ["a 401", expireSession, [...DEVICE_ROWS, RETAINED_VENUES_ROW]],
   ["account deletion", deleteAccount, DEVICE_ROWS],
 ])("%s", (_name, endSession, expectedRows) => {
   test("removes the visitor's data from storage", async () => {

@@ -1,4 +1,6 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
+import { addMinutes } from "date-fns/addMinutes";
+import { setNow } from "./device";
 import { pressButton, selectRadio } from "./interactions";
 
 /** From the open Account screen, in English. */
@@ -17,4 +19,11 @@ export async function switchToTurkish() {
 
 export async function toggleSwitch(name: RegExp) {
   await fireEventAsync.press(await screen.findByRole("switch", { name, disabled: false }));
+}
+
+export async function expireSession(server) {
+  server.state.accountIdsByToken.clear();
+  // Returning to the foreground a minute later refetches the stale queries.
+  setNow(addMinutes(new Date(), 1));
+  await screen.findByText(/You’ve been signed out/);
 }

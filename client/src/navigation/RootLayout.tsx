@@ -7,6 +7,7 @@ import { useMapGraphQuery } from "@/hooks/map";
 import { usePlanQuery } from "@/hooks/plan";
 import { useCoverPrefetch } from "@/hooks/useCoverPrefetch";
 import { useNotificationSync } from "@/hooks/useNotificationSync";
+import { useSavedVenuesRestore } from "@/hooks/useSavedVenuesRestore";
 import { SheetProvider } from "@/ui/components/SheetProvider";
 
 /** Wraps every screen. It is inside the navigation container, so sheets can navigate. */
@@ -22,6 +23,7 @@ export function RootLayout({ children }: { children: ReactNode }): ReactElement 
 /** Runs the hooks that must be active whichever screen is open. */
 function BackgroundTasks(): null {
   useAccountLocaleSync();
+  useSavedVenuesRestore();
   useNotificationSync();
   useCatalogueSync();
   useCoverPrefetch();

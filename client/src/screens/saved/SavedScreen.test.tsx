@@ -1,10 +1,14 @@
+import { DEFAULT_ACCOUNT_EMAIL } from "@dev/mock-server/factories/account";
 import { createVenue } from "@dev/mock-server/factories/catalogue";
-import { pressButton, selectTab } from "@test/interactions";
+import { expireSession } from "@test/account";
+import { openLink } from "@test/device";
+import { completeSignIn, pressButton, selectTab } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 import { screen } from "@testing-library/react-native";
 
-async function saveVenue() {
+async function saveVenue({ signedIn = false } = {}) {
   const app = await renderApp({
+    signedIn,
     path: "/explore?tab=dine",
     state: { venues: [createVenue({ name: "İskele" })] },
   });
@@ -36,4 +40,32 @@ test("a saved venue appears on Home", async () => {
 
   expect(await screen.findByRole("heading", { name: "Saved places" })).toBeOnTheScreen();
   expect(screen.getByText("İskele")).toBeOnTheScreen();
+});
+
+describe("after a session expires", () => {
+  async function signInAgain(email) {
+    const { server } = await saveVenue({ signedIn: true });
+    openLink("/account");
+    await screen.findByText(DEFAULT_ACCOUNT_EMAIL);
+    await expireSession(server);
+    await pressButton("Sign in");
+    await completeSignIn(email);
+    await screen.findByText(email);
+  }
+
+  test("the same account gets its saved venues back", async () => {
+    await signInAgain(DEFAULT_ACCOUNT_EMAIL);
+
+    openLink("/saved");
+
+    expect(await screen.findByText("İskele")).toBeOnTheScreen();
+  });
+
+  test("another account sees none of them", async () => {
+    await signInAgain("can@example.com");
+
+    openLink("/saved");
+
+    expect(await screen.findByText("No saved places yet")).toBeOnTheScreen();
+  });
 });
