@@ -1,5 +1,7 @@
-import { and, eq, exists, gt, gte, isNull, not, type SQL, sql } from "drizzle-orm";
+import { and, eq, exists, gt, gte, isNull, not, or, type SQL, sql } from "drizzle-orm";
 import { QueryBuilder } from "drizzle-orm/pg-core";
+import { IS_ACTIVE } from "../bookings/booking-conditions.js";
+import { bookings } from "../database/schema/bookings.js";
 import { eventSessions, events } from "../database/schema/events.js";
 import { tableSlots } from "../database/schema/tables.js";
 import { venues } from "../database/schema/venues.js";
@@ -7,6 +9,12 @@ import { waitlistEntries } from "../database/schema/waitlist.js";
 import { getEarliestSlotStart } from "../tables/slot-schedule.js";
 
 // `WHERE` conditions on a row of `waitlistEntries`.
+
+const IS_SLOT_OF_MEAL = and(
+  eq(tableSlots.venueId, waitlistEntries.venueId),
+  eq(tableSlots.date, waitlistEntries.date),
+  eq(tableSlots.meal, waitlistEntries.meal),
+);
 
 /** Its session, or a slot of its meal, takes bookings, whether or not it is full. */
 export function createBookableCondition(now: Date): SQL {
@@ -31,6 +39,25 @@ export function createExpiredCondition(now: Date): SQL {
     .from(tableSlots)
     .where(createFutureSlotCondition(now));
   return sql`not (${exists(sessions)} or ${exists(slots)})`;
+}
+
+/** Its visitor has booked its session or meal since joining. */
+export function createBookedCondition(): SQL {
+  const isSameSession = eq(bookings.eventSessionId, waitlistEntries.eventSessionId);
+  return exists(
+    new QueryBuilder()
+      .select({ id: bookings.id })
+      .from(bookings)
+      .leftJoin(tableSlots, eq(tableSlots.id, bookings.tableSlotId))
+      .where(
+        and(
+          eq(bookings.userId, waitlistEntries.userId),
+          gt(bookings.createdAt, waitlistEntries.createdAt),
+          IS_ACTIVE,
+          or(isSameSession, IS_SLOT_OF_MEAL),
+        ),
+      ),
+  );
 }
 
 function createSessionCondition(now: Date, extraCondition?: SQL): SQL {
@@ -78,12 +105,7 @@ function createFutureSessionCondition(now: Date): SQL | undefined {
 }
 
 function createFutureSlotCondition(now: Date): SQL | undefined {
-  return and(
-    eq(tableSlots.venueId, waitlistEntries.venueId),
-    eq(tableSlots.date, waitlistEntries.date),
-    eq(tableSlots.meal, waitlistEntries.meal),
-    gte(tableSlots.startsAt, getEarliestSlotStart(now)),
-  );
+  return and(IS_SLOT_OF_MEAL, gte(tableSlots.startsAt, getEarliestSlotStart(now)));
 }
 
 function createCapacityCondition(table: typeof eventSessions | typeof tableSlots): SQL {

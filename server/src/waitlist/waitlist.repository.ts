@@ -1,5 +1,5 @@
 import { Inject, Injectable } from "@nestjs/common";
-import { and, eq, not, type SQL } from "drizzle-orm";
+import { and, eq, not, or, type SQL } from "drizzle-orm";
 import { type Database, type Executor, getOnlyRow } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
 import {
@@ -14,6 +14,7 @@ import { type NewWaitlistEntry, waitlistEntries } from "../database/schema/waitl
 import {
   createAvailableCondition,
   createBookableCondition,
+  createBookedCondition,
   createExpiredCondition,
 } from "./waitlist-conditions.js";
 import type { CreateWaitlistEntryRequest } from "./waitlist.schemas.js";
@@ -40,7 +41,7 @@ export class WaitlistRepository {
     return rowCount > 0;
   }
 
-  /** Returns the id. An entry for the same session or meal only has its `guests` updated. */
+  /** Returns the id. An entry for the same session or meal is updated and keeps its id. */
   async upsertEntry(executor: Executor, entry: NewWaitlistEntry): Promise<string> {
     const { userId, eventSessionId, venueId, date, meal } = waitlistEntries;
     const rows = await executor
@@ -48,7 +49,7 @@ export class WaitlistRepository {
       .values(entry)
       .onConflictDoUpdate({
         target: [userId, eventSessionId, venueId, date, meal],
-        set: { guests: entry.guests },
+        set: { guests: entry.guests, createdAt: entry.createdAt },
       })
       .returning({ id: waitlistEntries.id });
     return getOnlyRow(rows).id;
@@ -78,8 +79,10 @@ export class WaitlistRepository {
     return rowCount === 1;
   }
 
-  async deleteExpiredEntries(now: Date): Promise<void> {
-    await this.database.delete(waitlistEntries).where(createExpiredCondition(now));
+  async deleteObsoleteEntries(now: Date): Promise<void> {
+    await this.database
+      .delete(waitlistEntries)
+      .where(or(createExpiredCondition(now), createBookedCondition()));
   }
 
   private listRecords(executor: Executor, condition: SQL | undefined): Promise<WaitlistRecord[]> {

@@ -33,10 +33,10 @@ export class WaitlistService {
     // The checks are conditions on a stored entry, so they follow the write and roll it back.
     return this.database.transaction(async transaction => {
       await lockVisitorAccount(transaction, visitor.id);
-      const id = await this.waitlistRepository.upsertEntry(
-        transaction,
-        toNewWaitlistEntry(visitor.id, request),
-      );
+      const id = await this.waitlistRepository.upsertEntry(transaction, {
+        ...toNewWaitlistEntry(visitor.id, request),
+        createdAt: now,
+      });
       const records = await this.waitlistRepository.listUnexpiredRecords(
         transaction,
         visitor.id,
@@ -70,9 +70,9 @@ export class WaitlistService {
     await this.waitlistRepository.deleteEntry(this.database, visitor.id, id);
   }
 
-  /** Purges expired entries, then alerts and removes each entry whose party now fits. */
+  /** Purges expired and booked entries, then alerts and removes each entry whose party now fits. */
   async checkEntries(now: Date): Promise<void> {
-    await this.waitlistRepository.deleteExpiredEntries(now);
+    await this.waitlistRepository.deleteObsoleteEntries(now);
     for (const record of await this.waitlistRepository.listAvailableRecords(now)) {
       await this.database.transaction(async transaction => {
         // Of concurrent checks, only the one that deletes the entry sends its alert.

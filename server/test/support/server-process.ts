@@ -77,7 +77,7 @@ export async function listenOnFreePort(server: Server): Promise<number> {
   return z.object({ port: z.number() }).parse(server.address()).port;
 }
 
-export async function findFreePort(): Promise<number> {
+async function findFreePort(): Promise<number> {
   const server = createServer();
   const port = await listenOnFreePort(server);
   await once(server.close(), "close");

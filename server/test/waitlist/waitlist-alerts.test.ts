@@ -4,7 +4,13 @@ import { eventSessions, events } from "../../src/database/schema/events.js";
 import { type TableSlotRow, tableSlots } from "../../src/database/schema/tables.js";
 import { waitlistEntries } from "../../src/database/schema/waitlist.js";
 import { WaitlistService } from "../../src/waitlist/waitlist.service.js";
-import { bookAsNewVisitor, buildSessionRequest } from "../support/booking-requests.js";
+import {
+  bookAsNewVisitor,
+  buildSessionRequest,
+  buildTableRequest,
+  postBooking,
+  type TestClient,
+} from "../support/booking-requests.js";
 import { createEventSession, createTableSlot } from "../support/factories.js";
 import { createVisitor } from "../support/principals.js";
 import { setUpTestInbox } from "../support/test-inbox.js";
@@ -30,6 +36,11 @@ async function joinFullMeal(overrides: Partial<TableSlotRow> = {}) {
 
 function checkWaitlist() {
   return server.runScheduledJob("check_waitlist");
+}
+
+async function listNotificationTypes(client: TestClient) {
+  const response = await client.get("/notifications");
+  return response.body.map(({ type }: { type: string }) => type);
 }
 
 describe("session alerts", () => {
@@ -149,6 +160,41 @@ describe("table alerts", () => {
     await checkWaitlist();
 
     expect(inbox.messages).toHaveLength(1);
+  });
+});
+
+describe("a visitor's own booking", () => {
+  it("ends the wait for its session", async () => {
+    const { visitor, session } = await joinSoldOutSession();
+    await server.database.update(eventSessions).set({ capacity: 20 });
+    vi.setSystemTime(toInstant("2027-06-01", "12:01"));
+    await postBooking(visitor.client, buildSessionRequest(session)).expect(201);
+
+    await checkWaitlist();
+
+    expect(await listNotificationTypes(visitor.client)).toEqual(["bookingConfirmed"]);
+  });
+
+  it("ends the wait for its meal", async () => {
+    const { visitor, slot } = await joinFullMeal();
+    await server.database.update(tableSlots).set({ capacity: 20 });
+    vi.setSystemTime(toInstant("2027-06-01", "12:01"));
+    await postBooking(visitor.client, buildTableRequest(slot)).expect(201);
+
+    await checkWaitlist();
+
+    expect(await listNotificationTypes(visitor.client)).toEqual(["bookingConfirmed"]);
+  });
+
+  it("does not end a later wait for more places", async () => {
+    const session = await createEventSession(server, { capacity: 2 });
+    const { client } = await bookAsNewVisitor(server, buildSessionRequest(session));
+    await joinSessionWaitlist(client, session.id).expect(201);
+    await server.database.update(eventSessions).set({ capacity: 4 });
+
+    await checkWaitlist();
+
+    expect(await listNotificationTypes(client)).toContain("waitlistAvailable");
   });
 });
 
