@@ -70,8 +70,9 @@ export async function seedVisitor(
     await addBooking("workshop", { ...workshop, children: 2, childAges: [5, 8] });
     await addBooking("boat", await requests.findSession("Golden Hour Sail", "boat"));
     const concert = await requests.findSession("Jazz on the Water", "event");
-    const { id } = await addBooking("concert", concert);
-    await api.updateBooking({ ...visitor, path: { id }, body: { status: "cancelled" } });
+    const booking = await addBooking("concert", concert);
+    const body = { version: await getVersion(booking) };
+    await api.cancelStaffBooking({ ...staff, path: { id: booking.id }, body });
     await saveMail("concert-cancelled");
   }
 

@@ -66,6 +66,7 @@ export function listBookingScenarios({ bookings, common, stay }: Translations): 
       path: "/bookings/{pending-stay}",
       states: { modify: [press(bookings.detail.modify)] },
     },
+    { name: "ticket-cancelled", path: "/bookings/{concert}" },
     { name: "ticket-declined", path: "/bookings/{declined-stay}" },
     {
       name: "ticket-change-request",
