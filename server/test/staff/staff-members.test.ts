@@ -19,16 +19,14 @@ beforeEach(async () => {
 });
 
 function inviteMember(overrides = {}) {
-  return administrator.client
-    .post("/staff/members")
-    .send({
-      email: INVITED_EMAIL,
-      name: "Can Aydın",
-      role: "manager",
-      venueIds: [],
-      locale: "tr",
-      ...overrides,
-    });
+  return administrator.client.post("/staff/members").send({
+    email: INVITED_EMAIL,
+    name: "Can Aydın",
+    role: "manager",
+    venueIds: [],
+    locale: "tr",
+    ...overrides,
+  });
 }
 
 function updateMember({ id, name, role, version }: TestStaff, overrides = {}) {

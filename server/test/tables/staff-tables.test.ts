@@ -43,15 +43,13 @@ describe("GET /staff/table-schedules/:venueId", () => {
   it("starts empty at version 0", async () => {
     const { client, path } = await setUpRestaurant();
 
-    await client
-      .get(path)
-      .expect(200, {
-        weekly: [],
-        exceptions: [],
-        version: 0,
-        outsideBookingCount: 0,
-        firstOutsideBookingDate: null,
-      });
+    await client.get(path).expect(200, {
+      weekly: [],
+      exceptions: [],
+      version: 0,
+      outsideBookingCount: 0,
+      firstOutsideBookingDate: null,
+    });
   });
 
   it("returns the saved schedule without past exceptions", async () => {
