@@ -1,4 +1,8 @@
+const os = require("node:os");
 const path = require("node:path");
+
+// A worker that has loaded the app holds over 1 GB.
+const MAX_WORKER_COUNT = 6;
 
 const lucideDirectory = path.dirname(require.resolve("lucide-react-native"));
 
@@ -39,7 +43,10 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  maxWorkers: Math.min(os.availableParallelism(), MAX_WORKER_COUNT),
+  workerIdleMemoryLimit: "2GB",
+  // With a cold cache, a file's first test also waits for Babel.
+  testTimeout: 120_000,
   projects: [
     { displayName: "unit", testMatch: ["<rootDir>/**/*.test.ts"], moduleNameMapper: aliases },
     createNativeProject("ios"),
