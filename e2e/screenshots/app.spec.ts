@@ -83,7 +83,7 @@ async function captureNetworkStates(app: AppDriver, url: string): Promise<void> 
   await app.failRequests("**", "internal_error");
   await app.captureState("failed");
   await context.setOffline(true);
-  await app.recorder.waitUntilIdle();
+  await app.captureState("offline-uncached");
   await app.page.unrouteAll();
   await context.setOffline(false);
   await app.captureState("loaded");
@@ -93,29 +93,32 @@ async function captureNetworkStates(app: AppDriver, url: string): Promise<void> 
   await app.recorder.waitUntilIdle();
 }
 
+async function captureScenario(page: Page, phone: Phone, scenario: Scenario): Promise<void> {
+  await page.setViewportSize(phone.viewport);
+  const url = await prepareLaunch(page, phone, scenario);
+  const recorder = new PageRecorder(page, `${phone.name}/${scenario.name}`);
+  const app = new AppDriver(page, recorder, readDemo().apiUrl);
+
+  if (scenario.emptyResource) await app.returnEmptyList(scenario.emptyResource);
+  if (scenario.transformMapGraph) await app.transformMapGraph(scenario.transformMapGraph);
+  if (scenario.networkStates && phone.fontScale === 1) {
+    await captureNetworkStates(app, url);
+  } else {
+    await launchApp(page, url);
+    await app.captureState("loaded");
+  }
+  for (const [name, actions] of Object.entries(scenario.states ?? {})) {
+    for (const runAction of actions) await runAction(app);
+    await app.captureState(name);
+  }
+}
+
 test.afterEach(({ appPage }) => appPage.unrouteAll());
 
 for (const phone of [...PHONES, LARGE_TEXT_PHONE]) {
   test.describe(phone.name, () => {
     for (const scenario of listScenarios(phone)) {
-      test(scenario.name, async ({ appPage: page }) => {
-        await page.setViewportSize(phone.viewport);
-        const url = await prepareLaunch(page, phone, scenario);
-        const recorder = new PageRecorder(page, `${phone.name}/${scenario.name}`);
-        const app = new AppDriver(page, recorder, readDemo().apiUrl);
-
-        if (scenario.emptyResource) await app.returnEmptyList(scenario.emptyResource);
-        if (scenario.networkStates && phone.fontScale === 1) {
-          await captureNetworkStates(app, url);
-        } else {
-          await launchApp(page, url);
-          await app.captureState("loaded");
-        }
-        for (const [name, actions] of Object.entries(scenario.states ?? {})) {
-          for (const runAction of actions) await runAction(app);
-          await app.captureState(name);
-        }
-      });
+      test(scenario.name, ({ appPage }) => captureScenario(appPage, phone, scenario));
     }
   });
 }

@@ -1,4 +1,6 @@
 import { expect, type Page, test } from "@playwright/test";
+import { en } from "../../admin/src/locales/en";
+import { tr } from "../../admin/src/locales/tr";
 import { type Language, NOW, readDemo, resolveIds } from "./demo/demo";
 import { PageRecorder } from "./support/PageRecorder";
 import { REGULAR_VIEWPORT } from "./support/phones";
@@ -54,6 +56,22 @@ for (const language of LANGUAGES) {
       for (const [name, path] of Object.entries(SUBPAGE_PATHS)) {
         await openConsole(page, language, path);
         await recorder.takeScreenshot(name);
+      }
+    });
+
+    test("dialogs", async ({ page }) => {
+      const recorder = new PageRecorder(page, filePrefix);
+      const { bookings, rooms, team } = { en, tr }[language];
+      const buttonNames = {
+        bookings: bookings.create.title,
+        rooms: rooms.edit.action,
+        team: team.invite.title,
+      };
+      for (const [section, name] of Object.entries(buttonNames)) {
+        await openConsole(page, language, `/${section}`);
+        await page.getByRole("button", { name, exact: true }).click();
+        await page.getByRole("dialog").waitFor();
+        await recorder.takeScreenshot(`${section}-dialog`);
       }
     });
 

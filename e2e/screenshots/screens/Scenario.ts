@@ -1,3 +1,4 @@
+import type { MapGraph } from "@meltem/api-client";
 import type { Action } from "../support/actions";
 
 /** One launch of the app, which is captured on arrival and then in each of its `states`. */
@@ -11,7 +12,9 @@ export interface Scenario {
   preferences?: Record<string, unknown>;
   /** An API path, without the leading slash, that answers with an empty list. */
   emptyResource?: string;
-  /** Also captures the screen loading, failed and offline. */
+  /** Changes the map that the server answers with. */
+  transformMapGraph?: (graph: MapGraph) => MapGraph;
+  /** Also captures the screen loading, failed, and offline without and with a cache. */
   networkStates?: true;
   /** Also runs the scenario with text at 200%. */
   largeText?: true;

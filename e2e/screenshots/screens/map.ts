@@ -1,6 +1,19 @@
+import type { MapGraph } from "@meltem/api-client";
 import { fillField, press, scrollPages } from "../support/actions";
 import type { Translations } from "../support/translations";
 import type { Scenario } from "./Scenario";
+
+function closeLifts(graph: MapGraph): MapGraph {
+  const startsAt = new Date(0).toISOString();
+  const closures = graph.edges
+    .filter(edge => edge.kind === "lift")
+    .map(({ id }) => ({ id, edgeId: id, startsAt, endsAt: null, reason: null }));
+  return { ...graph, closures };
+}
+
+function createEmptyGraph(): MapGraph {
+  return { nodes: [], edges: [], areas: [], closures: [] };
+}
 
 export function listMapScenarios({ arrival, directions, map }: Translations): Scenario[] {
   return [
@@ -15,6 +28,7 @@ export function listMapScenarios({ arrival, directions, map }: Translations): Sc
         "pin-sheet": [fillField(map.search.placeholder, "Sedef"), press("Sedef")],
       },
     },
+    { name: "map-unimported", path: "/map", transformMapGraph: createEmptyGraph },
     { name: "map-focus", path: "/map/focus?poiId={Keten}" },
     {
       name: "directions",
@@ -23,6 +37,12 @@ export function listMapScenarios({ arrival, directions, map }: Translations): Sc
       networkStates: true,
       largeText: true,
       states: { steps: [press(directions.expandSteps)] },
+    },
+    {
+      name: "directions-closure",
+      path: "/directions?fromId={Meltem Palas}&toId={İskele Balık}",
+      preferences: { stepFree: true },
+      transformMapGraph: closeLifts,
     },
     {
       name: "directions-no-route",

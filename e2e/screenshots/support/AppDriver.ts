@@ -1,3 +1,4 @@
+import type { MapGraph } from "@meltem/api-client";
 import { expect, type Locator, type Page, type Route } from "@playwright/test";
 import { listAccessibilityViolations, locateControls, locateReachable } from "./accessibility";
 import type { PageRecorder } from "./PageRecorder";
@@ -47,6 +48,13 @@ export class AppDriver {
 
   async returnEmptyList(path: string): Promise<void> {
     await this.page.route(`${this.apiUrl}/${path}`, route => route.fulfill({ json: [] }));
+  }
+
+  async transformMapGraph(transform: (graph: MapGraph) => MapGraph): Promise<void> {
+    await this.page.route(`${this.apiUrl}/map/graph`, async route => {
+      const response = await route.fetch();
+      await route.fulfill({ json: transform(await response.json()) });
+    });
   }
 
   /** Takes a screenshot, and checks that what it shows is accessible. */

@@ -7,6 +7,7 @@ import { useResolvePhoto } from "@/hooks/useResolvePhoto";
 import { Picture } from "@/ui/components/Picture";
 import { Scrim } from "@/ui/components/Scrim";
 import { Text } from "@/ui/components/Text";
+import { useIsWindowShort } from "@/ui/hooks/useIsWindowShort";
 import { colors, layout, radii, spacing } from "@/ui/tokens";
 import { BookingCode } from "./BookingCode";
 import { TicketFacts } from "./TicketFacts";
@@ -16,12 +17,13 @@ const NOTCH_RADIUS = 11;
 /** Its notches are drawn in the page colour, so it belongs on the grey page. */
 export function BookingTicket({ booking }: { booking: Booking }): ReactElement {
   const resolvePhoto = useResolvePhoto();
+  const isWindowShort = useIsWindowShort();
 
   return (
     <View style={styles.ticket}>
-      <Picture {...resolvePhoto(booking.photo ?? undefined)} style={styles.picture}>
+      <Picture {...resolvePhoto(booking.photo ?? undefined)}>
         <Scrim edge="bottom" height="100%" />
-        <View style={styles.caption}>
+        <View style={[styles.caption, isWindowShort && styles.shortCaption]}>
           <Text role="heading" variant="title" color="textInverse" style={styles.title}>
             {booking.title}
           </Text>
@@ -56,14 +58,14 @@ function Perforation(): ReactElement {
 
 const styles = StyleSheet.create({
   ticket: { overflow: "hidden", borderRadius: radii.card, backgroundColor: colors.surface },
-  picture: { minHeight: 124, justifyContent: "flex-end" },
   caption: {
     ...layout.wrap,
     // Beside a long title the badge wraps upwards, so the title stays on the darkest part.
     flexWrap: "wrap-reverse",
     paddingHorizontal: spacing.lg,
-    paddingTop: 2 * spacing.xl,
+    paddingTop: 80,
     paddingBottom: spacing.md,
   },
+  shortCaption: { paddingTop: spacing.lg },
   title: { flexGrow: 1, flexShrink: 1 },
 });

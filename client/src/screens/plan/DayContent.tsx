@@ -2,7 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { listUnplannedBookings } from "@/domain/plan/items";
 import type { TimelineStop } from "@/domain/plan/timeline";
 import { useUpcomingBookingsQuery } from "@/hooks/bookings";
@@ -13,6 +13,7 @@ import {
   FLOATING_BUTTON_CLEARANCE,
   FloatingActionButton,
 } from "@/ui/components/FloatingActionButton";
+import { useIsWindowShort } from "@/ui/hooks/useIsWindowShort";
 import { illustrations, layout, spacing } from "@/ui/tokens";
 import { AddStopSheet } from "./AddStopSheet";
 import { DayHeader } from "./DayHeader";
@@ -27,9 +28,6 @@ type DayContentProps = {
   onSuggestDay(): void;
 };
 
-/** In a shorter window, the empty state's picture would push its button out of view. */
-const PICTURE_MIN_WINDOW_HEIGHT = 760;
-
 export function DayContent({
   draft,
   stops,
@@ -38,7 +36,7 @@ export function DayContent({
 }: DayContentProps): ReactElement {
   const { date } = draft.savedDay;
   const { t } = useTranslation();
-  const hasRoomForPicture = useWindowDimensions().height >= PICTURE_MIN_WINDOW_HEIGHT;
+  const hasRoomForPicture = !useIsWindowShort();
   const actions = useStopActions(draft);
   const [isAdding, setIsAdding] = useState(false);
   const [openItemId, setOpenItemId] = useState<string | null>(null);

@@ -1,12 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import {
-  type StyleProp,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { useIsWindowShort } from "../hooks/useIsWindowShort";
 import { type ColorName, radii, spacing } from "../tokens";
 import { type Action, Button } from "./Button";
 import { IconTile } from "./IconTile";
@@ -27,8 +22,6 @@ type EmptyStateProps = {
 
 const REGULAR_METRICS = { pictureWidth: 176, iconTileSize: 72, paddingVertical: spacing.xl };
 const COMPACT_METRICS = { pictureWidth: 104, iconTileSize: 56, paddingVertical: spacing.sm };
-/** Points. In a shorter window, the regular picture would push the button out of view. */
-const REGULAR_MIN_WINDOW_HEIGHT = 760;
 
 export function EmptyState({
   title,
@@ -40,9 +33,10 @@ export function EmptyState({
   secondaryAction,
   style,
 }: EmptyStateProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
-  const { pictureWidth, iconTileSize, paddingVertical } =
-    height / fontScale >= REGULAR_MIN_WINDOW_HEIGHT ? REGULAR_METRICS : COMPACT_METRICS;
+  const isWindowShort = useIsWindowShort();
+  const { pictureWidth, iconTileSize, paddingVertical } = isWindowShort
+    ? COMPACT_METRICS
+    : REGULAR_METRICS;
   const archStyle = {
     width: pictureWidth,
     borderTopLeftRadius: pictureWidth / 2,
