@@ -32,6 +32,7 @@ export function EndpointsCard({ onSwap, onBack, ...props }: EndpointsCardProps):
 
   return (
     <View style={[styles.card, { marginTop: insets.top + spacing.sm }]}>
+      <View accessible role="heading" aria-label={t("directions.title")} style={styles.heading} />
       <IconButton
         icon={ChevronLeft}
         variant="transparent"
@@ -104,6 +105,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  // The screen shows no title, so this names it for screen readers.
+  heading: { position: "absolute", top: 0, left: 0, width: 1, height: 1 },
   rows: { flex: 1, marginLeft: 2, marginRight: spacing.md },
   row: { ...layout.row, gap: spacing.sm, minHeight: sizes.touchTarget },
 });
