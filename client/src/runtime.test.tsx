@@ -1,6 +1,7 @@
 import { createVenue } from "@dev/mock-server/factories/catalogue";
 import { listVenues } from "@meltem/api-client";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { NavigationContainer } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { setNetwork, setNow } from "@test/device";
 import { pressButton } from "@test/interactions";
@@ -32,7 +33,12 @@ function FirstVenue({ scope }) {
 
 function renderVenue({ scope = "catalogue", fault = null, network = "online" } = {}) {
   const state = { fault, venues: [createVenue({ name: "Avlu" })] };
-  return renderWithProviders(<FirstVenue scope={scope} />, { state, network });
+  return renderWithProviders(
+    <NavigationContainer>
+      <FirstVenue scope={scope} />
+    </NavigationContainer>,
+    { state, network },
+  );
 }
 
 async function renderLoadedVenue(options = {}) {

@@ -8,11 +8,12 @@ import { Text } from "react-native";
 import { MutationNotice } from "@/components/MutationNotice";
 import { Button } from "@/ui/components/Button";
 import { useAccountQuery, useUpdateAccountMutation } from "./account";
-import { useIsSignedIn, useSignInMutation, useSignOutMutation } from "./session";
+import { useIsSignedIn, useSignOutMutation } from "./session";
+import { useSignIn } from "./useSignIn";
 
 function Profile() {
   const { data: account } = useAccountQuery();
-  const signIn = useSignInMutation();
+  const { startSignIn } = useSignIn();
   const signOut = useSignOutMutation();
   const update = useUpdateAccountMutation();
   const renameAccount = () => update.mutate({ name: "Ada Kaya" });
@@ -21,7 +22,7 @@ function Profile() {
     <>
       <Text>{useIsSignedIn() ? "Signed in" : "Signed out"}</Text>
       <Text>{account?.name}</Text>
-      <Button label="Sign in as Can" onPress={() => signIn.mutate("can@example.com")} />
+      <Button label="Sign in as Can" onPress={() => startSignIn("can@example.com")} />
       <Button label="Sign out" onPress={signOut.mutate} />
       <Button label="Rename" onPress={renameAccount} />
       <MutationNotice error={update.error} onRetry={renameAccount} />

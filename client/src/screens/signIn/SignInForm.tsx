@@ -6,10 +6,10 @@ import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 import { MutationNotice } from "@/components/MutationNotice";
 import { useIsOffline } from "@/hooks/useIsOffline";
+import { useSignIn } from "@/hooks/useSignIn";
 import { Button } from "@/ui/components/Button";
 import { TextField } from "@/ui/components/TextField";
 import { spacing } from "@/ui/tokens";
-import { useSignIn } from "./useSignIn";
 
 const formSchema = z.object({ email: z.string().trim().toLowerCase().pipe(z.email()) });
 
