@@ -6,6 +6,7 @@ import type { Services } from "@/services/Services";
 import { createFakePushGateway } from "../createFakePushGateway";
 import { getDevApiUrl } from "../getDevApiUrl";
 import { browserTokenStorage } from "./browserTokenStorage";
+import { FontScaleProvider } from "./FontScaleProvider";
 import { previewNotificationCenter } from "./previewNotificationCenter";
 import { SvgMapCanvas } from "./SvgMapCanvas";
 
@@ -13,6 +14,8 @@ import { SvgMapCanvas } from "./SvgMapCanvas";
 declare const localStorage: { getItem(key: string): string | null };
 
 const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+
+const fontScale = Number(localStorage.getItem("fontScale") ?? 1);
 
 const services: Services = {
   // Read at run time, so that one export works with any server.
@@ -29,7 +32,9 @@ export function Preview(): ReactElement {
   return (
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
       <SafeAreaInsetsContext value={PHONE_INSETS}>
-        <App services={services} />
+        <FontScaleProvider fontScale={fontScale}>
+          <App services={services} />
+        </FontScaleProvider>
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>
   );

@@ -5,5 +5,6 @@ const { createAppConfig } = require("../../app.config.ts");
 module.exports = {
   ...createAppConfig("../../assets"),
   platforms: ["web"],
-  web: { output: "single", favicon: "../../assets/icon.png" },
+  // Expo resolves a relative favicon path against the working directory.
+  web: { output: "single", favicon: require.resolve("../../assets/icon.png") },
 };

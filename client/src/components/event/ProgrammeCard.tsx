@@ -2,13 +2,7 @@ import type { Programme } from "@meltem/api-client";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  type StyleProp,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { isDateInSpan } from "@/domain/events/sessions";
 import { getIstanbulDate } from "@/domain/time";
 import { useFormatters } from "@/hooks/formatters";
@@ -19,6 +13,7 @@ import { Card } from "@/ui/components/Card";
 import { Picture } from "@/ui/components/Picture";
 import { Scrim } from "@/ui/components/Scrim";
 import { Text } from "@/ui/components/Text";
+import { useFontScale } from "@/ui/hooks/useFontScale";
 import { joinLabels } from "@/ui/joinLabels";
 import { spacing } from "@/ui/tokens";
 
@@ -30,7 +25,7 @@ const COVER_MIN_HEIGHT = 148;
 export function ProgrammeCard({ programme, style }: ProgrammeCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const resolvePhoto = useResolvePhoto();
   const dates = useFormatters().formatDateRange(programme.startDate, programme.endDate);
   const isCurrent = isDateInSpan(getIstanbulDate(useNow()), programme);

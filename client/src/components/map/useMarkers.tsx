@@ -1,7 +1,8 @@
 import { useMemo } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { hasLabel, layOutPins, quantizeScale } from "@/domain/map/pinLayout";
 import type { MapLine, MapMarker } from "@/services/MapCanvas";
+import { useFontScale } from "@/ui/hooks/useFontScale";
 import { layout, sizes } from "@/ui/tokens";
 import { PinView } from "./PinView";
 import { getPinGeometry, type MapPin, PIN_VARIANTS } from "./pins";
@@ -16,7 +17,7 @@ export function useMarkers(
   metersPerPoint: number,
   onPinPress?: (pinId: string) => void,
 ): MapMarker[] {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const layoutScale = quantizeScale(metersPerPoint);
   const displays = useMemo(
     () =>

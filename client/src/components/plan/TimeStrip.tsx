@@ -1,6 +1,7 @@
 import { type ComponentProps, type ReactElement, useRef } from "react";
 import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from "react-native";
 import { ChoiceTile } from "@/ui/components/ChoiceTile";
+import { useFontScale } from "@/ui/hooks/useFontScale";
 import { sizes, spacing } from "@/ui/tokens";
 
 type TimeOption = Omit<ComponentProps<typeof ChoiceTile>, "onPress"> & { value: number };
@@ -19,7 +20,8 @@ const VISIBLE_TILE_COUNT = 6.5;
 /** One scrolling row of hours or minutes. It opens with `value` in the middle. */
 export function TimeStrip({ options, value, onChange, ...props }: TimeStripProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const fittedWidth = (width - 2 * spacing.gutter) / VISIBLE_TILE_COUNT - TILE_GAP;
   const tileWidth = Math.max(sizes.touchTarget, fittedWidth * fontScale);
 

@@ -16,6 +16,11 @@ const RENDER_RULES: RenderRules = {
   heading4: renderHeading,
   heading5: renderHeading,
   heading6: renderHeading,
+  text: (node, _children, _parents, _styles, inheritedStyles) => (
+    <Text key={node.key} style={inheritedStyles}>
+      {node.content}
+    </Text>
+  ),
   list_item: renderListItem,
   link: (node, children) => (
     <ExternalLink key={node.key} url={node.attributes.href}>

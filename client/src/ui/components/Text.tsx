@@ -1,5 +1,6 @@
-import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { type ReactElement, useContext } from "react";
+import type { TextProps as NativeTextProps } from "react-native";
+import { TextScalingContext } from "../TextScalingContext";
 import { type ColorName, colors, type TextVariant, typography } from "../tokens";
 
 type TextProps = NativeTextProps & {
@@ -15,8 +16,10 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  const { ScaledText } = useContext(TextScalingContext);
+
   return (
-    <NativeText
+    <ScaledText
       {...props}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />
