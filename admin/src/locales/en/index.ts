@@ -1,9 +1,9 @@
+import { catalogueLabels } from "@meltem/api-client/labels/en";
 import { amenities } from "./amenities";
 import { articles } from "./articles";
 import { audit } from "./audit";
 import { availability } from "./availability";
 import { bookings } from "./bookings";
-import { catalogue } from "./catalogue";
 import { checkIn } from "./checkIn";
 import { common } from "./common";
 import { content } from "./content";
@@ -31,7 +31,7 @@ export const en = {
   audit,
   availability,
   bookings,
-  catalogue,
+  catalogue: catalogueLabels,
   checkIn,
   common,
   content,

@@ -1,9 +1,9 @@
 import type { enquiries as en } from "../en/enquiries";
 
 export const enquiries: typeof en = {
-  description: "Rezidanslarla ilgili sorular; e-postayla yanıtlanır.",
+  description: "Konutlarla ilgili sorular; e-postayla yanıtlanır.",
   status: "Durum",
-  allResidences: "Tüm rezidanslar",
+  allResidences: "Tüm konutlar",
   back: "Listeye dön",
   page: "Sayfa {{pageNumber}} / {{pageCount}}",
   previousPage: "Önceki",
@@ -16,7 +16,7 @@ export const enquiries: typeof en = {
   },
   empty: {
     title: "Henüz bilgi talebi yok",
-    description: "Ziyaretçiler uygulamadan bir rezidans hakkında bilgi istediğinde burada görünür.",
+    description: "Ziyaretçiler uygulamadan bir konut hakkında bilgi istediğinde burada görünür.",
   },
   unselected: {
     title: "Bir talep seçin",

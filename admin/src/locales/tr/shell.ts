@@ -26,7 +26,7 @@ export const shell: typeof en = {
     events: "Etkinlikler",
     programmes: "Programlar",
     articles: "Rehber yazıları",
-    amenities: "Olanaklar",
+    amenities: "Hizmetler",
     destination: "Genel bilgiler",
     siteMap: "Harita",
     team: "Ekip",

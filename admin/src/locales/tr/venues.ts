@@ -1,8 +1,7 @@
 import type { venues as en } from "../en/venues";
 
 export const venues: typeof en = {
-  description:
-    "Ziyaretçilerin uygulamada gördüğü tüm oteller, restoranlar, mağazalar ve rezidanslar.",
+  description: "Ziyaretçilerin uygulamada gördüğü tüm oteller, restoranlar, mağazalar ve konutlar.",
   add: "Mekân ekle",
   "new": "Yeni mekân",
   empty: {

@@ -63,7 +63,7 @@ export function AmenitiesPage(): ReactElement {
         />
       ),
     },
-    { header: t("content.type"), renderCell: ({ kind }) => t(`amenities.kinds.${kind}`) },
+    { header: t("content.type"), renderCell: ({ kind }) => t(`catalogue.amenityKinds.${kind}`) },
     { header: t("amenities.hours"), renderCell: ({ hours }) => hours[locale] },
   ];
   return (
@@ -76,7 +76,7 @@ export function AmenitiesPage(): ReactElement {
         <TypeFilter
           options={zAmenityKind.options.map(value => ({
             value,
-            label: t(`amenities.kinds.${value}`),
+            label: t(`catalogue.amenityKinds.${value}`),
           }))}
         />
       }

@@ -55,7 +55,7 @@ export function AmenityForm({ amenity }: { amenity: StaffAmenity | undefined }):
             placeholder={t("amenities.chooseKind")}
             data={zAmenityKind.options.map(value => ({
               value,
-              label: t(`amenities.kinds.${value}`),
+              label: t(`catalogue.amenityKinds.${value}`),
             }))}
             {...form.getInputProps("kind")}
           />

@@ -14,7 +14,7 @@ export function describeLocation(
 export function describePoi(poi: Poi, t: TFunction): string {
   const typeName =
     poi.type === "amenity"
-      ? t(`amenities.kinds.${poi.kind}`)
+      ? t(`catalogue.amenityKinds.${poi.kind}`)
       : t(`catalogue.venueTypes.${poi.type}`);
   return joinFacts(typeName === poi.name ? null : typeName, describeLocation(poi, t));
 }

@@ -80,7 +80,7 @@ export function listSearchEntries(
     title: amenity.title,
     subtitle: joinFacts(amenity.locationName, amenity.hours),
     keywords: translateKeywords(translate => [
-      translate(`amenities.kinds.${amenity.kind}`),
+      translate(`catalogue.amenityKinds.${amenity.kind}`),
       translate(`amenities.keywords.${amenity.kind}`),
     ]),
     description: amenity.note,

@@ -12,21 +12,6 @@ export const amenities = {
     title: "Nothing listed yet",
     message: "Amenities will appear here as soon as they’re added.",
   },
-  kinds: {
-    toilets: "Toilets",
-    info: "Information",
-    firstaid: "First aid",
-    babychange: "Baby changing",
-    atm: "ATM",
-    stepfree: "Step-free access",
-    wifi: "Wi-Fi",
-    prayer: "Prayer room",
-    lostfound: "Lost and found",
-    parking: "Parking",
-    valet: "Valet",
-    ev: "EV charging",
-    pier: "Pier",
-  },
   // Searched, but never shown.
   keywords: {
     toilets: "wc restroom bathroom loo",

@@ -42,7 +42,7 @@ export function AmenityChips({
           key={kind}
           icon={AMENITY_ICONS[kind]}
           iconColor="accent"
-          label={t(`amenities.kinds.${kind}`)}
+          label={t(`catalogue.amenityKinds.${kind}`)}
           selected={kind === selectedKind}
           onPress={() => onKindChange(kind === selectedKind ? undefined : kind)}
         />

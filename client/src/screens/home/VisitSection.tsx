@@ -39,7 +39,7 @@ export function VisitSection(): ReactElement {
             {kinds.map(kind => (
               <ActionTile
                 key={kind}
-                label={t(`amenities.kinds.${kind}`)}
+                label={t(`catalogue.amenityKinds.${kind}`)}
                 icon={AMENITY_ICONS[kind]}
                 onPress={() => navigation.navigate("Amenities", { kind })}
               />

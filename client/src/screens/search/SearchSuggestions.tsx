@@ -35,8 +35,8 @@ const SUGGESTION_KEYS = [
   "catalogue.eventCategories.concert",
   "catalogue.eventCategories.kids",
   "catalogue.boatTypes.trip",
-  "amenities.kinds.parking",
-  "amenities.kinds.toilets",
+  "catalogue.amenityKinds.parking",
+  "catalogue.amenityKinds.toilets",
 ] as const;
 
 export function SearchSuggestions({

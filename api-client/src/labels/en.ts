@@ -1,4 +1,6 @@
-export const catalogue = {
+import type { CatalogueLabels } from "./CatalogueLabels";
+
+export const catalogueLabels: CatalogueLabels = {
   venueTypes: {
     hotel: "Hotel",
     restaurant: "Restaurant",
@@ -80,5 +82,20 @@ export const catalogue = {
     workspace: "Workspace",
     cot: "Cot",
     rollInShower: "Roll-in shower",
+  },
+  amenityKinds: {
+    toilets: "Toilets",
+    info: "Information",
+    firstaid: "First aid",
+    babychange: "Baby changing",
+    atm: "ATM",
+    stepfree: "Step-free access",
+    wifi: "Wi-Fi",
+    prayer: "Prayer room",
+    lostfound: "Lost and found",
+    parking: "Parking",
+    valet: "Valet",
+    ev: "EV charging",
+    pier: "Pier",
   },
 };

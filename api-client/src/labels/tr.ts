@@ -1,6 +1,6 @@
-import type { catalogue as en } from "../en/catalogue";
+import type { CatalogueLabels } from "./CatalogueLabels";
 
-export const catalogue: typeof en = {
+export const catalogueLabels: CatalogueLabels = {
   venueTypes: {
     hotel: "Otel",
     restaurant: "Restoran",
@@ -8,7 +8,7 @@ export const catalogue: typeof en = {
     cafe: "Kafe",
     shop: "Mağaza",
     family: "Aile mekânı",
-    residence: "Rezidans",
+    residence: "Konut",
     boat: "Tekne iskelesi",
     attraction: "Gezi noktası",
   },
@@ -82,5 +82,20 @@ export const catalogue: typeof en = {
     workspace: "Çalışma alanı",
     cot: "Bebek yatağı",
     rollInShower: "Eşiksiz duş",
+  },
+  amenityKinds: {
+    toilets: "Tuvalet",
+    info: "Danışma",
+    firstaid: "İlk yardım",
+    babychange: "Bebek bakımı",
+    atm: "ATM",
+    stepfree: "Engelsiz erişim",
+    wifi: "Wi-Fi",
+    prayer: "Mescit",
+    lostfound: "Kayıp eşya",
+    parking: "Otopark",
+    valet: "Vale",
+    ev: "Araç şarjı",
+    pier: "İskele",
   },
 };
