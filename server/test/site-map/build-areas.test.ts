@@ -13,6 +13,7 @@ it.each([
   [{ building: "no", leisure: "park" }, "garden"],
   [{ amenity: "parking" }, "parking"],
   [{ man_made: "breakwater" }, "pier"],
+  [{ highway: "pedestrian", area: "yes" }, "plaza"],
   [{ natural: "beach" }, "beach"],
   [{ leisure: "swimming_pool" }, "water"],
   [{ landuse: "residential" }, "land"],

@@ -3,6 +3,7 @@ import { MAX_MAP_FILE_BYTES, parseSiteMap } from "../../src/site-map/geojson/par
 import {
   createFeature,
   createMapFile,
+  createPath,
   createPoint,
   parseMapFeatures,
   QUAY,
@@ -70,6 +71,30 @@ describe("exports of GIS tools", () => {
     expect(parseMapFeatures(QUAY, feature).skippedFeatures).toMatchObject([
       { featureNumber: 2, reason: "unsupported" },
     ]);
+  });
+});
+
+describe("access tags", () => {
+  it.each([
+    { foot: "no" },
+    { access: "private" },
+    { highway: "motorway" },
+    { highway: "construction" },
+  ])("skips and reports a line tagged %j", tags => {
+    const siteMap = parseMapFeatures(QUAY, createPath(tags, [0, 0], [0, 50]));
+
+    expect(siteMap.edges).toEqual(parseMapFeatures(QUAY).edges);
+    expect(siteMap.skippedFeatures).toMatchObject([{ featureNumber: 2, reason: "not_walkable" }]);
+  });
+
+  it("keeps a private road that admits pedestrians", () => {
+    const road = createPath(
+      { highway: "service", access: "private", foot: "yes" },
+      [0, 0],
+      [0, 50],
+    );
+
+    expect(parseMapFeatures(road).edges).toMatchObject([{ kind: "road" }]);
   });
 });
 

@@ -110,6 +110,7 @@ export const siteMap = {
     skipReasons: {
       unconnected_lift: "the lift meets fewer than two paths",
       barrier_off_path: "the barrier isn’t on a path",
+      not_walkable: "closed to pedestrians",
       unsupported: "not a path, lift, barrier or area",
     },
   },

@@ -43,7 +43,7 @@ export const siteMap: typeof en = {
     title_other: "{{count}} yer basamaksız erişimini kaybeder",
     description: "Tekerlekli sandalye veya bebek arabasıyla şuralara ulaşılamaz:",
     noneTitle: "Basamaksız erişim etkilenmiyor",
-    noneDescription: "Basamaksız ulaşılabilen tüm mekân ve olanaklara yine ulaşılabilir.",
+    noneDescription: "Basamaksız ulaşılabilen tüm mekân ve hizmetlere yine ulaşılabilir.",
   },
   closures: {
     title: "Kapatmalar",
@@ -124,6 +124,7 @@ export const siteMap: typeof en = {
     skipReasons: {
       unconnected_lift: "asansör en az iki yola bağlı değil",
       barrier_off_path: "engel bir yolun üzerinde değil",
+      not_walkable: "yayalara kapalı",
       unsupported: "yol, asansör, engel veya alan değil",
     },
   },

@@ -15,6 +15,7 @@ const AREA_RULES: AreaRule[] = [
   { key: "amenity", values: ["parking"], kind: "parking" },
   { key: "man_made", values: ["pier", "breakwater", "groyne", "quay", "bridge"], kind: "pier" },
   { key: "man_made", values: ["courtyard"], kind: "plaza" },
+  { key: "highway", values: ["pedestrian", "footway"], kind: "plaza" },
   { key: "natural", values: ["water", "bay", "strait"], kind: "water" },
   { key: "natural", values: ["beach", "sand", "shingle"], kind: "beach" },
   { key: "natural", values: ["wood"], kind: "wood" },

@@ -12,7 +12,12 @@ const MAX_TEXT_LENGTH = 255;
 const ROAD_PATTERN =
   /^(motorway|trunk|primary|secondary|tertiary|unclassified|residential|service)(_link)?$/;
 
-export const SKIP_REASONS = ["unconnected_lift", "barrier_off_path", "unsupported"] as const;
+export const SKIP_REASONS = [
+  "unconnected_lift",
+  "barrier_off_path",
+  "not_walkable",
+  "unsupported",
+] as const;
 
 export interface SkippedFeature extends FeatureReference {
   reason: (typeof SKIP_REASONS)[number];

@@ -3,7 +3,7 @@ import { getAreaKind } from "./area-kinds.js";
 import { parseLevels } from "./levels.js";
 import type { FeatureReference } from "./map-file.error.js";
 import type { Feature } from "./parse-features.js";
-import { getKeyword, getLocalizedTag, type Tags } from "./tags.js";
+import { getKeyword, getLocalizedTag, isWalkable, type Tags } from "./tags.js";
 
 const DEFAULT_LEVELS = [0];
 
@@ -23,6 +23,7 @@ export interface ClassifiedFeatures {
   lifts: GraphFeature[];
   barriers: GraphFeature[];
   areas: AreaFeature[];
+  notWalkable: FeatureReference[];
   unsupported: FeatureReference[];
 }
 
@@ -60,6 +61,7 @@ export function classifyFeatures(features: Feature[]): ClassifiedFeatures {
     lifts: [],
     barriers: [],
     areas: [],
+    notWalkable: [],
     unsupported: [],
   };
 
@@ -70,7 +72,9 @@ export function classifyFeatures(features: Feature[]): ClassifiedFeatures {
     const lines = getLines(feature);
     const polygons = getPolygons(feature).filter(rings => rings.length > 0);
 
-    if (highway === "elevator" && points.length + lines.length > 0) {
+    if (highway !== undefined && !isWalkable(feature.tags)) {
+      result.notWalkable.push(feature.reference);
+    } else if (highway === "elevator" && points.length + lines.length > 0) {
       appendParts(result.lifts, feature, [...points, ...lines], []);
     } else if (highway !== undefined && lines.length > 0) {
       appendParts(result.paths, feature, lines, DEFAULT_LEVELS);

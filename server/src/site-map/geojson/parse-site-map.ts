@@ -2,7 +2,7 @@ import type { SiteMap } from "../site-map.types.js";
 import { buildAreas } from "./build-areas.js";
 import { buildGraph, type SkippedFeature } from "./build-graph.js";
 import { classifyFeatures } from "./classify-features.js";
-import { MapFileError } from "./map-file.error.js";
+import { type FeatureReference, MapFileError } from "./map-file.error.js";
 import { parseFeatures } from "./parse-features.js";
 
 const MAX_MAP_FILE_MEGABYTES = 20;
@@ -21,6 +21,13 @@ export function assertMapFileSize(byteCount: number): void {
   }
 }
 
+function toSkippedFeatures(
+  references: FeatureReference[],
+  reason: SkippedFeature["reason"],
+): SkippedFeature[] {
+  return references.map(reference => ({ ...reference, reason }));
+}
+
 /**
  * Converts the bytes of a GeoJSON file to nodes, edges and areas, without any I/O.
  *
@@ -36,13 +43,13 @@ export function parseSiteMap(content: Uint8Array): ParsedSiteMap {
       'The file has no paths; at least one LineString must have a "highway" property',
     );
   }
-  const unsupportedFeatures = features.unsupported.map((reference): SkippedFeature => ({
-    ...reference,
-    reason: "unsupported",
-  }));
   return {
     ...graph,
     areas: buildAreas(features.areas),
-    skippedFeatures: [...skippedFeatures, ...unsupportedFeatures],
+    skippedFeatures: [
+      ...skippedFeatures,
+      ...toSkippedFeatures(features.notWalkable, "not_walkable"),
+      ...toSkippedFeatures(features.unsupported, "unsupported"),
+    ],
   };
 }

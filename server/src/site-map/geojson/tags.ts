@@ -4,6 +4,8 @@ import type { LocalizedText } from "../../database/schema/columns.js";
 export type Tags = ReadonlyMap<string, string>;
 
 const HSTORE_PAIR_PATTERN = /"([^"]+)"=>"((?:[^"\\]|\\.)*)"/g;
+const NO_ENTRY_VALUES = ["no", "private"];
+const NO_ENTRY_HIGHWAYS = ["motorway", "motorway_link", "construction", "proposed"];
 
 /** QGIS writes the tags that have no column of their own to `other_tags`, as `"key"=>"value"`. */
 function parseOtherTags(otherTags: unknown): [string, string][] {
@@ -66,4 +68,11 @@ export function getInclineSign(tags: Tags): number {
 export function hasIncline(tags: Tags): boolean {
   const incline = getKeyword(tags, "incline") ?? "no";
   return incline !== "no" && Number.parseFloat(incline) !== 0;
+}
+
+/** Whether visitors may use a path or lift. As in OpenStreetMap, `foot` overrides `access`. */
+export function isWalkable(tags: Tags): boolean {
+  const highway = getKeyword(tags, "highway") ?? "";
+  const access = getKeyword(tags, "foot") ?? getKeyword(tags, "access") ?? "yes";
+  return !NO_ENTRY_HIGHWAYS.includes(highway) && !NO_ENTRY_VALUES.includes(access);
 }

@@ -6,6 +6,7 @@ import type { ImportReport } from "./import.schemas.js";
 const SKIP_DESCRIPTIONS: Record<SkippedFeature["reason"], string> = {
   unconnected_lift: "the lift shares a position with fewer than 2 paths on its levels",
   barrier_off_path: "the wheelchair=no point shares no position with a path on its level",
+  not_walkable: "its highway, foot or access tag excludes pedestrians",
   unsupported: "not a path, lift, barrier or area",
 };
 
