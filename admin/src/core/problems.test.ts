@@ -3,16 +3,9 @@ import { AxiosError } from "axios";
 import { describe, expect, it } from "vitest";
 import { i18n, LOCALES } from "./i18n";
 import { describeError } from "./problems";
+import { createProblemError, createResponseError } from "./testFactories";
 
 const t = i18n.getFixedT("en");
-
-function createResponseError(data: unknown) {
-  return Object.assign(new AxiosError(), { response: { data } });
-}
-
-function createProblemError(fields: object) {
-  return createResponseError({ title: "Title", status: 422, detail: "Detail", ...fields });
-}
 
 describe("describeError", () => {
   it.each(LOCALES)("has a message for every problem code in %s", locale => {

@@ -19,7 +19,7 @@ export const problemSchema = z
     ageMax: z.int().nullish().describe("child_age_out_of_range: the highest age admitted"),
     date: z.string().optional().describe("capacity_below_booked: the first affected date"),
     bookedCount: z.int().optional().describe("capacity_below_booked: the lowest valid capacity"),
-    reason: z.string().optional().describe("invalid_site_map: the stable code of the cause"),
+    reason: z.string().optional().describe("invalid_site_map, invalid_image: the cause's code"),
     featureNumber: z.int().optional().describe("invalid_site_map: the feature's 1-based index"),
     featureName: z.string().nullish().describe("invalid_site_map: the feature's name"),
     retryAfterSeconds: z.int().optional().describe("rate_limited: also sent as Retry-After"),

@@ -1,4 +1,4 @@
-import sharp, { type Sharp } from "sharp";
+import sharp, { type Metadata, type Sharp } from "sharp";
 import { rgbaToThumbHash } from "thumbhash";
 import { ProblemException } from "../common/problem.js";
 
@@ -7,8 +7,10 @@ const FULL_SIZE_PIXELS = 1920;
 const LIST_SIZE_PIXELS = 720;
 const THUMBHASH_SIZE_PIXELS = 64;
 
-// Admits a 108-megapixel phone camera, and bounds the memory that a small file can demand.
-const MAX_INPUT_PIXEL_COUNT = 110_000_000;
+// These bound the memory that a small file can demand. A baseline JPEG, which is what a
+// 200-megapixel phone camera writes, is decoded in strips and so needs far less.
+const MAX_PIXEL_COUNT = 110_000_000;
+const MAX_BASELINE_JPEG_PIXEL_COUNT = 210_000_000;
 // sharp reports AVIF as `heif`. SVG is left out because its rendering time has no bound.
 const ACCEPTED_FORMATS = ["jpeg", "png", "webp", "heif", "gif", "tiff"];
 const WEBP_OPTIONS = { quality: 82, effort: 2 };
@@ -26,6 +28,9 @@ export async function encodePhoto(file: Buffer): Promise<EncodedPhoto> {
     const fullImage = await resizeImage(image, FULL_SIZE_PIXELS).webp(WEBP_OPTIONS).toBuffer();
     return { fullImage, ...(await encodePreviews(image)) };
   } catch (error) {
+    if (error instanceof ProblemException) {
+      throw error;
+    }
     throw new ProblemException("invalid_image", `file is not a readable photo (${String(error)})`);
   }
 }
@@ -43,13 +48,34 @@ async function openImage(file: Buffer): Promise<Sharp> {
     autoOrient: true,
     // Some phone cameras write JPEGs that decode correctly but raise a warning.
     failOn: "error",
-    limitInputPixels: MAX_INPUT_PIXEL_COUNT,
+    // `assertSupported` applies the limit, which depends on the format.
+    limitInputPixels: false,
   });
-  const { format } = await image.metadata();
-  if (!ACCEPTED_FORMATS.includes(format)) {
-    throw new Error(`format must be one of ${ACCEPTED_FORMATS.join(", ")}, received ${format}`);
-  }
+  assertSupported(await image.metadata());
   return image;
+}
+
+function assertSupported({ format, compression, isProgressive, width, height }: Metadata): void {
+  if (!ACCEPTED_FORMATS.includes(format)) {
+    throw new ProblemException(
+      "invalid_image",
+      `format must be one of ${ACCEPTED_FORMATS.join(", ")}, received ${format}`,
+    );
+  }
+  if (compression === "hevc") {
+    throw new ProblemException("invalid_image", "file is a HEIC photo, which sharp cannot decode", {
+      reason: "heic",
+    });
+  }
+  const maxPixelCount =
+    format === "jpeg" && !isProgressive ? MAX_BASELINE_JPEG_PIXEL_COUNT : MAX_PIXEL_COUNT;
+  if (width * height > maxPixelCount) {
+    throw new ProblemException(
+      "invalid_image",
+      `file must have at most ${maxPixelCount} pixels, received ${width}x${height}`,
+      { reason: "too_many_pixels" },
+    );
+  }
 }
 
 function resizeImage(image: Sharp, sizePixels: number): Sharp {

@@ -80,6 +80,23 @@ describe("POST /staff/photos", () => {
     expect(colour.g).toBeCloseTo(expectedColour.g, 1);
   });
 
+  it("accepts the JPEG of a 200-megapixel camera", async () => {
+    const photo = await createPhoto(createImage(16_320, 12_240).jpeg({ optimiseCoding: false }));
+
+    expect(await fetchMetadata(photo.url)).toMatchObject({ width: 1920, height: 1440 });
+  });
+
+  it("names the cause for a JPEG that declares too many pixels", async () => {
+    const file = await createImage().jpeg().toBuffer();
+    const frameHeaderOffset = file.indexOf("ffc0", 0, "hex");
+    file.writeUInt16BE(20_000, frameHeaderOffset + 5);
+    file.writeUInt16BE(20_000, frameHeaderOffset + 7);
+
+    const { body } = await uploadPhoto(file);
+
+    expect(body).toMatchObject({ code: "invalid_image", reason: "too_many_pixels" });
+  });
+
   it("records the upload in the audit log", async () => {
     const photo = await createPhoto();
 

@@ -7,7 +7,6 @@ import { SectionCard } from "@/components/SectionCard";
 import { RESELECTABLE_FILE_INPUT_PROPS } from "../fileInput";
 import classes from "./PhotoEditor.module.css";
 import { PhotoTile } from "./PhotoTile";
-import { MAX_PHOTO_MEGABYTES } from "./photoFiles";
 import { UploadFailure, UploadProgress } from "./UploadStatus";
 import { usePhotoUploads } from "./usePhotoUploads";
 
@@ -101,7 +100,7 @@ export function PhotoEditor({ form }: PhotoEditorProps): ReactElement {
                   {t("photos.add")}
                 </Text>
                 <Text span size="xs" c="dimmed">
-                  {t("photos.hint", { megabytes: MAX_PHOTO_MEGABYTES })}
+                  {t("photos.hint")}
                 </Text>
               </UnstyledButton>
             )}

@@ -3,14 +3,18 @@ import { type StaffPhoto, uploadPhoto } from "@meltem/api-client";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { describeError, getProblem } from "@/core/problems";
+import { describeError } from "@/core/problems";
 import { UPLOAD_TIMEOUT_MS } from "../fileInput";
 import { useUnsavedChangesGuard } from "../unsavedChanges";
+import { downscalePhoto } from "./downscalePhoto";
 import {
+  classifyUploadError,
   findRejectionReason,
+  MAX_PHOTO_BYTES,
   MAX_PHOTO_COUNT,
   MAX_PHOTO_MEGABYTES,
   PHOTO_UPLOAD_MUTATION_KEY,
+  type RejectionReason,
 } from "./photoFiles";
 
 export interface PendingUpload {
@@ -53,13 +57,15 @@ export function usePhotoUploads(
   async function sendUpload({ id, file }: PendingUpload): Promise<void> {
     try {
       const { data } = await uploadPhoto({
-        body: { file },
+        body: { file: file.size > MAX_PHOTO_BYTES ? await downscalePhoto(file) : file },
         timeout: UPLOAD_TIMEOUT_MS,
         onUploadProgress: ({ progress = 0 }) => setPercent(id, Math.floor(progress * 100)),
       });
       onUpload(data);
     } catch (error) {
-      addFailure(file, describeError(error), getProblem(error)?.code !== "invalid_image");
+      const reason = classifyUploadError(error);
+      if (reason) rejectFile(file, reason);
+      else addFailure(file, describeError(error), true);
     }
     setPendingUploads(uploads => uploads.filter(upload => upload.id !== id));
   }
@@ -75,15 +81,19 @@ export function usePhotoUploads(
     setFailedUploads(failures => [...failures, failure]);
   }
 
-  function uploadFiles(files: File[]): void {
+  function rejectFile(file: File, reason: RejectionReason): void {
     const limits = { maxCount: MAX_PHOTO_COUNT, megabytes: MAX_PHOTO_MEGABYTES };
+    addFailure(file, t(`photos.rejections.${reason}`, limits), false);
+  }
+
+  function uploadFiles(files: File[]): void {
     const newUploads: PendingUpload[] = [];
     for (const file of files) {
       const reason = findRejectionReason(
         file,
         photoCount + pendingUploads.length + newUploads.length,
       );
-      if (reason) addFailure(file, t(`photos.rejections.${reason}`, limits), false);
+      if (reason) rejectFile(file, reason);
       else newUploads.push({ id: randomId(), file, percent: 0 });
     }
     setPendingUploads(uploads => [...uploads, ...newUploads]);

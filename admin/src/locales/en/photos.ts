@@ -2,7 +2,7 @@ export const photos = {
   title: "Photos",
   description: "The first photo is the cover. Drag the photos or use the arrows to reorder them.",
   add: "Add photos",
-  hint: "or drop them here. JPEG, PNG or WebP, up to {{megabytes}} MB each.",
+  hint: "or drop them here. JPEG, PNG or WebP.",
   cover: "Cover",
   photo: "Photo {{number}}",
   moveEarlier: "Move photo {{number}} earlier",
@@ -14,8 +14,10 @@ export const photos = {
   failed: "{{name}} wasn’t added",
   dismiss: "Dismiss",
   rejections: {
-    tooLarge: "It’s larger than {{megabytes}} MB. Choose a smaller copy.",
+    tooLarge: "It’s larger than {{megabytes}} MB. Export it as a JPEG, or choose a smaller copy.",
     tooMany: "There’s room for {{maxCount}} photos. Remove one to add another.",
-    heic: "HEIC photos can’t be used. Export it as a JPEG first.",
+    tooManyPixels: "Its resolution is too high. Export it at 100 megapixels or less.",
+    heic: "It’s a HEIC photo, which can’t be used. Export it as a JPEG first.",
+    unreadable: "It’s damaged, or it isn’t a photo. Export it again as a JPEG, PNG or WebP.",
   },
 };

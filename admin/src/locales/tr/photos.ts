@@ -5,7 +5,7 @@ export const photos: typeof en = {
   description:
     "İlk fotoğraf kapak olur. Sıralamak için fotoğrafları sürükleyin veya okları kullanın.",
   add: "Fotoğraf ekle",
-  hint: "veya buraya bırakın. JPEG, PNG ya da WebP; her biri en fazla {{megabytes}} MB.",
+  hint: "veya buraya bırakın. JPEG, PNG ya da WebP.",
   cover: "Kapak",
   photo: "{{number}}. fotoğraf",
   moveEarlier: "{{number}}. fotoğrafı öne al",
@@ -17,8 +17,12 @@ export const photos: typeof en = {
   failed: "{{name}} eklenemedi",
   dismiss: "Kapat",
   rejections: {
-    tooLarge: "Dosya {{megabytes}} MB sınırını aşıyor. Daha küçük bir kopyasını seçin.",
+    tooLarge:
+      "Dosya {{megabytes}} MB sınırını aşıyor. JPEG olarak dışa aktarın veya daha küçük bir kopyasını seçin.",
     tooMany: "En fazla {{maxCount}} fotoğraf eklenebilir. Yenisi için birini kaldırın.",
-    heic: "HEIC fotoğraflar kullanılamıyor. Önce JPEG olarak dışa aktarın.",
+    tooManyPixels: "Çözünürlüğü çok yüksek. En fazla 100 megapiksel olarak dışa aktarın.",
+    heic: "Fotoğraf HEIC biçiminde olduğu için kullanılamıyor. Önce JPEG olarak dışa aktarın.",
+    unreadable:
+      "Dosya bozuk veya bir fotoğraf değil. JPEG, PNG ya da WebP olarak yeniden dışa aktarın.",
   },
 };
