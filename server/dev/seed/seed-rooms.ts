@@ -1,4 +1,3 @@
-import { MAX_CHECK_IN_DAYS_AHEAD, MAX_STAY_NIGHTS } from "../../src/bookings/booking-limits.js";
 import { addDaysToDate, getWeekday, listDates } from "../../src/common/istanbul-time.js";
 import { getOnlyRow } from "../../src/database/database.js";
 import { roomNights, roomTypes } from "../../src/database/schema/rooms.js";
@@ -6,8 +5,8 @@ import { DEMO_ROOM_TYPES } from "../demo/room-types.js";
 import { FRIDAY_AND_SATURDAY } from "../demo/schedules.js";
 import { getPhotos, getVenueId, type SeedContext } from "./seed-context.js";
 
-/** Covers the longest stay from the latest check-in. */
-const INVENTORY_DAYS = MAX_CHECK_IN_DAYS_AHEAD + MAX_STAY_NIGHTS;
+/** 18 months, as the console proposes for a new room type. */
+const INVENTORY_DAYS = 548;
 
 export async function seedRooms(context: SeedContext): Promise<void> {
   const { transaction, today } = context;

@@ -1,7 +1,8 @@
 import { Injectable } from "@nestjs/common";
-import { eq, inArray, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
+import { anonymiseBookings } from "../bookings/anonymise-bookings.js";
 import type { Executor } from "../database/database.js";
-import { bookingHistory, type BookingRow, bookings } from "../database/schema/bookings.js";
+import { type BookingRow, bookings } from "../database/schema/bookings.js";
 import { users } from "../database/schema/users.js";
 
 @Injectable()
@@ -18,30 +19,8 @@ export class AccountDeletionRepository {
       .for("no key update");
   }
 
-  /** Also clears the reasons that staff wrote, which may name the visitor. */
-  async anonymiseBookings(transaction: Executor, userId: string, now: Date): Promise<void> {
-    const bookingIds = transaction
-      .select({ id: bookings.id })
-      .from(bookings)
-      .where(eq(bookings.userId, userId));
-    await transaction
-      .update(bookingHistory)
-      .set({ reason: null })
-      .where(inArray(bookingHistory.bookingId, bookingIds));
-    await transaction
-      .update(bookings)
-      .set({
-        userId: null,
-        note: null,
-        childAges: [],
-        statusReason: null,
-        idempotencyKeyHash: null,
-        requestHash: null,
-        // Refuses a staff form that was opened earlier and would save the note again.
-        version: sql`${bookings.version} + 1`,
-        updatedAt: now,
-      })
-      .where(eq(bookings.userId, userId));
+  detachBookings(transaction: Executor, userId: string, now: Date): Promise<void> {
+    return anonymiseBookings(transaction, eq(bookings.userId, userId), { userId: null }, now);
   }
 
   /** Every other row of the visitor is deleted by its foreign key. */

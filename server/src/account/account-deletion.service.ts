@@ -29,7 +29,7 @@ export class AccountDeletionService {
           `Expected 0 bookings that have not started, found ${futureBookings.length}`,
         );
       }
-      await this.accountDeletionRepository.anonymiseBookings(transaction, visitor.id, now);
+      await this.accountDeletionRepository.detachBookings(transaction, visitor.id, now);
       await this.accountDeletionRepository.deleteUser(transaction, visitor.id);
     });
   }

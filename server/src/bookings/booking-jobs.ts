@@ -12,6 +12,7 @@ export const BOOKING_CHANGED_JOB: Job<{ historyEntryId: number }> = {
 export const SILENT_BOOKING_ACTIONS: readonly BookingAction[] = [
   "noteEdited",
   "guestEdited",
+  "guestErased",
   "checkedIn",
   "checkInUndone",
   "completed",

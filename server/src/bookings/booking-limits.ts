@@ -23,3 +23,6 @@ export const MAX_UPCOMING_BOOKINGS = 30;
 export const MAX_NOTE_LENGTH = 300;
 /** The reason that staff give for declining or cancelling. */
 export const MAX_REASON_LENGTH = 300;
+
+/** How long after a phone booking's end its guest's details are kept. */
+export const PHONE_GUEST_RETENTION_DAYS = 90;

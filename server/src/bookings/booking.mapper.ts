@@ -57,7 +57,7 @@ export function toStaffBooking(details: BookingDetails, locale: Locale): StaffBo
     guestName: account?.name ?? booking.guestName,
     guestPhone: account?.phone ?? booking.guestPhone,
     guestEmail: account?.email ?? null,
-    source: booking.guestName === null ? "app" : "phone",
+    source: booking.guestName === null && booking.guestErasedAt === null ? "app" : "phone",
     version: booking.version,
   };
 }

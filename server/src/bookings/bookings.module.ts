@@ -17,6 +17,7 @@ import { BookingsService } from "./bookings.service.js";
 import { CapacityRepository } from "./capacity/capacity.repository.js";
 import { CheckInsController } from "./check-ins/check-ins.controller.js";
 import { CheckInsService } from "./check-ins/check-ins.service.js";
+import { GuestErasureService } from "./changes/guest-erasure.service.js";
 import { SessionBookingsService } from "./changes/session-bookings.service.js";
 import { StaffBookingActionsController } from "./staff/staff-booking-actions.controller.js";
 import { StaffBookingActionsService } from "./staff/staff-booking-actions.service.js";
@@ -47,6 +48,7 @@ import { StaffBookingsService } from "./staff/staff-bookings.service.js";
     BookingsService,
     CapacityRepository,
     CheckInsService,
+    GuestErasureService,
     SessionBookingsService,
     StaffBookingActionsService,
     StaffBookingsRepository,

@@ -22,6 +22,7 @@ const AUDIT_SUBJECTS: Partial<Record<BookingAction, AuditSubject>> = {
   modified: { action: "update", entityType: "booking" },
   noteEdited: { action: "update", entityType: "booking" },
   guestEdited: { action: "update", entityType: "booking" },
+  guestErased: { action: "eraseGuest", entityType: "booking" },
   cancelled: { action: "cancel", entityType: "booking" },
   markedNoShow: { action: "markNoShow", entityType: "booking" },
   checkedIn: { action: "checkIn", entityType: "booking" },

@@ -4,6 +4,8 @@ import type { Staff } from "../access/principals.js";
 import { idSchema } from "../common/field.schemas.js";
 import { Responds } from "../common/responds.decorator.js";
 import {
+  type ExpiringAllotment,
+  expiringAllotmentSchema,
   type RoomInventory,
   type RoomInventoryQuery,
   roomInventoryQuerySchema,
@@ -25,6 +27,12 @@ export class StaffRoomInventoryController {
     @Query({ schema: roomInventoryQuerySchema }) query: RoomInventoryQuery,
   ): Promise<RoomInventory[]> {
     return this.service.listInventory(staff, query);
+  }
+
+  @Get("expiring")
+  @Responds(expiringAllotmentSchema.array())
+  listExpiringAllotments(@CurrentStaff() staff: Staff): Promise<ExpiringAllotment[]> {
+    return this.service.listExpiringAllotments(staff, new Date());
   }
 
   @Patch(":roomTypeId")

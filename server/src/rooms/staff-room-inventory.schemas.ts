@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createDateRangeSchema, weekdayFilterSchema } from "../common/date-range.js";
-import { idSchema, moneySchema, versionSchema } from "../common/field.schemas.js";
-import { staffRoomTypeSchema } from "./staff-room-types.schemas.js";
+import { idSchema, versionSchema } from "../common/field.schemas.js";
+import { rateSchema, staffRoomTypeSchema } from "./staff-room-types.schemas.js";
 
 const MAX_INVENTORY_RANGE_DAYS = 730;
 const MAX_ROOM_COUNT = 1000;
@@ -14,7 +14,7 @@ export const updateRoomInventoryRequestSchema = inventoryDateRangeSchema
   .safeExtend({
     weekdays: weekdayFilterSchema,
     capacity: z.int().min(0).max(MAX_ROOM_COUNT).optional().describe("The allotment; 0 closes"),
-    rate: moneySchema.nullish().describe("Null returns the nights to the room type's rate"),
+    rate: rateSchema.nullish().describe("Null returns the nights to the room type's rate"),
     version: versionSchema,
   })
   .refine(({ capacity, rate }) => capacity !== undefined || rate !== undefined, {
@@ -43,6 +43,19 @@ export const roomInventorySchema = z
   })
   .meta({ id: "RoomInventory" });
 
+export const expiringAllotmentSchema = z
+  .object({
+    roomTypeId: z.string(),
+    venueId: z.string(),
+    name: staffRoomTypeSchema.shape.name,
+    lastDate: z
+      .string()
+      .nullable()
+      .describe("The last night that has an allotment; null if none from today on has"),
+  })
+  .meta({ id: "ExpiringAllotment" });
+
 export type RoomInventoryQuery = z.infer<typeof roomInventoryQuerySchema>;
 export type UpdateRoomInventoryRequest = z.infer<typeof updateRoomInventoryRequestSchema>;
 export type RoomInventory = z.infer<typeof roomInventorySchema>;
+export type ExpiringAllotment = z.infer<typeof expiringAllotmentSchema>;

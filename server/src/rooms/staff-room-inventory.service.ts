@@ -1,16 +1,18 @@
 import { Inject, Injectable } from "@nestjs/common";
 import { assertVenueAccess, type Staff } from "../access/principals.js";
 import { recordAuditEntry } from "../audit/record-audit-entry.js";
+import { MAX_CHECK_IN_DAYS_AHEAD, MAX_STAY_NIGHTS } from "../bookings/booking-limits.js";
 import { assertCapacityCoversBookings } from "../common/assert-capacity-covers-bookings.js";
 import { assertCurrentVersion } from "../common/assert-current-version.js";
 import { type DateRange, listRangeDates } from "../common/date-range.js";
-import { toIstanbulDate } from "../common/istanbul-time.js";
+import { addDaysToDate, toIstanbulDate } from "../common/istanbul-time.js";
 import { ProblemException } from "../common/problem.js";
 import type { Database } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
 import type { RoomNightRow, RoomTypeRow } from "../database/schema/rooms.js";
 import { RoomNightsRepository } from "./room-nights.repository.js";
 import type {
+  ExpiringAllotment,
   RoomInventory,
   RoomInventoryQuery,
   UpdateRoomInventoryRequest,
@@ -34,6 +36,19 @@ export class StaffRoomInventoryService {
     const roomTypeIds = roomTypes.map(roomType => roomType.id);
     const nights = await this.nightsRepository.listNights(this.database, roomTypeIds, query);
     return roomTypes.map(roomType => toRoomInventory(roomType, nights, query));
+  }
+
+  /**
+   * The allotments that no longer cover the longest stay from the latest check-in. That lists
+   * each about a month before visitors can pick a check-in date that is closed.
+   */
+  listExpiringAllotments(staff: Staff, now: Date): Promise<ExpiringAllotment[]> {
+    const startDate = toIstanbulDate(now);
+    const endDate = addDaysToDate(startDate, MAX_CHECK_IN_DAYS_AHEAD + MAX_STAY_NIGHTS - 1);
+    return this.roomTypesRepository.listAllotmentsEndingIn(this.database, staff, {
+      startDate,
+      endDate,
+    });
   }
 
   /** Past nights are left as they are, and bookings keep the rates at which they were made. */

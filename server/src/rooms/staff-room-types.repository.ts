@@ -1,8 +1,13 @@
 import { Injectable } from "@nestjs/common";
-import { eq } from "drizzle-orm";
+import { and, eq, gt, gte, isNull, lt, max, or } from "drizzle-orm";
+import type { Staff } from "../access/principals.js";
+import { createVenueScopeCondition } from "../access/venue-scope.js";
+import type { DateRange } from "../common/date-range.js";
 import { type Executor, getOnlyRow } from "../database/database.js";
 import { bookingChangeRequests, bookings } from "../database/schema/bookings.js";
-import { type RoomTypeRow, roomTypes } from "../database/schema/rooms.js";
+import { roomNights, type RoomTypeRow, roomTypes } from "../database/schema/rooms.js";
+import { venues } from "../database/schema/venues.js";
+import type { ExpiringAllotment } from "./staff-room-inventory.schemas.js";
 
 @Injectable()
 export class StaffRoomTypesRepository {
@@ -11,6 +16,40 @@ export class StaffRoomTypesRepository {
       .select()
       .from(roomTypes)
       .where(eq(roomTypes.venueId, venueId))
+      .orderBy(roomTypes.nightlyRate, roomTypes.id);
+  }
+
+  /** The published room types that have no allotment on or after `endDate`. */
+  listAllotmentsEndingIn(
+    executor: Executor,
+    staff: Staff,
+    { startDate, endDate }: DateRange,
+  ): Promise<ExpiringAllotment[]> {
+    // An allotment of 0 is a decision to close. A night that was given only a rate also stores 0.
+    const hasAllotment = or(gt(roomNights.capacity, 0), isNull(roomNights.rate));
+    const lastDate = max(roomNights.date);
+    return executor
+      .select({
+        roomTypeId: roomTypes.id,
+        venueId: roomTypes.venueId,
+        name: roomTypes.name,
+        lastDate,
+      })
+      .from(roomTypes)
+      .innerJoin(venues, eq(venues.id, roomTypes.venueId))
+      .leftJoin(
+        roomNights,
+        and(eq(roomNights.roomTypeId, roomTypes.id), gte(roomNights.date, startDate), hasAllotment),
+      )
+      .where(
+        and(
+          isNull(roomTypes.archivedAt),
+          isNull(venues.archivedAt),
+          createVenueScopeCondition(staff, venues.id),
+        ),
+      )
+      .groupBy(roomTypes.id)
+      .having(or(isNull(lastDate), lt(lastDate, endDate)))
       .orderBy(roomTypes.nightlyRate, roomTypes.id);
   }
 

@@ -8,6 +8,10 @@ import { roomAmenitySchema, roomKindSchema } from "./room-type.schemas.js";
 
 const MAX_SIZE_M2 = 2000;
 
+export const rateSchema = moneySchema
+  .refine(rate => Number(rate) !== 0, "must be greater than 0")
+  .describe("In TRY, greater than 0");
+
 const editableFields = {
   kind: roomKindSchema,
   name: titleSchema,
@@ -15,7 +19,7 @@ const editableFields = {
   view: titleSchema,
   maxGuests: z.int().min(1).max(MAX_ROOM_GUESTS),
   sizeM2: z.int().min(1).max(MAX_SIZE_M2),
-  nightlyRate: moneySchema,
+  nightlyRate: rateSchema,
   amenities: z.array(roomAmenitySchema).max(ROOM_AMENITIES.length),
 };
 
@@ -34,6 +38,7 @@ export const staffRoomTypeSchema = z
     id: z.string(),
     venueId: z.string(),
     ...editableFields,
+    nightlyRate: moneySchema,
     photos: z.array(staffPhotoSchema),
     archivedAt: z.string().nullable(),
     version: z.int(),

@@ -77,7 +77,7 @@ describe("seedDatabase", () => {
   it("stores availability whose booked counts match the demo bookings", async () => {
     await seedDatabase(server.app);
 
-    expect(await server.database.$count(roomNights)).toBe(8 * 395);
+    expect(await server.database.$count(roomNights)).toBe(8 * 548);
     expect(await countDaysWithAdultEvents()).toBe(90);
     expect(await countSoldOutSessions()).toBe(1);
     expect(await listCapacityMismatches(server.database)).toEqual([]);

@@ -15,6 +15,7 @@ const DOOR_OPERATIONS = [...OWN_ACCOUNT_OPERATIONS, "checkInBooking", "undoCheck
 const SCOPED_LIST_OPERATIONS = [
   "exportBookings",
   "getDashboard",
+  "listExpiringAllotments",
   "listStaffBookings",
   "listStaffEnquiries",
   "listStaffEvents",

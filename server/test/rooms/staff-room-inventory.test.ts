@@ -163,6 +163,7 @@ describe("PATCH /staff/room-inventory/:roomTypeId", () => {
   it.each([
     {},
     { capacity: -1 },
+    { rate: "0" },
     { capacity: 1, weekdays: [7] },
     { capacity: 1, endDate: "2037-06-12" },
   ])("answers 400 to %o", async edit => {

@@ -60,17 +60,20 @@ describe("POST /staff/room-types", () => {
     expect(body.code).toBe("not_bookable");
   });
 
-  it.each([{ maxGuests: 0 }, { sizeM2: 40_000 }, { nightlyRate: "-1" }, { name: { en: "Loft" } }])(
-    "answers 400 to %o",
-    async overrides => {
-      const { client, fields } = await setUpRoomType();
+  it.each([
+    { maxGuests: 0 },
+    { sizeM2: 40_000 },
+    { nightlyRate: "-1" },
+    { nightlyRate: "0.00" },
+    { name: { en: "Loft" } },
+  ])("answers 400 to %o", async overrides => {
+    const { client, fields } = await setUpRoomType();
 
-      await client
-        .post("/staff/room-types")
-        .send({ ...fields, ...overrides })
-        .expect(400);
-    },
-  );
+    await client
+      .post("/staff/room-types")
+      .send({ ...fields, ...overrides })
+      .expect(400);
+  });
 });
 
 describe("PUT /staff/room-types/:id", () => {

@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 import {
   bookAsNewVisitor,
+  buildSessionRequest,
   buildStayRequest,
   createOpenRoomType,
+  createSessionOfEvent,
   type TestClient,
 } from "./booking-requests.js";
 import { createStaff } from "./principals.js";
@@ -28,4 +30,24 @@ export function postPhoneBooking(client: TestClient, body: object, key: string =
     .post("/staff/bookings")
     .set("Idempotency-Key", key)
     .send({ guestName: "Cem Aydın", ...body });
+}
+
+/** A confirmed phone booking with a number, a note and a child's age, made by an administrator. */
+export async function createPhoneBooking(server: TestServer) {
+  const session = await createSessionOfEvent(server, { ageMin: 4, ageMax: 12 });
+  const { client: administrator } = await createStaff(server, "administrator");
+  const { body: booking } = await postPhoneBooking(administrator, {
+    guestPhone: "0532 123 45 67",
+    booking: buildSessionRequest(session, { children: 1, childAges: [8], note: "Nut allergy" }),
+  }).expect(201);
+  return { administrator, booking, staffPath: `/staff/bookings/${booking.id}` };
+}
+
+export async function createCancelledPhoneBooking(server: TestServer) {
+  const created = await createPhoneBooking(server);
+  await created.administrator
+    .post(`${created.staffPath}/cancel`)
+    .send({ version: 1, reason: "Cem Bey is ill" })
+    .expect(200);
+  return created;
 }

@@ -30,6 +30,7 @@ export const audit = {
     undoCheckIn: "Check-in undone",
     reply: "Replied",
     export: "Exported",
+    eraseGuest: "Guest erased",
   },
   entityTypes: {
     amenity: "Amenity",

@@ -2,7 +2,7 @@ export const bookings = {
   description: "All times are Istanbul time.",
   showMore: "Show more bookings",
   noMatches: "Check the name or the whole code, or try other dates.",
-  deletedGuest: "Deleted account",
+  anonymousGuest: "Anonymous guest",
   hasNote: "Has a note",
   checkedIn: "Checked in",
   changeRequested: "Change requested",
@@ -158,6 +158,15 @@ export const bookings = {
     submit: "Mark no-show",
     success: "Marked as a no-show",
   },
+  eraseGuest: {
+    action: "Erase guest’s details",
+    title: "Erase this guest’s details?",
+    description:
+      "Their name, number, note and children’s ages are removed from this booking. Its code, dates, party size and price stay. This can’t be undone.",
+    otherBookings: "Search by their name afterwards, in case they have other bookings.",
+    submit: "Erase details",
+    success: "Guest’s details erased",
+  },
   modify: {
     action: "Modify",
     title: "Modify booking",
@@ -207,6 +216,7 @@ export const bookings = {
       modified: "Modified",
       noteEdited: "Note edited",
       guestEdited: "Guest’s details corrected",
+      guestErased: "Guest’s details erased",
       cancelled: "Cancelled",
       sessionCancelled: "Cancelled with its session",
       completed: "Completed",

@@ -10,6 +10,12 @@ export const rooms = {
     description: "It has no allotment in the coming year, so visitors can’t book it.",
     action: "Set allotment",
   },
+  expiring: {
+    title: "{{name}} has no allotment after {{date}}",
+    description:
+      "Later nights are closed until you extend it. To keep them closed, extend it with 0.",
+    action: "Extend allotment",
+  },
   grid: {
     label: "Availability and rates by night",
     firstDate: "First night shown",

@@ -3,6 +3,11 @@ export const today = {
   viewAll: "View all",
   showMore: "Show {{count}} more",
   showFewer: "Show fewer",
+  allotments: {
+    title: "{{name}} needs more nights on sale",
+    description: "Visitors can book a year ahead. Extend the allotment of {{roomTypeNames, list}}.",
+    action: "Go to Rooms",
+  },
   figures: {
     checkedIn: "Checked in",
     total: "of {{total, number}}",

@@ -4,7 +4,7 @@ export const bookings: typeof en = {
   description: "Tüm saatler İstanbul saatidir.",
   showMore: "Daha fazla rezervasyon göster",
   noMatches: "Adı veya kodun tamamını kontrol edin ya da başka tarihler deneyin.",
-  deletedGuest: "Silinmiş hesap",
+  anonymousGuest: "Anonim misafir",
   hasNote: "Notu var",
   checkedIn: "Giriş yaptı",
   changeRequested: "Değişiklik talebi",
@@ -159,6 +159,15 @@ export const bookings: typeof en = {
     submit: "Gelmedi işaretle",
     success: "Gelmedi olarak işaretlendi",
   },
+  eraseGuest: {
+    action: "Misafir bilgilerini sil",
+    title: "Misafirin bilgileri silinsin mi?",
+    description:
+      "Ad, telefon, not ve çocukların yaşları bu rezervasyondan silinir. Kod, tarihler, kişi sayısı ve ücret kalır. Bu işlem geri alınamaz.",
+    otherBookings: "Başka rezervasyonları da olabilir; ardından adıyla arama yapın.",
+    submit: "Bilgileri sil",
+    success: "Misafir bilgileri silindi",
+  },
   modify: {
     action: "Değiştir",
     title: "Rezervasyonu değiştir",
@@ -210,6 +219,7 @@ export const bookings: typeof en = {
       modified: "Değiştirildi",
       noteEdited: "Not düzenlendi",
       guestEdited: "Misafir bilgileri düzeltildi",
+      guestErased: "Misafir bilgileri silindi",
       cancelled: "İptal edildi",
       sessionCancelled: "Seansla birlikte iptal edildi",
       completed: "Tamamlandı",

@@ -13,6 +13,11 @@ export const rooms: typeof en = {
     description: "Önümüzdeki bir yıl için kontenjanı olmadığından ziyaretçiler ayırtamıyor.",
     action: "Kontenjan gir",
   },
+  expiring: {
+    title: "{{name}} için kontenjan {{date}} tarihinde bitiyor",
+    description: "Uzatmazsanız sonraki geceler kapalı kalır. Kapalı kalacaklarsa 0 girerek uzatın.",
+    action: "Kontenjanı uzat",
+  },
   grid: {
     label: "Gecelere göre müsaitlik ve fiyatlar",
     firstDate: "Gösterilen ilk gece",

@@ -5,6 +5,12 @@ export const today: typeof en = {
   viewAll: "Tümü",
   showMore: "{{count}} kayıt daha göster",
   showFewer: "Daha az göster",
+  allotments: {
+    title: "{{name}} için yeni geceler satışa açılmalı",
+    description:
+      "Ziyaretçiler bir yıl sonrasına kadar oda ayırtabilir. {{roomTypeNames, list}} için kontenjanı uzatın.",
+    action: "Odalar’a git",
+  },
   figures: {
     checkedIn: "Giriş yapanlar",
     total: "/ {{total, number}}",

@@ -22,6 +22,7 @@ const ACTION_COLORS: Record<AuditAction, MantineColor> = {
   undoCheckIn: "yellow",
   reply: "blue",
   export: "violet",
+  eraseGuest: "red",
 };
 
 export function AuditTable({ entries }: { entries: AuditEntry[] }): ReactElement {

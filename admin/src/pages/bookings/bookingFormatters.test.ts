@@ -43,6 +43,6 @@ it("adds the year to a date outside the current year", () => {
   expect(setUpFormatters().formatDay("2028-01-02")).toBe("2 Jan 2028");
 });
 
-it("labels the booking of a deleted account", () => {
-  expect(setUpFormatters().formatGuestName({ guestName: null })).toBe("Deleted account");
+it("labels an anonymised booking", () => {
+  expect(setUpFormatters().formatGuestName({ guestName: null })).toBe("Anonymous guest");
 });

@@ -63,7 +63,7 @@ export function createBookingFormatters(
   }
 
   return {
-    formatGuestName: ({ guestName }) => guestName ?? t("bookings.deletedGuest"),
+    formatGuestName: ({ guestName }) => guestName ?? t("bookings.anonymousGuest"),
     formatParty,
     formatDay,
     formatDateRange,

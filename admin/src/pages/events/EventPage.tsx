@@ -9,6 +9,7 @@ import { ContentActions } from "@/components/content/ContentActions";
 import { EditorPage } from "@/components/content/EditorPage";
 import { NextStepNotice } from "@/components/content/NextStepNotice";
 import { Notice } from "@/components/Notice";
+import { getSessionsPath } from "@/core/paths";
 import { getEventStatus } from "@/domain/eventStatus";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useLocale } from "@/hooks/useLocale";
@@ -78,8 +79,4 @@ function EventNotice({ event }: { event: StaffEvent }): ReactNode {
       path={getSessionsPath(event.id)}
     />
   );
-}
-
-function getSessionsPath(eventId: string): string {
-  return `/sessions?eventId=${eventId}`;
 }

@@ -4,8 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
 import { VenueAvailabilityPage } from "@/components/availability/VenueAvailabilityPage";
+import { getRoomTypesPath } from "@/core/paths";
 import { HotelInventory } from "./inventory/HotelInventory";
-import { getRoomTypesPath } from "./roomPaths";
 
 export function RoomsPage(): ReactElement {
   const { t } = useTranslation();

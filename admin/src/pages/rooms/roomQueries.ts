@@ -6,8 +6,6 @@ import {
 } from "@meltem/api-client";
 import { keepPreviousData, type UseQueryResult, useQuery } from "@tanstack/react-query";
 import type { DateRange } from "@/domain/dates";
-import { getIstanbulDate } from "@/domain/time";
-import { getBookableRange } from "./inventory/nights";
 
 export async function loadRoomTypes(venueId: string): Promise<StaffRoomType[]> {
   return (await listStaffRoomTypes({ query: { venueId } })).data;
@@ -28,10 +26,4 @@ export function useInventoryQuery(
     queryFn: async () => (await listRoomInventory({ query })).data,
     placeholderData: keepPreviousData,
   });
-}
-
-/** The room types that have no allotment on any bookable night. */
-export function useClosedRoomTypes(venueId: string): RoomInventory[] {
-  const { data = [] } = useInventoryQuery(venueId, getBookableRange(getIstanbulDate(new Date())));
-  return data.filter(({ nights }) => nights.every(night => night.capacity === 0));
 }

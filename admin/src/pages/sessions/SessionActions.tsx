@@ -3,7 +3,7 @@ import { Ban, ClipboardList, Ellipsis, Pencil, Trash2 } from "lucide-react";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
-import { getDayBookingsPath } from "@/components/availability/bookingsPath";
+import { getDayBookingsPath } from "@/core/paths";
 import { useFormatters } from "@/hooks/useFormatters";
 import { CancelSessionDialog } from "./CancelSessionDialog";
 import { DeleteSessionDialog } from "./DeleteSessionDialog";

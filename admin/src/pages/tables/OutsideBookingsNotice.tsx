@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
 import { ActionNotice } from "@/components/availability/ActionNotice";
-import { getDayBookingsPath } from "@/components/availability/bookingsPath";
+import { getDayBookingsPath } from "@/core/paths";
 import { useFormatters } from "@/hooks/useFormatters";
 import type { ScheduleProps } from "./tableQueries";
 

@@ -16,6 +16,7 @@ import { getIstanbulDate, getIstanbulTime } from "@/domain/time";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useVenueFilter } from "@/hooks/useVenueFilter";
 import { BookingDrawer } from "@/pages/bookings/detail/BookingDrawer";
+import { AllotmentNotices } from "./AllotmentNotices";
 import { ArrivalsCard } from "./ArrivalsCard";
 import { EnquiriesCard } from "./EnquiriesCard";
 import { Figures } from "./Figures";
@@ -56,6 +57,7 @@ export function TodayPage(): ReactElement {
       <QueryView query={query} skeleton={<TodaySkeleton />}>
         {({ dashboard, newEnquiries }) => (
           <>
+            <AllotmentNotices venues={filteredVenues} />
             <Figures dashboard={dashboard} hasHotel={hasHotel} hasResidence={hasResidence} />
             <div className={classes.columns}>
               {hasHotel && <RequestsCard dashboard={dashboard} />}

@@ -1,12 +1,13 @@
 import { Inject, Injectable } from "@nestjs/common";
-import { and, eq, lt, lte, type SQL } from "drizzle-orm";
+import { and, eq, isNotNull, lt, lte, not, type SQL } from "drizzle-orm";
 import { toIstanbulDate } from "../../common/istanbul-time.js";
 import type { Database } from "../../database/database.js";
 import { DATABASE } from "../../database/database.module.js";
 import { bookingChangeRequests, bookings } from "../../database/schema/bookings.js";
+import { IS_ACTIVE } from "../booking-conditions.js";
 import type { BookingState } from "../booking-context.js";
 
-/** Bounds one run. The next run, a minute later, takes the rest. */
+/** Bounds one list. The next call takes the rest. */
 const MAX_BATCH_SIZE = 2000;
 
 export interface BookingVersion {
@@ -32,6 +33,12 @@ export class BookingLifecycleRepository {
         lte(bookings.serviceDate, toIstanbulDate(now)),
         lte(bookings.endAt, now),
       ),
+    );
+  }
+
+  listPhoneBookingsEndedBy(instant: Date): Promise<BookingVersion[]> {
+    return this.listVersions(
+      and(isNotNull(bookings.guestName), lte(bookings.endAt, instant), not(IS_ACTIVE)),
     );
   }
 

@@ -18,6 +18,7 @@ const TRANSITIONS: Record<ChangeAction, Transition> = {
   modified: { from: ACTIVE_STATUSES },
   noteEdited: { from: ACTIVE_STATUSES },
   guestEdited: { from: ACTIVE_STATUSES },
+  guestErased: { from: ["declined", "cancelled", "completed", "no_show"] },
   cancelled: { from: ACTIVE_STATUSES, to: "cancelled" },
   sessionCancelled: { from: ACTIVE_STATUSES, to: "cancelled" },
   completed: { from: ["confirmed"], to: "completed" },

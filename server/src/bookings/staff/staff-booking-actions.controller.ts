@@ -1,4 +1,4 @@
-import { Body, Controller, HttpStatus, Param, Patch, Post } from "@nestjs/common";
+import { Body, Controller, Delete, HttpStatus, Param, Patch, Post } from "@nestjs/common";
 import { CurrentStaff, StaffOnly } from "../../access/access.decorators.js";
 import type { Staff } from "../../access/principals.js";
 import { idSchema } from "../../common/field.schemas.js";
@@ -6,6 +6,7 @@ import { ApiIdempotencyKey, IdempotencyKey } from "../../common/idempotency-key.
 import { RequestLocale } from "../../common/locale.js";
 import { Responds } from "../../common/responds.decorator.js";
 import type { Locale } from "../../database/schema/columns.js";
+import { GuestErasureService } from "../changes/guest-erasure.service.js";
 import { BookingCreationService } from "../creation/booking-creation.service.js";
 import {
   type CreatePhoneBookingRequest,
@@ -32,6 +33,7 @@ export class StaffBookingActionsController {
   constructor(
     private readonly creationService: BookingCreationService,
     private readonly actionsService: StaffBookingActionsService,
+    private readonly erasureService: GuestErasureService,
     private readonly bookingsService: StaffBookingsService,
   ) {}
 
@@ -129,6 +131,18 @@ export class StaffBookingActionsController {
     @RequestLocale() locale: Locale,
   ): Promise<StaffBookingDetail> {
     await this.actionsService.declineChangeRequest(staff, id, body);
+    return this.bookingsService.getBooking(staff, id, locale);
+  }
+
+  @Delete(":id/guest")
+  @StaffOnly("administrator")
+  @Responds(staffBookingDetailSchema)
+  async eraseBookingGuest(
+    @CurrentStaff() staff: Staff,
+    @Param("id", { schema: idSchema }) id: string,
+    @RequestLocale() locale: Locale,
+  ): Promise<StaffBookingDetail> {
+    await this.erasureService.eraseGuest({ type: "staff", staff }, id);
     return this.bookingsService.getBooking(staff, id, locale);
   }
 }

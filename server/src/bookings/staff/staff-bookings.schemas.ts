@@ -48,7 +48,10 @@ export const updateStaffBookingRequestSchema = bookingEditsSchema
 
 export const staffBookingSchema = bookingSchema
   .extend({
-    guestName: z.string().nullable().describe("null once the visitor's account is deleted"),
+    guestName: z
+      .string()
+      .nullable()
+      .describe("null once the account is deleted or the phone guest is erased"),
     guestPhone: z.string().nullable(),
     guestEmail: z.string().nullable(),
     source: z.enum(["app", "phone"]).meta({ id: "BookingSource" }),

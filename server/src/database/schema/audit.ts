@@ -17,6 +17,7 @@ export const AUDIT_ACTIONS = [
   "undoCheckIn",
   "reply",
   "export",
+  "eraseGuest",
 ] as const;
 
 export const AUDIT_ENTITY_TYPES = [

@@ -49,6 +49,7 @@ export const BOOKING_ACTIONS = [
   "modified",
   "noteEdited",
   "guestEdited",
+  "guestErased",
   "cancelled",
   "sessionCancelled",
   "completed",
@@ -78,9 +79,10 @@ export const bookings = pgTable(
     statusReason: text(),
     /** Null for a phone booking, and after the account is deleted. */
     userId: uuid().references(() => users.id, { onDelete: "set null" }),
-    /** Set for a phone booking only, as is `guestPhone`. */
+    /** Set for a phone booking only, as is `guestPhone`, until `guestErasedAt`. */
     guestName: text(),
     guestPhone: text(),
+    guestErasedAt: timestamp({ withTimezone: true }),
     venueId: uuid()
       .notNull()
       .references(() => venues.id),
@@ -132,6 +134,9 @@ export const bookings = pgTable(
       .where(sql`${table.eventSessionId} is not null`),
     index("bookings_guest_name_search_index")
       .using("gin", createNameSearchVector(table.guestName))
+      .where(sql`${table.guestName} is not null`),
+    index("bookings_guest_retention_index")
+      .on(table.endAt)
       .where(sql`${table.guestName} is not null`),
     check(
       "bookings_reference_check",

@@ -19,6 +19,7 @@ export function selectBookingTemplate({ entry, booking }: BookingChange): Bookin
         : BOOKING_TEMPLATES.sessionCancelled;
     case "noteEdited":
     case "guestEdited":
+    case "guestErased":
     case "checkedIn":
     case "checkInUndone":
     case "completed":

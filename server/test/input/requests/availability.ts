@@ -51,6 +51,10 @@ export const AVAILABILITY_REQUESTS: RequestFactories = {
   listRoomInventory: async server => ({
     query: { ...DATE_RANGE, venueId: (await createOpenRoomType(server)).venueId },
   }),
+  listExpiringAllotments: async server => {
+    await createOpenRoomType(server);
+    return {};
+  },
   updateRoomInventory: async server => {
     const { id: roomTypeId, inventoryVersion: version } = await createRoomType(server);
     return {

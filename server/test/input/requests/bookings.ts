@@ -11,7 +11,10 @@ import {
 import { ENQUIRY_FIELDS } from "../../support/enquiries.js";
 import { createTableSlot, createVenue } from "../../support/factories.js";
 import { buildPlanDay, buildPlanItem } from "../../support/plan-requests.js";
-import { bookConfirmedStay } from "../../support/staff-booking-requests.js";
+import {
+  bookConfirmedStay,
+  createCancelledPhoneBooking,
+} from "../../support/staff-booking-requests.js";
 import type { TestServer } from "../../support/test-server.js";
 import { createBearerHeaders, type RequestFactories } from "../support/api-request.js";
 import { SLOT_QUERY, STAY_QUERY } from "./availability.js";
@@ -114,6 +117,9 @@ export const BOOKING_REQUESTS: RequestFactories = {
     toStaffRequest(await requestStayChange(server), { version: 3 }),
   declineChangeRequest: async server =>
     toStaffRequest(await requestStayChange(server), { version: 3, reason: REASON }),
+  eraseBookingGuest: async server => ({
+    path: { id: (await createCancelledPhoneBooking(server)).booking.id },
+  }),
   checkInBooking: async server => {
     const { code, venueId } = (await bookTableToday(server)).booking;
     return { body: { code, venueId } };

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { buildBooking } from "../testFactories";
-import { listAvailableActions } from "./bookingActions";
+import { canEraseGuest, listAvailableActions } from "./bookingActions";
 
 const PREVIOUS_DAY = new Date("2027-06-11T12:00+03:00");
 const BEFORE_START = new Date("2027-06-12T19:29+03:00");
@@ -59,4 +59,21 @@ it("offers only no-show for yesterday's completed booking", () => {
 
 it.each(["cancelled", "declined", "no_show"] as const)("offers nothing in status %s", status => {
   expect(listAvailableActions(buildBooking({ status }), AT_START)).toEqual([]);
+});
+
+it("lets an administrator erase the guest of a completed phone booking", () => {
+  const booking = buildBooking({ source: "phone", status: "completed" });
+
+  expect(canEraseGuest(booking, "administrator")).toBe(true);
+});
+
+it.each([
+  ["to a manager", {}, "manager"],
+  ["while the guest is expected", { status: "confirmed" }, "administrator"],
+  ["for a booking made in the app", { source: "app" }, "administrator"],
+  ["twice", { guestName: null }, "administrator"],
+] as const)("does not offer erasure %s", (_variant, overrides, role) => {
+  const booking = buildBooking({ source: "phone", status: "completed", ...overrides });
+
+  expect(canEraseGuest(booking, role)).toBe(false);
 });

@@ -1,4 +1,4 @@
-import type { StaffBooking } from "@meltem/api-client";
+import type { StaffBooking, StaffRole } from "@meltem/api-client";
 import { getIstanbulDate } from "@/domain/time";
 
 export type StaffAction = "checkIn" | "undoCheckIn" | "modify" | "markNoShow" | "cancel";
@@ -17,6 +17,16 @@ export function listAvailableActions(booking: StaffBooking, now: Date): StaffAct
   if (isAccepted && !checkedInAt && isDue) actions.push("checkIn");
   if (isAccepted && !checkedInAt && hasStarted) actions.push("markNoShow");
   if (isAccepted && checkedInAt) actions.push("undoCheckIn");
-  if (status === "pending" || status === "confirmed") actions.push("modify", "cancel");
+  if (isActive(booking)) actions.push("modify", "cancel");
   return actions;
+}
+
+/** A visitor with an account erases their own details by deleting it. */
+export function canEraseGuest(booking: StaffBooking, role: StaffRole): boolean {
+  const hasPhoneGuest = booking.source === "phone" && booking.guestName !== null;
+  return role === "administrator" && hasPhoneGuest && !isActive(booking);
+}
+
+function isActive({ status }: StaffBooking): boolean {
+  return status === "pending" || status === "confirmed";
 }

@@ -2,9 +2,10 @@ import { Button, Group } from "@mantine/core";
 import type { StaffBooking } from "@meltem/api-client";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { CheckInButton } from "@/pages/checkIn/CheckInButton";
 import { UndoCheckInButton } from "@/pages/checkIn/UndoCheckInButton";
-import { listAvailableActions } from "../actions/bookingActions";
+import { canEraseGuest, listAvailableActions } from "../actions/bookingActions";
 import type { DialogAction } from "./ActionDialog";
 import classes from "./BookingDrawer.module.css";
 
@@ -19,9 +20,15 @@ export function BookingActionBar({
 }: BookingActionBarProps): ReactElement | null {
   const { t } = useTranslation();
   const actions = listAvailableActions(booking, new Date());
-  if (actions.length === 0) return null;
+  const isErasable = canEraseGuest(booking, useCurrentMember().role);
+  if (actions.length === 0 && !isErasable) return null;
   return (
     <Group gap="xs" className={classes.actionBar}>
+      {isErasable && (
+        <Button variant="light" color="red" onClick={() => onOpenDialog("eraseGuest")}>
+          {t("bookings.eraseGuest.action")}
+        </Button>
+      )}
       {actions.includes("cancel") && (
         <Button variant="light" color="red" onClick={() => onOpenDialog("cancel")}>
           {t("bookings.cancel.submit")}

@@ -3,7 +3,6 @@ import type { RoomInventory } from "@meltem/api-client";
 import { CalendarRange } from "lucide-react";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionNotice } from "@/components/availability/ActionNotice";
 import { DateStepper } from "@/components/availability/DateStepper";
 import { GridSkeleton } from "@/components/availability/GridSkeleton";
 import { QueryView } from "@/components/QueryView";
@@ -12,23 +11,22 @@ import { addDays } from "@/domain/time";
 import { useDateSelection } from "@/hooks/useDateSelection";
 import { useLocale } from "@/hooks/useLocale";
 import { useUrlParameters } from "@/hooks/useUrlParameters";
-import { useClosedRoomTypes, useInventoryQuery } from "../roomQueries";
+import { useInventoryQuery } from "../roomQueries";
 import { NoRoomTypesState } from "../types/NoRoomTypesState";
+import { AllotmentNotice } from "./AllotmentNotice";
 import { InventoryDialog } from "./InventoryDialog";
 import { InventoryGrid } from "./InventoryGrid";
-import { getBookableRange } from "./nights";
 
 const DEFAULT_DAY_COUNT = 14;
 const DAY_COUNTS = [7, DEFAULT_DAY_COUNT, 30];
 
 export function HotelInventory({ venueId }: { venueId: string }): ReactElement {
   const { t } = useTranslation();
-  const locale = useLocale();
+  const _locale = useLocale();
   const [parameters, updateParameters] = useUrlParameters();
   const { date, today, editableDate } = useDateSelection();
   const dayCount = DAY_COUNTS.find(count => count === Number(parameters.days)) ?? DEFAULT_DAY_COUNT;
   const query = useInventoryQuery(venueId, createRange(date));
-  const closedRoomTypes = useClosedRoomTypes(venueId);
   const [selection, setSelection] = useState<{ row: RoomInventory; range: DateRange } | null>(null);
   const firstRow = query.data?.[0];
 
@@ -40,19 +38,12 @@ export function HotelInventory({ venueId }: { venueId: string }): ReactElement {
 
   return (
     <>
-      {closedRoomTypes.map(row => (
-        <ActionNotice
+      {query.data?.map(row => (
+        <AllotmentNotice
           key={row.roomTypeId}
-          title={t("rooms.notOnSale.title", { name: row.name[locale] })}
-          description={t("rooms.notOnSale.description")}
-          action={
-            <Button
-              variant="default"
-              onClick={() => setSelection({ row, range: getBookableRange(today) })}
-            >
-              {t("rooms.notOnSale.action")}
-            </Button>
-          }
+          roomTypeId={row.roomTypeId}
+          today={today}
+          onEdit={range => setSelection({ row, range })}
         />
       ))}
       <Card padding="md">

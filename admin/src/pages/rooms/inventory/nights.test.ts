@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { formatValueRange, getNightStatus, toOrderedRange } from "./nights";
+import { formatValueRange, getNightStatus, getProposedRange, toOrderedRange } from "./nights";
 
 it.each([
   [0, 0, "closed"],
@@ -24,4 +24,15 @@ it("formats differing values as their minimum and maximum", () => {
 
 it("formats equal values once", () => {
   expect(formatValueRange([4, 4], String)).toBe("4");
+});
+
+it("proposes 18 months from today for a first allotment", () => {
+  expect(getProposedRange(null, "2027-06-01")).toEqual({
+    startDate: "2027-06-01",
+    endDate: "2028-11-29",
+  });
+});
+
+it("proposes an extension from the night after the last", () => {
+  expect(getProposedRange("2028-06-20", "2027-06-01").startDate).toBe("2028-06-21");
 });

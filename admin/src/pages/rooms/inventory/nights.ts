@@ -2,8 +2,8 @@ import type { DateRange } from "@/domain/dates";
 import type { Occupancy } from "@/domain/occupancy";
 import { addDays } from "@/domain/time";
 
-/** How far ahead a visitor may check in. */
-const BOOKABLE_DAYS_AHEAD = 365;
+/** 18 months. Visitors can book a year ahead, so the next extension is due in about five. */
+const PROPOSED_ALLOTMENT_DAYS = 548;
 
 export const NIGHT_STATUSES = ["available", "lastRoom", "soldOut", "closed"] as const;
 
@@ -16,8 +16,12 @@ export function getNightStatus({
   return bookedCount > 0 && capacity - bookedCount === 1 ? "lastRoom" : "available";
 }
 
-export function getBookableRange(today: string): DateRange {
-  return { startDate: today, endDate: addDays(today, BOOKABLE_DAYS_AHEAD) };
+/** `lastDate` is the last night that has an allotment already, if any. */
+export function getProposedRange(lastDate: string | null, today: string): DateRange {
+  return {
+    startDate: lastDate ? addDays(lastDate, 1) : today,
+    endDate: addDays(today, PROPOSED_ALLOTMENT_DAYS - 1),
+  };
 }
 
 export function toOrderedRange(firstDate: string, secondDate: string): DateRange {

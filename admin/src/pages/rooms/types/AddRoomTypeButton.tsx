@@ -3,7 +3,7 @@ import { Plus } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
-import { getRoomTypesPath } from "../roomPaths";
+import { getRoomTypesPath } from "@/core/paths";
 
 export function AddRoomTypeButton({ venueId }: { venueId: string }): ReactElement {
   const { t } = useTranslation();

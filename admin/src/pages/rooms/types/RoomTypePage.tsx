@@ -4,6 +4,7 @@ import {
   restoreRoomType,
   type StaffRoomType,
 } from "@meltem/api-client";
+import { useQuery } from "@tanstack/react-query";
 import { CalendarRange } from "lucide-react";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,9 +12,10 @@ import { ContentActions } from "@/components/content/ContentActions";
 import { EditorPage } from "@/components/content/EditorPage";
 import { NextStepNotice } from "@/components/content/NextStepNotice";
 import { Notice } from "@/components/Notice";
+import { getRoomsPath, getRoomTypesPath } from "@/core/paths";
 import { useLocale } from "@/hooks/useLocale";
-import { getInventoryPath, getRoomTypesPath } from "../roomPaths";
-import { useClosedRoomTypes, useRoomTypesQuery } from "../roomQueries";
+import { expiringAllotmentsQuery } from "@/queries/allotmentQueries";
+import { useRoomTypesQuery } from "../roomQueries";
 import { useHotel } from "./HotelGate";
 import { RoomTypeForm } from "./RoomTypeForm";
 
@@ -53,16 +55,19 @@ export function RoomTypePage(): ReactElement {
 
 function RoomTypeNotice({ roomType }: { roomType: StaffRoomType }): ReactNode {
   const { t } = useTranslation();
-  const closedRoomTypes = useClosedRoomTypes(roomType.venueId);
+  const { data: allotments = [] } = useQuery(expiringAllotmentsQuery);
+  const isMissingAllotment = allotments.some(
+    ({ roomTypeId, lastDate }) => roomTypeId === roomType.id && lastDate === null,
+  );
   if (roomType.archivedAt) return <Notice tone="warning">{t("content.archive.notice")}</Notice>;
-  if (!closedRoomTypes.some(({ roomTypeId }) => roomTypeId === roomType.id)) return null;
+  if (!isMissingAllotment) return null;
   return (
     <NextStepNotice
       icon={CalendarRange}
       title={t("rooms.types.nextStep")}
       description={t("rooms.notOnSale.description")}
       actionLabel={t("rooms.types.openGrid")}
-      path={getInventoryPath(roomType.venueId)}
+      path={getRoomsPath(roomType.venueId)}
     />
   );
 }

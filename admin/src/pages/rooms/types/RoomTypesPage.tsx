@@ -7,9 +7,9 @@ import { CardGrid, CardLink } from "@/components/content/links";
 import { VENUE_TYPE_STYLES } from "@/components/content/venueTypeStyles";
 import { PageHeader } from "@/components/PageHeader";
 import { QueryView } from "@/components/QueryView";
+import { getRoomsPath } from "@/core/paths";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useLocale } from "@/hooks/useLocale";
-import { getInventoryPath } from "../roomPaths";
 import { useRoomTypesQuery } from "../roomQueries";
 import { AddRoomTypeButton } from "./AddRoomTypeButton";
 import { useHotel } from "./HotelGate";
@@ -24,7 +24,7 @@ export function RoomTypesPage(): ReactElement {
       <PageHeader
         title={t("rooms.types.title")}
         description={hotel.name}
-        backPath={getInventoryPath(hotel.id)}
+        backPath={getRoomsPath(hotel.id)}
         actions={<AddRoomTypeButton venueId={hotel.id} />}
       />
       <QueryView query={query}>

@@ -1,0 +1,2 @@
+ALTER TABLE "bookings" ADD COLUMN "guest_erased_at" timestamp with time zone;--> statement-breakpoint
+CREATE INDEX "bookings_guest_retention_index" ON "bookings" USING btree ("end_at") WHERE "bookings"."guest_name" is not null;
