@@ -1,9 +1,9 @@
-import { Select, type SelectProps } from "@mantine/core";
+import type { SelectProps } from "@mantine/core";
 import type { AccessibleVenue } from "@meltem/api-client";
 import { Store } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { filterOptions } from "./filterOptions";
+import { SearchableSelect } from "./SearchableSelect";
 
 interface VenueSelectProps extends Omit<SelectProps, "data"> {
   venues: AccessibleVenue[];
@@ -13,14 +13,11 @@ interface VenueSelectProps extends Omit<SelectProps, "data"> {
 export function VenueSelect({ venues, ...selectProps }: VenueSelectProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Select
+    <SearchableSelect
       aria-label={selectProps.label ? undefined : t("common.venue")}
       placeholder={selectProps.clearable ? t("common.allVenues") : t("common.chooseVenue")}
       leftSection={<Store size={18} />}
       data={venues.map(({ id, name }) => ({ value: id, label: name }))}
-      searchable
-      filter={filterOptions}
-      onFocusCapture={event => event.currentTarget.select()}
       {...selectProps}
     />
   );

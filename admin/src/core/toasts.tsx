@@ -2,7 +2,7 @@ import { notifications } from "@mantine/notifications";
 import { Check, CircleAlert, TriangleAlert } from "lucide-react";
 import { describeError } from "./problems";
 
-const ERROR_DURATION_MS = 10_000;
+const LONG_DURATION_MS = 10_000;
 
 export function showSuccessToast(message: string): void {
   notifications.show({ message, color: "green", icon: <Check size={18} />, role: "status" });
@@ -13,7 +13,7 @@ export function showWarningToast(message: string): void {
     message,
     color: "yellow",
     icon: <TriangleAlert size={18} />,
-    autoClose: ERROR_DURATION_MS,
+    autoClose: LONG_DURATION_MS,
   });
 }
 
@@ -22,6 +22,6 @@ export function showErrorToast(error: unknown): void {
     message: describeError(error),
     color: "red",
     icon: <CircleAlert size={18} />,
-    autoClose: ERROR_DURATION_MS,
+    autoClose: LONG_DURATION_MS,
   });
 }

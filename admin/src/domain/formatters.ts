@@ -1,5 +1,5 @@
 import "dayjs/locale/tr";
-import type { Locale } from "@meltem/api-client";
+import type { Locale, StaffEventSession } from "@meltem/api-client";
 import dayjs from "dayjs";
 import relativeTime from "dayjs/plugin/relativeTime";
 import { getIstanbulDate, getIstanbulTime } from "./time";
@@ -57,4 +57,9 @@ export function createFormatters(locale: Locale): Formatters {
     formatNumber: value => numberFormat.format(value),
     formatPrice: amount => priceFormat.format(Number(amount)),
   };
+}
+
+/** "19:30–21:00" */
+export function formatSessionTimes({ startTime, endsAt }: StaffEventSession): string {
+  return `${startTime}–${getIstanbulTime(endsAt)}`;
 }

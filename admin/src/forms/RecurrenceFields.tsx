@@ -1,8 +1,8 @@
 import { SimpleGrid } from "@mantine/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { DateField } from "@/components/DateField";
 import { addDays, getIstanbulDate } from "@/domain/time";
-import { DateField } from "./DateField";
 import type { FormFields } from "./FormFields";
 import { WeekdaysField } from "./WeekdaysField";
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { FormFields } from "./FormFields";
 import { AddItemButton, ListItemActions } from "./ListField";
 import { LocalizedTextInput } from "./LocalizedTextInput";
-import { EMPTY_TEXT, type LocalizedText } from "./values";
+import { EMPTY_TEXT, type LocalizedText } from "./localizedText";
 
 interface TextListFieldProps {
   form: FormFields;

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { describeError, getProblem } from "@/core/problems";
 import { showSuccessToast } from "@/core/toasts";
-import { useUnsavedChangesGuard } from "./unsavedChanges";
+import { useUnsavedChangesGuard } from "@/hooks/unsavedChanges";
 import { type StaleVersionReview, useStaleVersion } from "./useStaleVersion";
 import { type FieldErrors, getServerFieldErrors, validateRequest } from "./validation";
 

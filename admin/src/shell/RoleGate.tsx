@@ -1,9 +1,9 @@
 import type { StaffRole } from "@meltem/api-client";
 import type { ReactElement } from "react";
 import { Outlet } from "react-router";
+import { UnavailablePage } from "@/components/UnavailablePage";
 import { hasMinimumRole } from "@/domain/roles";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
-import { UnavailablePage } from "./UnavailablePage";
 
 /** Explains a refusal in advance. The server is what enforces it. */
 export function RoleGate({ minimumRole }: { minimumRole: StaffRole }): ReactElement {

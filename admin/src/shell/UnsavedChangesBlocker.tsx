@@ -2,7 +2,7 @@ import { useWindowEvent } from "@mantine/hooks";
 import type { ReactElement } from "react";
 import { useBlocker } from "react-router";
 import { DiscardChangesDialog } from "@/forms/DiscardChangesDialog";
-import { DISCARD_CHANGES_STATE, hasUnsavedChanges } from "@/forms/unsavedChanges";
+import { DISCARD_CHANGES_STATE, hasUnsavedChanges } from "@/hooks/unsavedChanges";
 
 export function UnsavedChangesBlocker(): ReactElement | null {
   const blocker = useBlocker(({ historyAction, nextLocation }) => {

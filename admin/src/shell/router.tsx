@@ -1,11 +1,11 @@
 import { createBrowserRouter } from "react-router";
+import { UnavailablePage } from "@/components/UnavailablePage";
 import { CrashPage } from "./CrashPage";
 import { HomeRedirect } from "./HomeRedirect";
 import { LoadingPage } from "./LoadingPage";
 import { RoleGate } from "./RoleGate";
 import { SessionGate } from "./SessionGate";
 import { SECTION_GROUPS } from "./sections";
-import { UnavailablePage } from "./UnavailablePage";
 
 const sectionRoutes = SECTION_GROUPS.flatMap(group => group.sections).map(section => ({
   path: section.path,

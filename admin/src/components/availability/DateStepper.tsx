@@ -3,8 +3,8 @@ import { ChevronLeft, ChevronRight } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { addDays } from "@/domain/time";
-import { DateField } from "@/forms/DateField";
 import { useDateSelection } from "@/hooks/useDateSelection";
+import { DateField } from "../DateField";
 
 interface DateStepperProps {
   label: string;

@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
 import { useVenueSelection } from "@/hooks/useVenueSelection";
 import { venuesQuery } from "@/queries/venueQueries";
-import { VENUE_TYPE_STYLES } from "../content/venueTypeStyles";
+import { ActionNotice } from "../ActionNotice";
 import { EmptyState } from "../EmptyState";
 import { PageHeader } from "../PageHeader";
 import { VenueSelect } from "../VenueSelect";
-import { ActionNotice } from "./ActionNotice";
+import { VENUE_TYPE_STYLES } from "../venueTypeStyles";
 
 const SECTION_VENUE_TYPES = { rooms: "hotel", tables: "restaurant" } as const;
 

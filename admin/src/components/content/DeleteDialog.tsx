@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useNavigate } from "react-router";
 import { getProblem } from "@/core/problems";
 import { showSuccessToast } from "@/core/toasts";
-import { DISCARD_CHANGES_STATE } from "@/forms/unsavedChanges";
+import { DISCARD_CHANGES_STATE } from "@/hooks/unsavedChanges";
 import { ConfirmDialog } from "../ConfirmDialog";
 import { Dialog } from "../Dialog";
 import { ErrorNotice } from "../ErrorNotice";

@@ -1,13 +1,8 @@
 import { Select } from "@mantine/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CONTENT_STATUSES } from "@/domain/contentStatus";
 import { useUrlParameters } from "@/hooks/useUrlParameters";
-
-const STATUSES = ["published", "archived"] as const;
-
-export function getContentStatus(row: { archivedAt: string | null }): (typeof STATUSES)[number] {
-  return row.archivedAt ? "archived" : "published";
-}
 
 interface SelectFilterProps {
   parameterName: string;
@@ -37,7 +32,7 @@ export function StatusFilter(): ReactElement {
       parameterName="status"
       label={t("content.status")}
       placeholder={t("content.anyStatus")}
-      options={STATUSES.map(value => ({ value, label: t(`content.statuses.${value}`) }))}
+      options={CONTENT_STATUSES.map(value => ({ value, label: t(`content.statuses.${value}`) }))}
     />
   );
 }

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import type { Coordinates } from "@/domain/map/geometry";
 import type { ProjectedMap } from "@/domain/map/projectedMap";
 import { useLocale } from "@/hooks/useLocale";
-import { VENUE_TYPE_STYLES } from "../content/venueTypeStyles";
+import { VENUE_TYPE_STYLES } from "../venueTypeStyles";
 import classes from "./Map.module.css";
 
 const MIN_LABEL_PIXELS_PER_METER = 1.2;

@@ -4,8 +4,8 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { describeError } from "@/core/problems";
+import { useUnsavedChangesGuard } from "@/hooks/unsavedChanges";
 import { UPLOAD_TIMEOUT_MS } from "../fileInput";
-import { useUnsavedChangesGuard } from "../unsavedChanges";
 import { downscalePhoto } from "./downscalePhoto";
 import {
   classifyUploadError,

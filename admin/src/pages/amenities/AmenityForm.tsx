@@ -10,11 +10,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionCard } from "@/components/SectionCard";
 import { LocalizedTextInput } from "@/forms/LocalizedTextInput";
+import { EMPTY_TEXT } from "@/forms/localizedText";
 import type { PositionValues } from "@/forms/location/LocationPicker";
 import { LocationSection } from "@/forms/location/LocationSection";
 import { PageForm } from "@/forms/PageForm";
 import { useContentForm } from "@/forms/useContentForm";
-import { EMPTY_TEXT } from "@/forms/values";
 import { loadAmenities } from "./amenityQueries";
 
 interface AmenityValues

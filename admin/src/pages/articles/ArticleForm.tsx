@@ -7,12 +7,12 @@ import { useTranslation } from "react-i18next";
 import { SectionCard } from "@/components/SectionCard";
 import { LOCALES } from "@/core/i18n";
 import { LocalizedTextInput } from "@/forms/LocalizedTextInput";
+import { EMPTY_TEXT } from "@/forms/localizedText";
 import { LocationPicker, type PositionValues } from "@/forms/location/LocationPicker";
 import { PageForm } from "@/forms/PageForm";
 import { PhotoEditor } from "@/forms/photos/PhotoEditor";
 import { addPhotoIds } from "@/forms/photos/photoFiles";
 import { useContentForm } from "@/forms/useContentForm";
-import { EMPTY_TEXT } from "@/forms/values";
 import { loadArticles } from "./articleQueries";
 import { MarkdownSection } from "./MarkdownSection";
 

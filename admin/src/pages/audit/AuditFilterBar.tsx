@@ -7,7 +7,7 @@ import { CalendarDays } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FilterBar } from "@/components/FilterBar";
-import { filterOptions } from "@/components/filterOptions";
+import { SearchableSelect } from "@/components/SearchableSelect";
 import { VenueSelect } from "@/components/VenueSelect";
 import { getIstanbulDate } from "@/domain/time";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
@@ -40,13 +40,11 @@ export function AuditFilterBar({ filters, onChange }: AuditFilterBarProps): Reac
         value={[filters.startDate ?? null, filters.endDate ?? null]}
         onChange={([startDate, endDate]) => onChange({ startDate, endDate })}
       />
-      <Select
+      <SearchableSelect
         label={t("audit.member")}
         placeholder={t("audit.everyone")}
         data={authors.map(({ id, name }) => ({ value: id, label: name }))}
         clearable
-        searchable
-        filter={filterOptions}
         value={filters.staffId ?? null}
         onChange={staffId => onChange({ staffId })}
       />

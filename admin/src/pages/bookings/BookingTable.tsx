@@ -3,11 +3,11 @@ import type { StaffBooking } from "@meltem/api-client";
 import { MessageSquareText, Phone } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { BookingKindIcon } from "@/bookings/BookingKindIcon";
+import { BookingStatusBadge } from "@/bookings/BookingStatusBadge";
+import { OpenBookingButton } from "@/bookings/OpenBookingButton";
+import { useBookingFormatters } from "@/bookings/useBookingFormatters";
 import { type Column, DataTable } from "@/components/DataTable";
-import { BookingKindIcon } from "./BookingKindIcon";
-import { BookingStatusBadge } from "./BookingStatusBadge";
-import { OpenBookingButton } from "./OpenBookingButton";
-import { useBookingFormatters } from "./useBookingFormatters";
 
 export function BookingTable({ bookings }: { bookings: StaffBooking[] }): ReactElement {
   const { t } = useTranslation();

@@ -12,13 +12,13 @@ import {
 } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { describeOutcome } from "@/bookings/actions/describeOutcome";
+import { UndoCheckInButton } from "@/bookings/actions/UndoCheckInButton";
+import { VisitFacts } from "@/bookings/detail/VisitFacts";
+import { useBookingFormatters } from "@/bookings/useBookingFormatters";
 import { Dialog } from "@/components/Dialog";
 import { useFormatters } from "@/hooks/useFormatters";
-import { VisitFacts } from "@/pages/bookings/detail/VisitFacts";
-import { useBookingFormatters } from "@/pages/bookings/useBookingFormatters";
-import { describeOutcome } from "./describeOutcome";
 import classes from "./OutcomeDialog.module.css";
-import { UndoCheckInButton } from "./UndoCheckInButton";
 
 const OUTCOME_STYLES: Record<CheckInOutcome, { Icon: LucideIcon; color: MantineColor }> = {
   valid: { Icon: Check, color: "green" },

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { SectionCard } from "@/components/SectionCard";
 import { AddItemButton, ListField } from "@/forms/ListField";
 import { LocalizedTextInput } from "@/forms/LocalizedTextInput";
+import { EMPTY_TEXT } from "@/forms/localizedText";
 import type { ApiForm } from "@/forms/useApiForm";
-import { EMPTY_TEXT } from "@/forms/values";
 import type { DestinationValues } from "./destinationValues";
 
 const EMPTY_OPTION = { kind: "road", title: EMPTY_TEXT, text: EMPTY_TEXT } as const;

@@ -6,11 +6,11 @@ import type { ReactElement, SyntheticEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { FormDialog } from "@/forms/FormDialog";
 import { LocalizedTextInput } from "@/forms/LocalizedTextInput";
+import { EMPTY_TEXT } from "@/forms/localizedText";
 import { CoordinateFields } from "@/forms/location/CoordinateFields";
 import type { PositionValues } from "@/forms/location/LocationPicker";
 import { NumberField, type NumberValue } from "@/forms/ParsedInputs";
 import { validateRequest } from "@/forms/validation";
-import { EMPTY_TEXT } from "@/forms/values";
 
 interface OriginValues extends PositionValues, Pick<StaffOrigin, "name"> {
   roadDistanceKm: NumberValue;

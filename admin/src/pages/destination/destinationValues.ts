@@ -1,7 +1,7 @@
 import type { SaveDestinationRequest, StaffDestination } from "@meltem/api-client";
 import { formatPhoneNumber } from "@/domain/phone";
+import { EMPTY_TEXT } from "@/forms/localizedText";
 import type { PositionValues } from "@/forms/location/LocationPicker";
-import { EMPTY_TEXT } from "@/forms/values";
 
 export type DestinationValues = PositionValues & Omit<SaveDestinationRequest, "lat" | "lon">;
 

@@ -10,7 +10,7 @@ import { EditorPage } from "@/components/content/EditorPage";
 import { NextStepNotice } from "@/components/content/NextStepNotice";
 import { Notice } from "@/components/Notice";
 import { getSessionsPath } from "@/core/paths";
-import { getEventStatus } from "@/domain/eventStatus";
+import { getEventStatus } from "@/domain/contentStatus";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useLocale } from "@/hooks/useLocale";
 import { eventsQuery } from "@/queries/eventQueries";

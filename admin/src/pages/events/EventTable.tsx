@@ -3,14 +3,14 @@ import type { StaffEvent } from "@meltem/api-client";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BOOKING_KIND_STYLES } from "@/components/bookingKindStyles";
+import { ContentStatusBadge } from "@/components/content/ContentStatusBadge";
 import { EditLink, RowLink } from "@/components/content/links";
 import { type Column, DataTable } from "@/components/DataTable";
-import { getEventStatus } from "@/domain/eventStatus";
+import { getEventStatus } from "@/domain/contentStatus";
+import { sortByName } from "@/domain/sorting";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useLocale } from "@/hooks/useLocale";
-
-const STATUS_COLORS = { published: "green", archived: "gray" };
 
 export function EventTable({ events }: { events: StaffEvent[] }): ReactElement {
   const { t } = useTranslation();
@@ -49,19 +49,14 @@ export function EventTable({ events }: { events: StaffEvent[] }): ReactElement {
     },
     {
       header: t("content.status"),
-      renderCell: event => {
-        const status = getEventStatus(event, venues);
-        return <Badge color={STATUS_COLORS[status]}>{t(`content.statuses.${status}`)}</Badge>;
-      },
+      renderCell: event => <ContentStatusBadge status={getEventStatus(event, venues)} />,
     },
   ];
   return (
     <DataTable
       label={t("shell.sections.events")}
       columns={columns}
-      rows={events.toSorted((first, second) =>
-        first.title[locale].localeCompare(second.title[locale], locale),
-      )}
+      rows={sortByName(events, event => event.title, locale)}
       renderActions={({ id, title }) => <EditLink id={id} name={title[locale]} />}
     />
   );

@@ -7,10 +7,11 @@ import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
 import { StatusFilter, TypeFilter } from "@/components/content/filters";
 import { ListPage } from "@/components/content/ListPage";
-import { VenueSelect } from "@/components/VenueSelect";
-import { getEventStatus } from "@/domain/eventStatus";
+import { VenueFilter } from "@/components/VenueFilter";
+import { getEventStatus } from "@/domain/contentStatus";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useUrlParameters } from "@/hooks/useUrlParameters";
+import { useVenueFilter } from "@/hooks/useVenueFilter";
 import { eventsQuery } from "@/queries/eventQueries";
 import { EventTable } from "./EventTable";
 
@@ -18,7 +19,8 @@ export function EventsPage(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery(eventsQuery);
   const { venues } = useCurrentMember();
-  const [{ type, status, venueId }, updateParameters] = useUrlParameters();
+  const [{ type, status }] = useUrlParameters();
+  const { venueId } = useVenueFilter();
   return (
     <ListPage
       section="events"
@@ -42,12 +44,7 @@ export function EventsPage(): ReactElement {
             }))}
           />
           <StatusFilter />
-          <VenueSelect
-            clearable
-            venues={venues}
-            value={venueId ?? null}
-            onChange={value => updateParameters({ venueId: value })}
-          />
+          <VenueFilter />
         </>
       }
       matchesFilters={event =>

@@ -1,8 +1,8 @@
 import type { BoatType, StaffEvent, StaffPhoto, UpdateEventRequest } from "@meltem/api-client";
 import type { AgeRangeValues } from "@/forms/AgeRangeFields";
+import { EMPTY_TEXT } from "@/forms/localizedText";
 import type { NumberValue } from "@/forms/ParsedInputs";
 import { addPhotoIds } from "@/forms/photos/photoFiles";
-import { EMPTY_TEXT } from "@/forms/values";
 
 /** The fields whose inputs hold something other than what the request takes. */
 interface ConvertedValues extends AgeRangeValues {

@@ -3,14 +3,14 @@ import { createProgramme, type StaffProgramme, updateProgramme } from "@meltem/a
 import { zUpdateProgrammeRequest } from "@meltem/api-client/zod";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { DateField } from "@/components/DateField";
 import { SectionCard } from "@/components/SectionCard";
-import { DateField } from "@/forms/DateField";
 import { LocalizedTextInput } from "@/forms/LocalizedTextInput";
+import { EMPTY_TEXT } from "@/forms/localizedText";
 import { PageForm } from "@/forms/PageForm";
 import { PhotoEditor } from "@/forms/photos/PhotoEditor";
 import { addPhotoIds } from "@/forms/photos/photoFiles";
 import { useContentForm } from "@/forms/useContentForm";
-import { EMPTY_TEXT } from "@/forms/values";
 import { loadProgrammes } from "./programmeQueries";
 
 interface ProgrammeValues extends Omit<StaffProgramme, "id" | "startDate" | "endDate"> {

@@ -10,7 +10,8 @@ import { QueryView } from "@/components/QueryView";
 import { FormDialog } from "@/forms/FormDialog";
 import { useApiForm } from "@/forms/useApiForm";
 import { AffectedBookings } from "./AffectedBookings";
-import { type SessionDialogProps, SessionSummary } from "./SessionSummary";
+import type { SessionDialogProps } from "./SessionProps";
+import { SessionSummary } from "./SessionSummary";
 
 export function CancelSessionDialog({ event, session, onClose }: SessionDialogProps): ReactElement {
   const { t } = useTranslation();

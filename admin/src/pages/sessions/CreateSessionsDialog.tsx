@@ -3,9 +3,9 @@ import { createEventSessions, type StaffEventSession } from "@meltem/api-client"
 import { zCreateEventSessionsRequest } from "@meltem/api-client/zod";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { DateField } from "@/components/DateField";
 import { showWarningToast } from "@/core/toasts";
 import { getIstanbulDate } from "@/domain/time";
-import { DateField } from "@/forms/DateField";
 import { FormDialog } from "@/forms/FormDialog";
 import { RecurrenceFields } from "@/forms/RecurrenceFields";
 import { useApiForm } from "@/forms/useApiForm";

@@ -8,7 +8,8 @@ import { Dialog } from "@/components/Dialog";
 import { ErrorNotice } from "@/components/ErrorNotice";
 import { getProblem } from "@/core/problems";
 import { showSuccessToast } from "@/core/toasts";
-import { type SessionDialogProps, SessionSummary } from "./SessionSummary";
+import type { SessionDialogProps } from "./SessionProps";
+import { SessionSummary } from "./SessionSummary";
 
 interface DeleteSessionDialogProps extends SessionDialogProps {
   /** Offered when bookings prevent the deletion. */

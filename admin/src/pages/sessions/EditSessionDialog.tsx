@@ -3,14 +3,15 @@ import { type StaffEventSession, updateEventSession } from "@meltem/api-client";
 import { zUpdateEventSessionRequest } from "@meltem/api-client/zod";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { DateField } from "@/components/DateField";
 import { Notice } from "@/components/Notice";
-import { DateField } from "@/forms/DateField";
 import { FormDialog } from "@/forms/FormDialog";
 import { type NumberValue, TimeField } from "@/forms/ParsedInputs";
 import { useApiForm } from "@/forms/useApiForm";
 import { useDateSelection } from "@/hooks/useDateSelection";
 import { DurationCapacityFields } from "./DurationCapacityFields";
-import { type SessionDialogProps, SessionSummary } from "./SessionSummary";
+import type { SessionDialogProps } from "./SessionProps";
+import { SessionSummary } from "./SessionSummary";
 import { loadSessions } from "./sessionQueries";
 
 interface SessionValues extends Pick<StaffEventSession, "date" | "startTime" | "version"> {

@@ -1,10 +1,9 @@
-import { Select } from "@mantine/core";
 import type { StaffEvent } from "@meltem/api-client";
 import { zEventKind } from "@meltem/api-client/zod";
 import { Ticket } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { filterOptions } from "@/components/filterOptions";
+import { SearchableSelect } from "@/components/SearchableSelect";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useLocale } from "@/hooks/useLocale";
 import { useUrlParameters } from "@/hooks/useUrlParameters";
@@ -27,7 +26,7 @@ export function EventSelect({ events, event }: EventSelection): ReactElement {
   }
 
   return (
-    <Select
+    <SearchableSelect
       label={t("sessions.event")}
       flex="3 1 18rem"
       leftSection={<Ticket size={18} />}
@@ -35,12 +34,9 @@ export function EventSelect({ events, event }: EventSelection): ReactElement {
         group: t(`catalogue.eventKinds.${kind}`),
         items: events.filter(candidate => candidate.kind === kind).map(toOption),
       }))}
-      searchable
-      filter={filterOptions}
       maxDropdownHeight={360}
       value={event.id}
       onChange={eventId => updateParameters({ eventId })}
-      onFocusCapture={({ currentTarget }) => currentTarget.select()}
     />
   );
 }

@@ -8,7 +8,7 @@ import { useFormatters } from "@/hooks/useFormatters";
 import { CancelSessionDialog } from "./CancelSessionDialog";
 import { DeleteSessionDialog } from "./DeleteSessionDialog";
 import { EditSessionDialog } from "./EditSessionDialog";
-import type { SessionProps } from "./SessionSummary";
+import type { SessionProps } from "./SessionProps";
 import { isSessionActive } from "./sessionStatus";
 
 export function SessionActions({ event, session }: SessionProps): ReactElement {

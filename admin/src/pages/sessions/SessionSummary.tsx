@@ -1,23 +1,10 @@
 import { Group, Text, ThemeIcon } from "@mantine/core";
-import type { StaffEvent, StaffEventSession } from "@meltem/api-client";
 import { CalendarClock } from "lucide-react";
 import type { ReactElement } from "react";
-import { getIstanbulTime } from "@/domain/time";
+import { formatSessionTimes } from "@/domain/formatters";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useLocale } from "@/hooks/useLocale";
-
-export interface SessionProps {
-  event: StaffEvent;
-  session: StaffEventSession;
-}
-
-export interface SessionDialogProps extends SessionProps {
-  onClose: () => void;
-}
-
-export function formatSessionTimes({ startTime, endsAt }: StaffEventSession): string {
-  return `${startTime}–${getIstanbulTime(endsAt)}`;
-}
+import type { SessionProps } from "./SessionProps";
 
 export function SessionSummary({ event, session }: SessionProps): ReactElement {
   const locale = useLocale();

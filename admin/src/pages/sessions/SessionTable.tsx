@@ -4,9 +4,9 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { OccupancyMeter } from "@/components/availability/OccupancyMeter";
 import { type Column, DataTable } from "@/components/DataTable";
+import { formatSessionTimes } from "@/domain/formatters";
 import { useFormatters } from "@/hooks/useFormatters";
 import { SessionActions } from "./SessionActions";
-import { formatSessionTimes } from "./SessionSummary";
 import { getSessionStatus, type SessionStatus } from "./sessionStatus";
 
 const PAGE_SIZE = 20;

@@ -8,6 +8,7 @@ import { Link } from "react-router";
 import { EmptyState } from "@/components/EmptyState";
 import { PageHeader } from "@/components/PageHeader";
 import { QueryView } from "@/components/QueryView";
+import { sortByName } from "@/domain/sorting";
 import { useLocale } from "@/hooks/useLocale";
 import { useUrlParameters } from "@/hooks/useUrlParameters";
 import { eventsQuery } from "@/queries/eventQueries";
@@ -20,9 +21,7 @@ export function SessionsPage(): ReactElement {
   const [{ eventId }] = useUrlParameters();
 
   function renderEvents(unsortedEvents: StaffEvent[]): ReactElement {
-    const events = unsortedEvents.toSorted((first, second) =>
-      first.title[locale].localeCompare(second.title[locale], locale),
-    );
+    const events = sortByName(unsortedEvents, ({ title }) => title, locale);
     const defaultEvent = events.find(({ archivedAt }) => !archivedAt) ?? events[0];
     const event = events.find(({ id }) => id === eventId) ?? defaultEvent;
     if (event) return <EventSessions events={events} event={event} />;

@@ -2,7 +2,7 @@ import { Button } from "@mantine/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
-import { ActionNotice } from "@/components/availability/ActionNotice";
+import { ActionNotice } from "@/components/ActionNotice";
 import { getDayBookingsPath } from "@/core/paths";
 import { useFormatters } from "@/hooks/useFormatters";
 import type { ScheduleProps } from "./tableQueries";

@@ -4,7 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
-import { ActionNotice } from "@/components/availability/ActionNotice";
+import { ActionNotice } from "@/components/ActionNotice";
 import { getRoomsPath } from "@/core/paths";
 import { useLocale } from "@/hooks/useLocale";
 import { expiringAllotmentsQuery } from "@/queries/allotmentQueries";

@@ -8,6 +8,7 @@ import {
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { BookingDrawer } from "@/bookings/detail/BookingDrawer";
 import { ListSkeleton } from "@/components/ListSkeleton";
 import { PageHeader } from "@/components/PageHeader";
 import { QueryView } from "@/components/QueryView";
@@ -15,7 +16,6 @@ import { VenueFilter } from "@/components/VenueFilter";
 import { getIstanbulDate, getIstanbulTime } from "@/domain/time";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useVenueFilter } from "@/hooks/useVenueFilter";
-import { BookingDrawer } from "@/pages/bookings/detail/BookingDrawer";
 import { AllotmentNotices } from "./AllotmentNotices";
 import { ArrivalsCard } from "./ArrivalsCard";
 import { EnquiriesCard } from "./EnquiriesCard";

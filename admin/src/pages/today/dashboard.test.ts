@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { buildBooking } from "@/pages/bookings/testFactories";
+import { buildBooking } from "@/bookings/testFactories";
 import { getUrgency, listOpenRequests } from "./dashboard";
 
 it("queues a change request by its own age, not by its booking's", () => {

@@ -1,9 +1,10 @@
-import { Chip, Divider, Group, Input, SegmentedControl, Switch } from "@mantine/core";
+import { Divider, Input, SegmentedControl, Switch } from "@mantine/core";
 import type { VenueCategory, VenueType } from "@meltem/api-client";
 import { zCuisine, zVenueFeature } from "@meltem/api-client/zod";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionCard } from "@/components/SectionCard";
+import { ChipField } from "@/forms/ChipField";
 import { LocalizedTextInput } from "@/forms/LocalizedTextInput";
 import type { ApiForm } from "@/forms/useApiForm";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
@@ -118,29 +119,5 @@ export function ListingSection({ form }: { form: ApiForm<VenueValues> }): ReactE
         {...form.getInputProps("featured", { type: "checkbox" })}
       />
     </SectionCard>
-  );
-}
-
-interface ChipFieldProps {
-  label: string;
-  options: { value: string; label: string }[];
-  value?: string[];
-  error?: string;
-  onChange: (value: string[]) => void;
-}
-
-function ChipField({ label, options, value, error, onChange }: ChipFieldProps): ReactElement {
-  return (
-    <Input.Wrapper role="group" aria-label={label} label={label} labelElement="div" error={error}>
-      <Chip.Group multiple value={value} onChange={onChange}>
-        <Group gap="xs">
-          {options.map(option => (
-            <Chip key={option.value} value={option.value}>
-              {option.label}
-            </Chip>
-          ))}
-        </Group>
-      </Chip.Group>
-    </Input.Wrapper>
   );
 }

@@ -7,12 +7,12 @@ import { Link, useParams } from "react-router";
 import { ContentActions } from "@/components/content/ContentActions";
 import { EditorPage } from "@/components/content/EditorPage";
 import { NextStepNotice } from "@/components/content/NextStepNotice";
-import { VENUE_TYPE_STYLES } from "@/components/content/venueTypeStyles";
 import { Notice } from "@/components/Notice";
+import { UnavailablePage } from "@/components/UnavailablePage";
+import { VENUE_TYPE_STYLES } from "@/components/venueTypeStyles";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useLocale } from "@/hooks/useLocale";
 import { venuesQuery } from "@/queries/venueQueries";
-import { UnavailablePage } from "@/shell/UnavailablePage";
 import { findInventoryPage } from "./inventoryPage";
 import { VenueForm } from "./VenueForm";
 

@@ -3,9 +3,11 @@ import type { StaffVenue } from "@meltem/api-client";
 import { Star } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ContentStatusBadge } from "@/components/content/ContentStatusBadge";
 import { EditLink, RowLink } from "@/components/content/links";
-import { VENUE_TYPE_STYLES } from "@/components/content/venueTypeStyles";
 import { type Column, DataTable } from "@/components/DataTable";
+import { VENUE_TYPE_STYLES } from "@/components/venueTypeStyles";
+import { sortByName } from "@/domain/sorting";
 import { useLocale } from "@/hooks/useLocale";
 import { findInventoryPage } from "./inventoryPage";
 
@@ -33,9 +35,7 @@ export function VenueTable({ venues }: { venues: StaffVenue[] }): ReactElement {
     <DataTable
       label={t("shell.sections.venues")}
       columns={columns}
-      rows={venues.toSorted((first, second) =>
-        first.name[locale].localeCompare(second.name[locale], locale),
-      )}
+      rows={sortByName(venues, venue => venue.name, locale)}
       renderActions={({ id, name }) => <EditLink id={id} name={name[locale]} />}
     />
   );
@@ -43,12 +43,12 @@ export function VenueTable({ venues }: { venues: StaffVenue[] }): ReactElement {
 
 function VenueStatus({ venue }: { venue: StaffVenue }): ReactElement {
   const { t } = useTranslation();
-  if (venue.archivedAt) return <Badge color="gray">{t("content.statuses.archived")}</Badge>;
+  if (venue.archivedAt) return <ContentStatusBadge status="archived" />;
 
   const section = findInventoryPage(venue)?.section;
   return (
     <Group gap={6}>
-      <Badge color="green">{t("content.statuses.published")}</Badge>
+      <ContentStatusBadge status="published" />
       {venue.featured && <Badge leftSection={<Star size={13} />}>{t("venues.featured")}</Badge>}
       {section && !venue.bookable && <Badge color="yellow">{t("venues.bookingsOff")}</Badge>}
       {section && venue.bookable && !venue.hasInventory && (

@@ -1,8 +1,8 @@
 import type { StaffPhoto, StaffVenue, UpdateVenueRequest, VenueType } from "@meltem/api-client";
 import { formatPhoneNumber } from "@/domain/phone";
+import { EMPTY_TEXT, type LocalizedText, toOptionalText } from "@/forms/localizedText";
 import type { NumberValue } from "@/forms/ParsedInputs";
 import { addPhotoIds } from "@/forms/photos/photoFiles";
-import { EMPTY_TEXT, type LocalizedText, toOptionalText } from "@/forms/values";
 import { addClosesNextDay, type Period, type WeeklyPeriod } from "./hours/periods";
 
 export const BOOKABLE_TYPES: VenueType[] = ["hotel", "restaurant", "family"];

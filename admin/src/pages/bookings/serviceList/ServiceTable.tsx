@@ -3,9 +3,9 @@ import type { StaffBooking } from "@meltem/api-client";
 import { Square, SquareCheck } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useBookingFormatters } from "@/bookings/useBookingFormatters";
 import { formatPhoneNumber } from "@/domain/phone";
 import { useFormatters } from "@/hooks/useFormatters";
-import { useBookingFormatters } from "../useBookingFormatters";
 import classes from "./ServiceList.module.css";
 import type { ServiceGroup } from "./serviceList";
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { buildBooking } from "../testFactories";
+import { buildBooking } from "@/bookings/testFactories";
 import { groupBookings, isGuestExpected, loadAllBookings, MAX_ROW_COUNT } from "./serviceList";
 
 const PAGE_SIZE = 100;

@@ -2,7 +2,7 @@ import { Button } from "@mantine/core";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionNotice } from "@/components/availability/ActionNotice";
+import { ActionNotice } from "@/components/ActionNotice";
 import type { DateRange } from "@/domain/dates";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useLocale } from "@/hooks/useLocale";

@@ -1,8 +1,8 @@
 import type { AccessibleVenue } from "@meltem/api-client";
 import type { ReactElement } from "react";
 import { Outlet, useOutletContext, useParams } from "react-router";
+import { UnavailablePage } from "@/components/UnavailablePage";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
-import { UnavailablePage } from "@/shell/UnavailablePage";
 
 /** Renders its child routes only if `:venueId` is one of the member's hotels. */
 export function HotelGate(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { VENUE_TYPE_STYLES } from "@/components/content/venueTypeStyles";
 import { EmptyState } from "@/components/EmptyState";
+import { VENUE_TYPE_STYLES } from "@/components/venueTypeStyles";
 import { AddRoomTypeButton } from "./AddRoomTypeButton";
 
 export function NoRoomTypesState({ venueId }: { venueId: string }): ReactElement {

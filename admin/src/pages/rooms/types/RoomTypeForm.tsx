@@ -5,13 +5,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionCard } from "@/components/SectionCard";
 import { LocalizedTextInput } from "@/forms/LocalizedTextInput";
+import { EMPTY_TEXT } from "@/forms/localizedText";
 import { createMoneySchema, MoneyField } from "@/forms/MoneyField";
 import { PageForm } from "@/forms/PageForm";
 import { NumberField, type NumberValue } from "@/forms/ParsedInputs";
 import { PhotoEditor } from "@/forms/photos/PhotoEditor";
 import { addPhotoIds } from "@/forms/photos/photoFiles";
 import { useContentForm } from "@/forms/useContentForm";
-import { EMPTY_TEXT } from "@/forms/values";
 import { useLocale } from "@/hooks/useLocale";
 import { loadRoomTypes } from "../roomQueries";
 

@@ -1,13 +1,14 @@
-import { Badge, Group, Text } from "@mantine/core";
+import { Group, Text } from "@mantine/core";
 import type { StaffRoomType } from "@meltem/api-client";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getContentStatus } from "@/components/content/filters";
+import { ContentStatusBadge } from "@/components/content/ContentStatusBadge";
 import { CardGrid, CardLink } from "@/components/content/links";
-import { VENUE_TYPE_STYLES } from "@/components/content/venueTypeStyles";
 import { PageHeader } from "@/components/PageHeader";
 import { QueryView } from "@/components/QueryView";
+import { VENUE_TYPE_STYLES } from "@/components/venueTypeStyles";
 import { getRoomsPath } from "@/core/paths";
+import { getContentStatus } from "@/domain/contentStatus";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useLocale } from "@/hooks/useLocale";
 import { useRoomTypesQuery } from "../roomQueries";
@@ -48,7 +49,7 @@ function RoomTypeCard({ roomType }: { roomType: StaffRoomType }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const { formatPrice } = useFormatters();
-  const { id, name, kind, photos, sizeM2, maxGuests, nightlyRate, archivedAt } = roomType;
+  const { id, name, kind, photos, sizeM2, maxGuests, nightlyRate } = roomType;
   return (
     <CardLink id={id} name={name[locale]} photo={photos[0]} {...VENUE_TYPE_STYLES.hotel}>
       <Text size="sm" c="dimmed">
@@ -57,9 +58,7 @@ function RoomTypeCard({ roomType }: { roomType: StaffRoomType }): ReactElement {
       </Text>
       <Group justify="space-between" gap="xs" mt={4}>
         <Text fw={600}>{formatPrice(nightlyRate)}</Text>
-        <Badge color={archivedAt ? "gray" : "green"}>
-          {t(`content.statuses.${getContentStatus(roomType)}`)}
-        </Badge>
+        <ContentStatusBadge status={getContentStatus(roomType)} />
       </Group>
     </CardLink>
   );

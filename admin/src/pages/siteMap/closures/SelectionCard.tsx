@@ -1,11 +1,11 @@
-import { Button, CloseButton, Group, Paper, Select, Text } from "@mantine/core";
+import { Button, CloseButton, Group, Paper, Text } from "@mantine/core";
 import type { MapEdge } from "@meltem/api-client";
 import { zCreateMapClosureRequest } from "@meltem/api-client/zod";
 import { Search } from "lucide-react";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { filterOptions } from "@/components/filterOptions";
 import { Notice } from "@/components/Notice";
+import { SearchableSelect } from "@/components/SearchableSelect";
 import { SectionCard } from "@/components/SectionCard";
 import { groupEdgeIdsByName } from "@/domain/map/edgeSelection";
 import { useLocale } from "@/hooks/useLocale";
@@ -48,12 +48,10 @@ export function SelectionCard({
       title={t("siteMap.selection.title")}
       description={t("siteMap.selection.description")}
     >
-      <Select
+      <SearchableSelect
         aria-label={t("siteMap.selection.search")}
         placeholder={t("siteMap.selection.search")}
         leftSection={<Search size={18} />}
-        searchable
-        filter={filterOptions}
         data={[...edgeIdsByName.keys()]}
         value={null}
         searchValue={searchText}

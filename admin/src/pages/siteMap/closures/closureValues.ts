@@ -1,7 +1,7 @@
 import type { CreateMapClosureRequest } from "@meltem/api-client";
 import { toInstant } from "@/domain/time";
 import { parseTime } from "@/domain/typedValues";
-import { EMPTY_TEXT, type LocalizedText, toOptionalText } from "@/forms/values";
+import { EMPTY_TEXT, type LocalizedText, toOptionalText } from "@/forms/localizedText";
 
 /** In Istanbul. Without a date, the time is ignored. */
 interface DateTimeValue {

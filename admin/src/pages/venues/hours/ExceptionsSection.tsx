@@ -1,12 +1,12 @@
 import { Grid } from "@mantine/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { DateField } from "@/components/DateField";
 import { SectionCard } from "@/components/SectionCard";
-import { DateField } from "@/forms/DateField";
 import { AddItemButton, ListField } from "@/forms/ListField";
 import { LocalizedTextInput } from "@/forms/LocalizedTextInput";
+import { EMPTY_TEXT } from "@/forms/localizedText";
 import type { ApiForm } from "@/forms/useApiForm";
-import { EMPTY_TEXT } from "@/forms/values";
 import { useFormatters } from "@/hooks/useFormatters";
 import type { ExceptionValues, VenueValues } from "../venueValues";
 import { DayHours } from "./DayHours";

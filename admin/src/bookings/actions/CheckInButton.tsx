@@ -5,9 +5,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { showSuccessToast, showWarningToast } from "@/core/toasts";
 import { useFormatters } from "@/hooks/useFormatters";
-import { ignoreRepeatedClicks } from "@/pages/bookings/actions/ignoreRepeatedClicks";
-import { useBookingFormatters } from "@/pages/bookings/useBookingFormatters";
+import { useBookingFormatters } from "../useBookingFormatters";
 import { describeOutcome } from "./describeOutcome";
+import { ignoreRepeatedClicks } from "./ignoreRepeatedClicks";
 
 interface CheckInButtonProps {
   booking: StaffBooking;

@@ -3,9 +3,9 @@ import type { StaffBooking } from "@meltem/api-client";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
-import { CheckInButton } from "@/pages/checkIn/CheckInButton";
-import { UndoCheckInButton } from "@/pages/checkIn/UndoCheckInButton";
 import { canEraseGuest, listAvailableActions } from "../actions/bookingActions";
+import { CheckInButton } from "../actions/CheckInButton";
+import { UndoCheckInButton } from "../actions/UndoCheckInButton";
 import type { DialogAction } from "./ActionDialog";
 import classes from "./BookingDrawer.module.css";
 

@@ -1,6 +1,6 @@
 import { Group, Text } from "@mantine/core";
 import type { ReactElement, ReactNode } from "react";
-import { Notice } from "../Notice";
+import { Notice } from "./Notice";
 
 interface ActionNoticeProps {
   title: string;

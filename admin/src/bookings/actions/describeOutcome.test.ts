@@ -2,7 +2,7 @@ import type { CheckInBooking, CheckInOutcome } from "@meltem/api-client";
 import { expect, it } from "vitest";
 import { i18n } from "@/core/i18n";
 import { createFormatters } from "@/domain/formatters";
-import { buildBooking } from "@/pages/bookings/testFactories";
+import { buildBooking } from "../testFactories";
 import { describeOutcome } from "./describeOutcome";
 
 function getDescription(outcome: CheckInOutcome, booking: CheckInBooking | null) {

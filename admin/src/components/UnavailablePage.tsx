@@ -3,8 +3,8 @@ import { Compass, Lock } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
-import { EmptyState } from "@/components/EmptyState";
-import { PageHeader } from "@/components/PageHeader";
+import { EmptyState } from "./EmptyState";
+import { PageHeader } from "./PageHeader";
 
 export function UnavailablePage({ reason }: { reason: "notFound" | "forbidden" }): ReactElement {
   const { t } = useTranslation();

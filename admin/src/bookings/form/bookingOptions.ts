@@ -5,7 +5,7 @@ import type {
   StaffEventSession,
   StaffTableSlot,
 } from "@meltem/api-client";
-import { getIstanbulTime } from "@/domain/time";
+import { formatSessionTimes } from "@/domain/formatters";
 
 /** A date with fewer sessions is followed by the next ones, so that a rare event is easy to find. */
 const MIN_SESSION_OPTION_COUNT = 6;
@@ -61,9 +61,9 @@ export function toSessionOptions(
   return sessions
     .filter(session => !session.cancelledAt && new Date(session.endsAt) > search.now)
     .filter((session, index) => session.date === search.date || index < MIN_SESSION_OPTION_COUNT)
-    .map(({ id, date, startTime, endsAt, remainingCapacity }) => ({
-      ...toSeatOption(id, `${startTime}–${getIstanbulTime(endsAt)}`, remainingCapacity, search),
-      date,
+    .map(session => ({
+      ...toSeatOption(session.id, formatSessionTimes(session), session.remainingCapacity, search),
+      date: session.date,
     }));
 }
 

@@ -1,7 +1,7 @@
 import type { StaffBooking, StaffRole } from "@meltem/api-client";
 import { getIstanbulDate } from "@/domain/time";
 
-export type StaffAction = "checkIn" | "undoCheckIn" | "modify" | "markNoShow" | "cancel";
+type StaffAction = "checkIn" | "undoCheckIn" | "modify" | "markNoShow" | "cancel";
 
 /** What the server would accept at `now`, apart from the answer to an open request. */
 export function listAvailableActions(booking: StaffBooking, now: Date): StaffAction[] {

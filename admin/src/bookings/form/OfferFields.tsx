@@ -1,9 +1,9 @@
-import { Group, Radio, Select } from "@mantine/core";
+import { Group, Radio } from "@mantine/core";
 import { zBookingKind } from "@meltem/api-client/zod";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BOOKING_KIND_STYLES } from "@/components/bookingKindStyles";
-import { filterOptions } from "@/components/filterOptions";
+import { SearchableSelect } from "@/components/SearchableSelect";
 import { getDefaultChoice, listOfferKinds, type Offer, type OfferChoice } from "./offers";
 import type { SelectionForm } from "./SelectionForm";
 
@@ -40,16 +40,13 @@ export function OfferFields({ form, offers, onChange }: OfferFieldsProps): React
           </Group>
         </Radio.Group>
       )}
-      <Select
+      <SearchableSelect
         key={kind}
         label={t(`bookings.create.offers.${kind}`)}
         placeholder={t("bookings.create.chooseOffer")}
         data={offers
           .filter(offer => offer.kind === kind)
           .map(({ id, name }) => ({ value: id, label: name }))}
-        searchable
-        filter={filterOptions}
-        onFocusCapture={event => event.currentTarget.select()}
         {...form.getInputProps("offerId")}
         onChange={offerId => onChange({ kind, offerId })}
       />
