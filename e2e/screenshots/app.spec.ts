@@ -1,4 +1,4 @@
-import { test as baseTest, type Page } from "@playwright/test";
+import { test as baseTest, expect, type Page } from "@playwright/test";
 import { configurePreview } from "../support/preview";
 import { NOW, readDemo, resolveIds } from "./demo/demo";
 import { listAccountScenarios } from "./screens/account";
@@ -97,14 +97,17 @@ async function captureScenario(page: Page, phone: Phone, scenario: Scenario): Pr
   await page.setViewportSize(phone.viewport);
   const url = await prepareLaunch(page, phone, scenario);
   const recorder = new PageRecorder(page, `${phone.name}/${scenario.name}`);
-  const app = new AppDriver(page, recorder, readDemo().apiUrl);
+  const app = new AppDriver(page, recorder, readDemo().apiUrl, phone);
 
-  if (scenario.emptyResource) await app.returnEmptyList(scenario.emptyResource);
+  for (const [path, json] of Object.entries(scenario.responses ?? {})) {
+    await app.stubResponse(path, json);
+  }
   if (scenario.transformMapGraph) await app.transformMapGraph(scenario.transformMapGraph);
   if (scenario.networkStates && phone.fontScale === 1) {
     await captureNetworkStates(app, url);
   } else {
     await launchApp(page, url);
+    if (scenario.crashes) await expect.poll(() => recorder.takeConsoleProblems()).not.toEqual([]);
     await app.captureState("loaded");
   }
   for (const [name, actions] of Object.entries(scenario.states ?? {})) {
@@ -113,7 +116,10 @@ async function captureScenario(page: Page, phone: Phone, scenario: Scenario): Pr
   }
 }
 
-test.afterEach(({ appPage }) => appPage.unrouteAll());
+test.afterEach(async ({ appPage }) => {
+  await appPage.unrouteAll({ behavior: "ignoreErrors" });
+  appPage.removeAllListeners();
+});
 
 for (const phone of [...PHONES, LARGE_TEXT_PHONE]) {
   test.describe(phone.name, () => {

@@ -19,7 +19,8 @@ export interface TestServer {
   createAdministrator(email: string, name: string): Promise<void>;
   /** Enqueues one run of a job that the server otherwise starts on a schedule. */
   triggerScheduledJob(jobName: string): Promise<void>;
-  restart(): Promise<void>;
+  /** `nodeOptions` defaults to those of the first start. */
+  restart(nodeOptions?: string[]): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -39,16 +40,13 @@ export async function startServer(options: ServerOptions): Promise<TestServer> {
     SMTP_URL: options.smtpUrl,
   };
   // The developer's own variables, such as PUSH_WEBHOOK_URL, must not reach the test server.
-  const runScript = execaNode({
-    cwd: BUILD_DIRECTORY,
-    env,
-    extendEnv: false,
-    nodeOptions: options.nodeOptions ?? [],
-  });
+  const runScript = execaNode({ cwd: BUILD_DIRECTORY, env, extendEnv: false });
 
   /** Resolves to a function that stops the process. */
-  async function startProcess(): Promise<() => Promise<void>> {
-    const subprocess = runScript("dev/main.js", { reject: false });
+  async function startProcess(
+    nodeOptions = options.nodeOptions ?? [],
+  ): Promise<() => Promise<void>> {
+    const subprocess = runScript("dev/main.js", { nodeOptions, reject: false });
     // The server prints its address once it listens.
     await new Promise<void>((resolve, reject) => {
       subprocess.stdout.on("data", chunk => String(chunk).includes(url) && resolve());
@@ -70,9 +68,9 @@ export async function startServer(options: ServerOptions): Promise<TestServer> {
     },
     triggerScheduledJob: jobName =>
       runStatement(options.databaseUrl, "select graphile_worker.add_job($1)", [jobName]),
-    async restart() {
+    async restart(nodeOptions) {
       await stopProcess();
-      stopProcess = await startProcess();
+      stopProcess = await startProcess(nodeOptions);
     },
     stop: () => stopProcess(),
   };

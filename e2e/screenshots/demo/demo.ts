@@ -15,8 +15,6 @@ export type Language = "en" | "tr";
 export interface DemoVisitor {
   token: string;
   bookingIds: Record<string, string>;
-  /** The HTML of each mail that the visitor has received, by screenshot name. */
-  mails: Record<string, string>;
 }
 
 /** What the global setup hands to the workers. */

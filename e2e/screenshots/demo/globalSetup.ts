@@ -2,7 +2,7 @@ import * as api from "@meltem/api-client";
 import { createTestDatabase, readPostgresUrl } from "../../support/database";
 import { type MailInbox, startMailInbox } from "../../support/mailInbox";
 import { startPreviewServer } from "../../support/preview";
-import { startServer, type TestServer } from "../../support/server";
+import type { TestServer } from "../../support/server";
 import {
   type ApiSession,
   addIdempotencyKey,
@@ -10,11 +10,9 @@ import {
   createVisitorSession,
 } from "../../support/sessions";
 import { BookingRequests } from "./bookingRequests";
-import { type Demo, NOW, TODAY, writeDemo } from "./demo";
+import { type Demo, TODAY, writeDemo } from "./demo";
+import { DEMO_ADMINISTRATOR_EMAIL, HOST, listCatalogueIds, startDemoServer } from "./demoServer";
 import { seedVisitor } from "./seedVisitor";
-
-const HOST = "127.0.0.1";
-const SERVER_CLOCK_URL = new URL(`serverClock.mjs?now=${NOW.getTime()}`, import.meta.url);
 
 /** Starts one seeded server for all workers, and returns the teardown. No capture may write to it. */
 export default async function startDemo(): Promise<() => Promise<void>> {
@@ -31,13 +29,7 @@ export default async function startDemo(): Promise<() => Promise<void>> {
   }
 
   try {
-    server = await startServer({
-      host: HOST,
-      databaseUrl: database.url,
-      smtpUrl: inbox.smtpUrl,
-      seedsDemoData: true,
-      nodeOptions: [`--import=${SERVER_CLOCK_URL}`, "--disable-warning=ExperimentalWarning"],
-    });
+    server = await startDemoServer(database, inbox);
     writeDemo({ previewUrl: preview.url, ...(await seedAccounts(server, inbox)) });
   } catch (error) {
     await stopDemo();
@@ -50,7 +42,7 @@ async function seedAccounts(
   server: TestServer,
   inbox: MailInbox,
 ): Promise<Omit<Demo, "previewUrl">> {
-  const staff = await createStaffSession(server.url, inbox, "admin@meltem.example");
+  const staff = await createStaffSession(server.url, inbox, DEMO_ADMINISTRATOR_EMAIL);
   await server.createAdministrator("ece@meltem.example", "Ece Arslan");
   const turkishStaff = await createStaffSession(server.url, inbox, "ece@meltem.example");
   await api.updateCurrentMember({ ...turkishStaff, body: { locale: "tr" } });
@@ -69,20 +61,6 @@ async function seedAccounts(
     newcomerToken: newcomer.token,
     staffCookies: { en: staff.cookie, tr: turkishStaff.cookie },
   };
-}
-
-async function listCatalogueIds(session: ApiSession): Promise<Record<string, string>> {
-  const { data: venues } = await api.listVenues(session);
-  const namedItems = [...venues, ...venues.flatMap(venue => venue.hotel?.roomTypes ?? [])];
-  const titledItems = [
-    ...(await api.listEvents(session)).data,
-    ...(await api.listProgrammes(session)).data,
-    ...(await api.listArticles(session)).data,
-  ];
-  return Object.fromEntries([
-    ...namedItems.map(({ name, id }) => [name, id]),
-    ...titledItems.map(({ title, id }) => [title, id]),
-  ]);
 }
 
 /** Gives the console's Today page a day's arrivals. */

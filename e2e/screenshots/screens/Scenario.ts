@@ -10,8 +10,10 @@ export interface Scenario {
   account?: "guest" | "newcomer";
   /** Values of the app's persisted atoms. */
   preferences?: Record<string, unknown>;
-  /** An API path, without the leading slash, that answers with an empty list. */
-  emptyResource?: string;
+  /** Bodies that replace the server's, by API path without the leading slash. */
+  responses?: Record<string, unknown>;
+  /** The launch must log an error. */
+  crashes?: true;
   /** Changes the map that the server answers with. */
   transformMapGraph?: (graph: MapGraph) => MapGraph;
   /** Also captures the screen loading, failed, and offline without and with a cache. */

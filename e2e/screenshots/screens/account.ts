@@ -28,12 +28,18 @@ export function listAccountScenarios({ account, common, signIn }: Translations):
       },
     },
     { name: "account-signed-out", path: "/account", account: "guest" },
-    { name: "profile", path: "/account/profile", networkStates: true },
-    { name: "notification-settings", path: "/account/notifications", networkStates: true },
+    { name: "profile", path: "/account/profile", networkStates: true, largeText: true },
+    {
+      name: "notification-settings",
+      path: "/account/notifications",
+      networkStates: true,
+      largeText: true,
+    },
     {
       name: "deletion-blocked",
       path: "/account/delete",
       networkStates: true,
+      largeText: true,
       states: { "cancel-sheet": [press(account.cancellation.action_other)] },
     },
     {
@@ -46,9 +52,9 @@ export function listAccountScenarios({ account, common, signIn }: Translations):
     { name: "notifications", path: "/notifications", networkStates: true, largeText: true },
     { name: "notifications-empty", path: "/notifications", account: "newcomer" },
     { name: "notifications-signed-out", path: "/notifications", account: "guest" },
-    { name: "waitlist", path: "/waitlist", networkStates: true },
+    { name: "waitlist", path: "/waitlist", networkStates: true, largeText: true },
     { name: "waitlist-empty", path: "/waitlist", account: "newcomer" },
     { name: "waitlist-signed-out", path: "/waitlist", account: "guest" },
-    { name: "privacy", path: "/privacy" },
+    { name: "privacy", path: "/privacy", largeText: true },
   ];
 }

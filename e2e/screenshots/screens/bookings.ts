@@ -24,7 +24,17 @@ export function listBookingScenarios({ bookings, common, stay }: Translations): 
       account: "newcomer",
       states: { "name-sheet": [press("19:30", common.confirm)] },
     },
-    { name: "table-empty", path: "/venues/{Günbatımı}/table?meal=dinner&partySize=20" },
+    {
+      name: "table-overnight",
+      path: "/venues/{Çilingir Sofrası}/table?meal=dinner",
+      largeText: true,
+      states: { selected: [press("00:30")] },
+    },
+    {
+      name: "table-empty",
+      path: "/venues/{Günbatımı}/table?meal=dinner&partySize=20",
+      largeText: true,
+    },
     {
       name: "bookings",
       path: "/bookings",
@@ -67,10 +77,11 @@ export function listBookingScenarios({ bookings, common, stay }: Translations): 
       states: { modify: [press(bookings.detail.modify)] },
     },
     { name: "ticket-cancelled", path: "/bookings/{concert}" },
-    { name: "ticket-declined", path: "/bookings/{declined-stay}" },
+    { name: "ticket-declined", path: "/bookings/{declined-stay}", largeText: true },
     {
       name: "ticket-change-request",
       path: "/bookings/{confirmed-stay}",
+      largeText: true,
       states: { "withdraw-sheet": [press(stay.changeRequest.withdraw)] },
     },
     { name: "ticket-signed-out", path: "/bookings/{dinner}", account: "guest" },

@@ -33,8 +33,8 @@ export function listDirectoryScenarios(text: Translations): Scenario[] {
         ],
       },
     },
-    { name: "shop-empty", path: "/explore?tab=shop", emptyResource: "venues" },
-    { name: "shop", path: "/explore?tab=shop", networkStates: true },
+    { name: "shop-empty", path: "/explore?tab=shop", responses: { venues: [] } },
+    { name: "shop", path: "/explore?tab=shop", networkStates: true, largeText: true },
     {
       name: "restaurant",
       path: "/venues/{Günbatımı}",
@@ -42,12 +42,26 @@ export function listDirectoryScenarios(text: Translations): Scenario[] {
       largeText: true,
       states: { hours: [press(common.today), scrollPages(0.5)], end: [scrollPages(9)] },
     },
-    { name: "hotel", path: "/venues/{Meltem Palas}", states: { rooms: [scrollPages(1)] } },
+    {
+      name: "hotel",
+      path: "/venues/{Meltem Palas}",
+      largeText: true,
+      states: { rooms: [scrollPages(1)] },
+    },
     { name: "store", path: "/venues/{Keten}" },
     {
       name: "family-venue",
       path: "/venues/{Minik Atölye}",
+      largeText: true,
       states: { "activity-sheet": [press(venue.bookActivity)] },
+    },
+    { name: "bar", path: "/venues/{Fener Bar}" },
+    {
+      name: "crash",
+      path: "/explore?tab=dine",
+      largeText: true,
+      responses: { venues: [null] },
+      crashes: true,
     },
     { name: "not-found", path: "/venues/{dinner}" },
     {

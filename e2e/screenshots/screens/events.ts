@@ -32,6 +32,7 @@ export function listEventScenarios(text: Translations): Scenario[] {
       name: "discover",
       path: "/explore?tab=discover",
       networkStates: true,
+      largeText: true,
       states: { guide: [press(text.discover.filters.guide)] },
     },
     {
@@ -48,17 +49,29 @@ export function listEventScenarios(text: Translations): Scenario[] {
     {
       name: "concert",
       path: "/events/{Piano by Candlelight}",
+      largeText: true,
       states: {
         "plan-sheet": [press(plan.addToPlan)],
         "sold-out": [press(common.close, `{{date}}, ${events.sessions.marked}`), scrollPages(0.3)],
       },
     },
-    { name: "boat", path: "/events/{Three Coves by Gulet}", states: { form: [scrollPages(1)] } },
-    { name: "programme", path: "/programmes/{Meltem Regatta}", networkStates: true },
+    {
+      name: "boat",
+      path: "/events/{Three Coves by Gulet}",
+      largeText: true,
+      states: { form: [scrollPages(1)] },
+    },
+    {
+      name: "programme",
+      path: "/programmes/{Meltem Regatta}",
+      networkStates: true,
+      largeText: true,
+    },
     {
       name: "article",
       path: "/articles/{Up to the Windmills}",
       networkStates: true,
+      largeText: true,
       states: { end: [scrollPages(9)] },
     },
   ];

@@ -1,4 +1,5 @@
 import type { MapGraph } from "@meltem/api-client";
+import { createInstant } from "../demo/demo";
 import { fillField, press, scrollPages } from "../support/actions";
 import type { Translations } from "../support/translations";
 import type { Scenario } from "./Scenario";
@@ -11,11 +12,24 @@ function closeLifts(graph: MapGraph): MapGraph {
   return { ...graph, closures };
 }
 
+function closePromenade(graph: MapGraph): MapGraph {
+  const period = { startsAt: createInstant("09:00"), endsAt: createInstant("18:00") };
+  const closures = graph.edges
+    .filter(edge => edge.name === "Promenade" || edge.name === "Kordon")
+    .map(({ id }) => ({ id, edgeId: id, ...period, reason: null }));
+  return { ...graph, closures };
+}
+
 function createEmptyGraph(): MapGraph {
   return { nodes: [], edges: [], areas: [], closures: [] };
 }
 
-export function listMapScenarios({ arrival, directions, map }: Translations): Scenario[] {
+export function listMapScenarios({
+  amenities,
+  arrival,
+  directions,
+  map,
+}: Translations): Scenario[] {
   return [
     {
       name: "map",
@@ -29,6 +43,18 @@ export function listMapScenarios({ arrival, directions, map }: Translations): Sc
       },
     },
     { name: "map-unimported", path: "/map", transformMapGraph: createEmptyGraph },
+    {
+      name: "map-empty",
+      path: "/map",
+      responses: { venues: [], amenities: [] },
+      transformMapGraph: createEmptyGraph,
+    },
+    {
+      name: "map-closure",
+      path: "/map",
+      transformMapGraph: closePromenade,
+      states: { "location-denied": [press(map.myLocation)] },
+    },
     { name: "map-focus", path: "/map/focus?poiId={Keten}" },
     {
       name: "directions",
@@ -41,21 +67,40 @@ export function listMapScenarios({ arrival, directions, map }: Translations): Sc
     {
       name: "directions-closure",
       path: "/directions?fromId={Meltem Palas}&toId={İskele Balık}",
+      largeText: true,
       preferences: { stepFree: true },
       transformMapGraph: closeLifts,
     },
     {
+      name: "directions-closed-path",
+      path: "/directions?fromId={Sedef}&toId={İskele Balık}",
+      transformMapGraph: closePromenade,
+    },
+    {
+      name: "directions-unimported",
+      path: "/directions?fromId={Sedef}&toId={İskele Balık}",
+      transformMapGraph: createEmptyGraph,
+    },
+    {
       name: "directions-no-route",
       path: "/directions?fromId={Keten}&toId={Mahzen}",
+      largeText: true,
       preferences: { stepFree: true },
     },
-    { name: "directions-no-start", path: "/directions?toId={Sedef}" },
-    { name: "amenities-empty", path: "/amenities", emptyResource: "amenities" },
-    { name: "amenities", path: "/amenities", networkStates: true, largeText: true },
+    { name: "directions-no-start", path: "/directions?toId={Sedef}", largeText: true },
+    { name: "amenities-empty", path: "/amenities", responses: { amenities: [] } },
+    {
+      name: "amenities",
+      path: "/amenities",
+      networkStates: true,
+      largeText: true,
+      states: { nearest: [press(amenities.nearest)] },
+    },
     {
       name: "getting-here",
       path: "/getting-here",
       networkStates: true,
+      largeText: true,
       states: {
         estimate: [
           press(arrival.typeAddress),

@@ -26,10 +26,24 @@ export function listPlanScenarios({ common, plan, suggestions }: Translations): 
         "discard-sheet": [press(common.tabs.home)],
       },
     },
+    {
+      name: "plan-overlap",
+      path: "/plan",
+      largeText: true,
+      states: {
+        sheet: [press("Keten", plan.time.start, plan.time.hourOption.replace("{{hour}}", "15"))],
+        timeline: [press(common.done)],
+      },
+    },
     { name: "plan-empty", path: "/plan", account: "newcomer" },
     { name: "plan-signed-out", path: "/plan", account: "guest" },
-    { name: "plan-map", path: "/plan/map", networkStates: true },
-    { name: "plan-venue", path: "/venues/{Begonvil}", states: { sheet: [press(plan.addToPlan)] } },
+    { name: "plan-map", path: "/plan/map", networkStates: true, largeText: true },
+    {
+      name: "plan-venue",
+      path: "/venues/{Begonvil}",
+      largeText: true,
+      states: { sheet: [press(plan.addToPlan)] },
+    },
     {
       name: "suggest",
       path: "/plan/suggest",

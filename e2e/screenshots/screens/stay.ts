@@ -51,6 +51,7 @@ export function listStayScenarios({ common, living, stay }: Translations): Scena
       name: "room",
       path: `/room-types/{Harbour Suite}?${STAY_QUERY}`,
       networkStates: true,
+      largeText: true,
       states: { end: [scrollPages(9)] },
     },
     {
@@ -62,8 +63,8 @@ export function listStayScenarios({ common, living, stay }: Translations): Scena
         "submit-failed": [failRequests("bookings"), press(common.confirm), scrollPages(9)],
       },
     },
-    { name: "living", path: "/explore?tab=living", networkStates: true },
-    { name: "residence", path: "/residences/{Cape Villas}", networkStates: true },
+    { name: "living", path: "/explore?tab=living", networkStates: true, largeText: true },
+    { name: "residence", path: "/residences/{Cape Villas}", networkStates: true, largeText: true },
     {
       name: "enquiry",
       path: "/residences/{Cape Villas}/enquiry",
@@ -79,7 +80,7 @@ export function listStayScenarios({ common, living, stay }: Translations): Scena
       },
     },
     { name: "enquiry-signed-out", path: "/residences/{Cape Villas}/enquiry", account: "guest" },
-    { name: "enquiries", path: "/enquiries", networkStates: true },
+    { name: "enquiries", path: "/enquiries", networkStates: true, largeText: true },
     { name: "enquiries-empty", path: "/enquiries", account: "newcomer" },
     { name: "enquiries-signed-out", path: "/enquiries", account: "guest" },
   ];

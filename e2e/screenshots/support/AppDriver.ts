@@ -1,7 +1,13 @@
 import type { MapGraph } from "@meltem/api-client";
 import { expect, type Locator, type Page, type Route } from "@playwright/test";
-import { listAccessibilityViolations, locateControls, locateReachable } from "./accessibility";
+import {
+  listContrastViolations,
+  listControlViolations,
+  locateControls,
+  locateReachable,
+} from "./accessibility";
 import type { PageRecorder } from "./PageRecorder";
+import type { Phone } from "./phones";
 
 const PROBLEM_STATUSES = { internal_error: 500, capacity_unavailable: 409 };
 
@@ -22,6 +28,7 @@ export class AppDriver {
     readonly page: Page,
     readonly recorder: PageRecorder,
     private readonly apiUrl: string,
+    private readonly phone: Phone,
   ) {}
 
   locateControl(label: string): Locator {
@@ -46,8 +53,8 @@ export class AppDriver {
     await Promise.all(this.blockedRoutes.splice(0).map(route => route.fulfill({ status, json })));
   }
 
-  async returnEmptyList(path: string): Promise<void> {
-    await this.page.route(`${this.apiUrl}/${path}`, route => route.fulfill({ json: [] }));
+  async stubResponse(path: string, json: unknown): Promise<void> {
+    await this.page.route(`${this.apiUrl}/${path}`, route => route.fulfill({ json }));
   }
 
   async transformMapGraph(transform: (graph: MapGraph) => MapGraph): Promise<void> {
@@ -63,7 +70,8 @@ export class AppDriver {
       await expect(locateReachable(this.page, "[role=progressbar]")).toHaveCount(0);
     }
     await this.recorder.takeScreenshot(name);
-    const violations = await listAccessibilityViolations(this.page);
+    const violations = await listControlViolations(this.page);
+    if (this.phone.checksContrast) violations.push(...(await listContrastViolations(this.page)));
     expect.soft(violations, `accessibility of ${name}`).toEqual([]);
     expect.soft(await this.listUnannouncedAlerts(), `unannounced alerts of ${name}`).toEqual([]);
   }

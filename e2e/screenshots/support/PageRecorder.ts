@@ -2,7 +2,7 @@ import path from "node:path";
 import { expect, type Page, type Request } from "@playwright/test";
 import { OUTPUT_DIRECTORY } from "../demo/demo";
 
-const STABLE_FRAME_COUNT = 20;
+const STABLE_FRAME_COUNT = 10;
 const ANNOUNCEMENT_PREFIX = "Announcement: ";
 /** Logged by Chromium, and by libraries that have no full browser implementation. */
 const THIRD_PARTY_LOG_PATTERNS = [/^Failed to load resource/, /^Animated: `useNativeDriver`/];
@@ -38,10 +38,15 @@ export class PageRecorder {
     this.pendingRequests.delete(request);
   }
 
+  /** Returns the errors and warnings that were logged since the last call or screenshot. */
+  takeConsoleProblems(): string[] {
+    return this.consoleProblems.splice(0);
+  }
+
   async waitUntilIdle(): Promise<void> {
     do {
       await expect
-        .poll(() => [...this.pendingRequests].map(request => request.url()), { intervals: [100] })
+        .poll(() => [...this.pendingRequests].map(request => request.url()), { intervals: [25] })
         .toEqual([]);
       await this.page.evaluate(waitForStableDocument, STABLE_FRAME_COUNT);
     } while (this.pendingRequests.size > 0);
@@ -55,7 +60,7 @@ export class PageRecorder {
       animations: "disabled",
       fullPage,
     });
-    expect.soft(this.consoleProblems.splice(0), `console output of ${name}`).toEqual([]);
+    expect.soft(this.takeConsoleProblems(), `console output of ${name}`).toEqual([]);
   }
 }
 

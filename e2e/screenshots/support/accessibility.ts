@@ -16,7 +16,8 @@ export function locateControls(page: Page): Locator {
   return locateReachable(page, CONTROL_SELECTOR);
 }
 
-async function listControlViolations(page: Page): Promise<string[]> {
+/** Checks each control's role, name and target size. */
+export async function listControlViolations(page: Page): Promise<string[]> {
   const controls = await locateControls(page).evaluateAll((elements: HTMLElement[]) =>
     elements.map(element => ({
       name: element.ariaLabel || element.textContent,
@@ -36,7 +37,7 @@ async function listControlViolations(page: Page): Promise<string[]> {
   return violations;
 }
 
-async function listContrastViolations(page: Page): Promise<string[]> {
+export async function listContrastViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .options({ runOnly: ["color-contrast"], resultTypes: ["violations"], selectors: false })
     .exclude(HIDDEN_SELECTOR)
@@ -46,9 +47,4 @@ async function listContrastViolations(page: Page): Promise<string[]> {
   return violations.flatMap(({ nodes }) =>
     nodes.map(node => `${node.failureSummary} ${node.html}`),
   );
-}
-
-/** Checks each control's role, name and target size, and each text's contrast. */
-export async function listAccessibilityViolations(page: Page): Promise<string[]> {
-  return [...(await listControlViolations(page)), ...(await listContrastViolations(page))];
 }

@@ -7,6 +7,8 @@ export interface Phone {
   language: Language;
   viewport: ViewportSize;
   fontScale: number;
+  /** axe takes half a second a picture, and every phone shows the same colours. */
+  checksContrast?: true;
 }
 
 export const REGULAR_VIEWPORT = { width: 390, height: 844 };
@@ -14,7 +16,7 @@ const SMALL_VIEWPORT = { width: 360, height: 640 };
 
 // Turkish runs longer than English, so it gets the small screen and the large text.
 export const PHONES: Phone[] = [
-  { name: "en", language: "en", viewport: REGULAR_VIEWPORT, fontScale: 1 },
+  { name: "en", language: "en", viewport: REGULAR_VIEWPORT, fontScale: 1, checksContrast: true },
   { name: "tr", language: "tr", viewport: SMALL_VIEWPORT, fontScale: 1 },
 ];
 
