@@ -52,6 +52,14 @@ describe("the native projects", () => {
       "android.permission.VIBRATE",
     ]);
   });
+
+  test("Android's storage limit is raised to hold a large site map", () => {
+    expect(config._internal.modResults.android.gradleProperties).toContainEqual({
+      type: "property",
+      key: "AsyncStorage_db_size_in_MB",
+      value: "200",
+    });
+  });
 });
 
 test("an Android store build without a Google Maps key fails", () => {

@@ -1,7 +1,10 @@
 import type { ExpoConfig } from "expo/config";
+import { withGradleProperties } from "expo/config-plugins";
 
 const APPLICATION_ID = "com.meltemmarina.app";
 const BRAND_COLOR = "#0066D6";
+/** AsyncStorage's default is 6 MB. A site map at the import limit takes an estimated 55 MB. */
+const ANDROID_STORAGE_LIMIT_MB = 200;
 
 const IOS_PERMISSION_TEXTS = {
   en: {
@@ -70,9 +73,20 @@ function getGoogleMapsApiKey(): string | undefined {
   return apiKey;
 }
 
+function withAndroidStorageLimit(config: ExpoConfig): ExpoConfig {
+  const key = "AsyncStorage_db_size_in_MB";
+  return withGradleProperties(config, modConfig => {
+    modConfig.modResults = [
+      ...modConfig.modResults.filter(item => item.type !== "property" || item.key !== key),
+      { type: "property", key, value: String(ANDROID_STORAGE_LIMIT_MB) },
+    ];
+    return modConfig;
+  });
+}
+
 /** `assetDirectory` is absolute, or relative to the entry's own Expo project root. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
-  return {
+  return withAndroidStorageLimit({
     name: "Meltem",
     slug: "meltem",
     scheme: "meltem",
@@ -147,7 +161,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         },
       ],
     ],
-  };
+  });
 }
 
 export default createAppConfig("./assets");

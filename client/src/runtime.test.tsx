@@ -31,8 +31,13 @@ function FirstVenue({ scope }) {
   );
 }
 
-function renderVenue({ scope = "catalogue", fault = null, network = "online" } = {}) {
-  const state = { fault, venues: [createVenue({ name: "Avlu" })] };
+function renderVenue({
+  scope = "catalogue",
+  fault = null,
+  network = "online",
+  description = "",
+} = {}) {
+  const state = { fault, venues: [createVenue({ name: "Avlu", description })] };
   return renderWithProviders(
     <NavigationContainer>
       <FirstVenue scope={scope} />
@@ -131,8 +136,17 @@ describe("with cached content", () => {
     const { restartApp } = await renderLoadedVenue();
     const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     await AsyncStorage.clear();
-    await AsyncStorage.multiSet([["query-oversized", "{}"], ...rows]);
-    jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error("Row too big"));
+    await AsyncStorage.multiSet([["query-unreadable", "{}"], ...rows]);
+    jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error("Disk I/O error"));
+
+    await restartApp({ network: "offline" });
+
+    expect(screen.getByText("Avlu")).toBeOnTheScreen();
+  });
+
+  test("it survives an offline restart when it is larger than Android's storage row", async () => {
+    const description = "a".repeat(3_000_000);
+    const { restartApp } = await renderLoadedVenue({ description });
 
     await restartApp({ network: "offline" });
 

@@ -1,19 +1,29 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { experimental_createQueryPersister } from "@tanstack/query-persist-client-core";
 import type { QueryClient } from "@tanstack/react-query";
-import { logStorageError, readStorageRows } from "./storage";
+import {
+  logStorageError,
+  readStorageEntries,
+  readStorageValue,
+  removeStorageValue,
+  writeStorageValue,
+} from "./storage";
 
 const KEY_PREFIX = "query";
 
 /** Increment it when the app can no longer read the responses that an earlier release cached. */
 const CACHE_VERSION = "1";
 
-// One row per query, so that an oversized map cannot make the bookings unreadable.
+// One value per query, so that saving a booking does not rewrite the map.
 const persister = experimental_createQueryPersister({
   prefix: KEY_PREFIX,
   buster: CACHE_VERSION,
   maxAge: Infinity,
-  storage: { ...AsyncStorage, entries: () => readStorageRows(KEY_PREFIX) },
+  storage: {
+    getItem: readStorageValue,
+    setItem: writeStorageValue,
+    removeItem: removeStorageValue,
+    entries: () => readStorageEntries(KEY_PREFIX),
+  },
 });
 
 /** Loads every persisted query as stale: it renders at once and refreshes in the background. */

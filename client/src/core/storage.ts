@@ -1,18 +1,59 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-type StorageRow = [key: string, value: string];
+type StorageEntry = [key: string, value: string];
 
-/** Reads each row separately and skips failures, since Android cannot read a row over 2 MB. */
-export async function readStorageRows(keyPrefix: string): Promise<StorageRow[]> {
-  const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(keyPrefix));
-  const rows: StorageRow[] = [];
-  await Promise.allSettled(
-    keys.map(async key => {
-      const value = await AsyncStorage.getItem(key);
-      if (value !== null) rows.push([key, value]);
-    }),
+/** Android cannot read a row over 2 MB, and a UTF-16 code unit takes up to 3 bytes there. */
+const CHUNK_LENGTH = 500_000;
+/** A key never holds it: JSON escapes a line break. */
+const CHUNK_SEPARATOR = "\n";
+const HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]/;
+
+function getChunkKey(key: string, chunkIndex: number): string {
+  return chunkIndex === 0 ? key : `${key}${CHUNK_SEPARATOR}${chunkIndex}`;
+}
+
+/** Only the last chunk is shorter than `CHUNK_LENGTH`, and it may be empty. */
+function splitIntoChunks(value: string): string[] {
+  if (value.length < CHUNK_LENGTH) return [value];
+  // Half a surrogate pair would not survive the conversion to UTF-8.
+  const endsInsidePair = HIGH_SURROGATE_PATTERN.test(value.charAt(CHUNK_LENGTH - 1));
+  const length = endsInsidePair ? CHUNK_LENGTH + 1 : CHUNK_LENGTH;
+  return [value.slice(0, length), ...splitIntoChunks(value.slice(length))];
+}
+
+/** Stores a `value` of any length. A long one takes several rows, written in one transaction. */
+export function writeStorageValue(key: string, value: string): Promise<void> {
+  return AsyncStorage.multiSet(
+    splitIntoChunks(value).map((chunk, index) => [getChunkKey(key, index), chunk]),
   );
-  return rows;
+}
+
+/** Resolves to an empty string if `key` has no value. */
+export async function readStorageValue(key: string): Promise<string> {
+  const chunks: string[] = [];
+  let chunk: string;
+  do {
+    chunk = (await AsyncStorage.getItem(getChunkKey(key, chunks.length))) ?? "";
+    chunks.push(chunk);
+  } while (chunk.length >= CHUNK_LENGTH);
+  return chunks.join("");
+}
+
+/** Skips a value that cannot be read, so that it never takes the others with it. */
+export async function readStorageEntries(keyPrefix: string): Promise<StorageEntry[]> {
+  const rowKeys = await AsyncStorage.getAllKeys();
+  const keys = rowKeys.filter(key => key.startsWith(keyPrefix) && !key.includes(CHUNK_SEPARATOR));
+  const entries: StorageEntry[] = [];
+  await Promise.allSettled(keys.map(async key => entries.push([key, await readStorageValue(key)])));
+  return entries;
+}
+
+export async function removeStorageValue(key: string): Promise<void> {
+  const rowKeys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove([
+    key,
+    ...rowKeys.filter(rowKey => rowKey.startsWith(key + CHUNK_SEPARATOR)),
+  ]);
 }
 
 /** A failed storage operation is not fatal: the app continues with the value in memory. */

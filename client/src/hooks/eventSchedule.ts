@@ -16,7 +16,7 @@ import { combineQueries } from "./combineQueries";
 import { useIsOffline } from "./useIsOffline";
 import { useNow } from "./useNow";
 
-/** At 30 sessions a day, the schedule takes about 1.1 MB of Android's 2 MB storage row. */
+/** At 30 sessions a day, the schedule takes about 1.1 MB of the phone's storage. */
 export const SCHEDULE_DAYS_AHEAD = 180;
 const LIVE_DAY_COUNT = 8;
 

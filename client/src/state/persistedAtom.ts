@@ -1,7 +1,11 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { atom, type createStore, type WritableAtom } from "jotai";
 import type { ZodType } from "zod";
-import { logStorageError, readStorageRows } from "@/core/storage";
+import {
+  logStorageError,
+  readStorageEntries,
+  removeStorageValue,
+  writeStorageValue,
+} from "@/core/storage";
 
 export type Store = ReturnType<typeof createStore>;
 
@@ -13,7 +17,7 @@ const storedJsonAtom = atom<Record<string, string>>({});
 
 /** Runs before the first render, so that persisted atoms are synchronous and never suspend. */
 export async function restorePersistedAtoms(store: Store): Promise<void> {
-  store.set(storedJsonAtom, Object.fromEntries(await readStorageRows(KEY_PREFIX)));
+  store.set(storedJsonAtom, Object.fromEntries(await readStorageEntries(KEY_PREFIX)));
 }
 
 export async function resetPersonalAtoms(store: Store): Promise<void> {
@@ -21,7 +25,7 @@ export async function resetPersonalAtoms(store: Store): Promise<void> {
   const deviceRows = rows.filter(([key]) => DEVICE_KEYS.includes(key));
   const personalRows = rows.filter(([key]) => !DEVICE_KEYS.includes(key));
   store.set(storedJsonAtom, Object.fromEntries(deviceRows));
-  await Promise.all(personalRows.map(([key]) => AsyncStorage.removeItem(key)));
+  await Promise.all(personalRows.map(([key]) => removeStorageValue(key)));
 }
 
 /** An atom kept on the phone. A stored value that fails `schema` reads as `defaultValue`. */
@@ -47,7 +51,7 @@ export function createPersistedAtom<Value>(
     (get, set, value) => {
       const json = JSON.stringify(value);
       set(storedJsonAtom, { ...get(storedJsonAtom), [key]: json });
-      AsyncStorage.setItem(key, json).catch(logStorageError);
+      writeStorageValue(key, json).catch(logStorageError);
     },
   );
 }
