@@ -30,6 +30,14 @@ function createNativeProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/**/*.test.tsx"],
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/mockNativeModules.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/clearIntervals.ts"],
+    transform: {
+      // As in Metro, `engine` leaves the syntax that Hermes supports untranspiled.
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, engine: "hermes" } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join("|")})`],
     moduleNameMapper: {
       ...aliases,

@@ -1,12 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { type ColorName, colors, sizes } from "../tokens";
 
 type IconProps = { icon: LucideIcon; size?: number; color?: ColorName; filled?: boolean };
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = sizes.icon,
   color = "text",
@@ -22,4 +22,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import type { DimensionValue } from "react-native";
 import Animated, { type CSSAnimationProperties, useReducedMotion } from "react-native-reanimated";
 import { colors, radii } from "../tokens";
@@ -13,7 +13,7 @@ const PULSE_ANIMATION: CSSAnimationProperties = {
   animationTimingFunction: "ease-in-out",
 };
 
-export function Skeleton({
+export const Skeleton = memo(function Skeleton({
   width = "100%",
   height = 16,
   radius = radii.small,
@@ -28,4 +28,4 @@ export function Skeleton({
       ]}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useContext } from "react";
+import { memo, type ReactElement, useContext } from "react";
 import type { TextProps as NativeTextProps } from "react-native";
 import { TextScalingContext } from "../TextScalingContext";
 import { type ColorName, colors, type TextVariant, typography } from "../tokens";
@@ -9,7 +9,7 @@ type TextProps = NativeTextProps & {
   align?: "left" | "center" | "right";
 };
 
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   color = "text",
   align,
@@ -24,4 +24,4 @@ export function Text({
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />
   );
-}
+});
