@@ -8,13 +8,17 @@ import { usePlanQuery } from "@/hooks/plan";
 import { useCoverPrefetch } from "@/hooks/useCoverPrefetch";
 import { useNotificationSync } from "@/hooks/useNotificationSync";
 import { useSavedVenuesRestore } from "@/hooks/useSavedVenuesRestore";
+import { DoubleTapGuard } from "@/ui/components/DoubleTapGuard";
 import { SheetProvider } from "@/ui/components/SheetProvider";
 
+type RootLayoutProps = { focusedRouteKey: string | undefined; children: ReactNode };
+
 /** Wraps every screen. It is inside the navigation container, so sheets can navigate. */
-export function RootLayout({ children }: { children: ReactNode }): ReactElement {
+export function RootLayout({ focusedRouteKey, children }: RootLayoutProps): ReactElement {
   return (
     <SheetProvider>
       {children}
+      <DoubleTapGuard key={focusedRouteKey} />
       <BackgroundTasks />
     </SheetProvider>
   );

@@ -19,7 +19,9 @@ import { tablesScreens } from "./screens/tables";
 import { Tabs } from "./Tabs";
 
 export const RootStack = createStackNavigator({
-  layout: ({ children }) => <RootLayout>{children}</RootLayout>,
+  layout: ({ state, children }) => (
+    <RootLayout focusedRouteKey={state.routes[state.index]?.key}>{children}</RootLayout>
+  ),
   // The tabs reset their own screens, since a remounted navigator would lose its selected tab.
   screenLayout: ({ route, children }) =>
     route.name === "Tabs" ? children : <ResetOnSignOut>{children}</ResetOnSignOut>,

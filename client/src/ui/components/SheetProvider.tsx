@@ -11,6 +11,7 @@ import {
 } from "react";
 import { View } from "react-native";
 import { layout } from "../tokens";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 
 const SetOpenCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
@@ -25,6 +26,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
           {children}
         </View>
       </PortalProvider>
+      <DoubleTapGuard key={openCount} />
     </SetOpenCountContext>
   );
 }
