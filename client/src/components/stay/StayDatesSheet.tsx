@@ -36,7 +36,8 @@ export function StayDatesSheet({ value, onChange, onClose }: StayDatesSheetProps
   const dates = checkIn && checkOut ? { checkIn, checkOut } : undefined;
   const error = useStayDatesError(dates);
   const nightCount = dates && !error ? countNights(dates.checkIn, dates.checkOut) : 0;
-  const isChoosingCheckOut = checkIn !== undefined && checkOut === undefined;
+  // A check-out on the check-in date is an error, which the next tap on a later date corrects.
+  const isChoosingCheckOut = checkIn !== undefined && (checkOut ?? checkIn) === checkIn;
 
   function getMaxDate(): IsoDate | undefined {
     if (!limits) return undefined;
@@ -74,7 +75,7 @@ export function StayDatesSheet({ value, onChange, onClose }: StayDatesSheetProps
         </View>
       </Field>
       <RangeCalendar
-        value={range}
+        value={isChoosingCheckOut ? { startDate: checkIn } : range}
         onChange={setRange}
         today={today}
         minDate={today}

@@ -19,6 +19,16 @@ test("acceptance check 2: check-out equal to check-in shows an error and lists n
   expect(server.getRequests("GET /rooms/availability")).toEqual([]);
 });
 
+test("a later date corrects a check-out that equals the check-in", async () => {
+  await renderApp({ path: "/rooms", state: createHotelFixture().state });
+  await pressButton("18 June 2027");
+  await pressButton("18 June 2027");
+
+  await pressButton("20 June 2027");
+
+  expect(await screen.findByRole("button", { name: "Select 2 nights" })).toBeEnabled();
+});
+
 test.each([
   ["checkIn=2027-06-18&checkOut=2027-06-18", NO_NIGHTS_MESSAGE],
   ["checkIn=2027-06-18&checkOut=2027-07-19", "A stay can be up to 30 nights."],
