@@ -22,6 +22,7 @@ export const explore = {
     cuisine: "Cuisine",
     meal: "Meal",
     type: "Type",
+    category: "Style",
     features: "Features",
     dateAndGuests: "Date and guests",
     findTable: "Find a table",

@@ -24,6 +24,7 @@ export const explore: typeof en = {
     cuisine: "Mutfak",
     meal: "Öğün",
     type: "Tür",
+    category: "Tarz",
     features: "Özellikler",
     dateAndGuests: "Tarih ve kişi",
     findTable: "Masa bul",

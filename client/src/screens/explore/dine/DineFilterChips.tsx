@@ -9,7 +9,7 @@ import { DINING_TYPES, type VenueFilters } from "@/domain/venues/venueFilters";
 import { Chip } from "@/ui/components/Chip";
 
 type DineFilterChipsProps = {
-  /** Unfiltered. Only their cuisines are offered. */
+  /** Unfiltered. Only their cuisines and categories are offered. */
   venues: Venue[];
   filters: VenueFilters;
   resultCount: number;
@@ -32,6 +32,10 @@ export function DineFilterChips({
     value,
     label: t(`catalogue.venueTypes.${value}`),
     icon: VENUE_TYPE_STYLES[value].icon,
+  }));
+  const categoryOptions = [...new Set(venues.flatMap(venue => venue.category))].map(value => ({
+    value,
+    label: t(`catalogue.venueCategories.${value}`),
   }));
   const featureOptions = zVenueFeature.options.map(value => ({
     value,
@@ -66,6 +70,13 @@ export function DineFilterChips({
         values={filters.types}
         resultCount={resultCount}
         onChange={types => onChange({ types })}
+      />
+      <MultiFilterChip
+        title={t("explore.dine.category")}
+        options={categoryOptions}
+        values={filters.categories}
+        resultCount={resultCount}
+        onChange={categories => onChange({ categories })}
       />
       <MultiFilterChip
         title={t("explore.dine.features")}

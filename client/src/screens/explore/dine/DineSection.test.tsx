@@ -5,7 +5,12 @@ import { fireEventAsync, screen } from "@testing-library/react-native";
 
 const venues = [
   createVenue({ name: "İskele", cuisine: ["seafood"], meals: ["dinner"], features: ["seaView"] }),
-  createVenue({ name: "Forno", cuisine: ["italian"], meals: ["brunch", "dinner"] }),
+  createVenue({
+    name: "Forno",
+    category: ["fineDining"],
+    cuisine: ["italian"],
+    meals: ["brunch", "dinner"],
+  }),
   createVenue({ name: "Mahzen", type: "bar", openingHours: createDailyHours("18:00", "02:00") }),
   createVenue({ name: "Keten", type: "shop" }),
 ];
@@ -34,6 +39,7 @@ test.each([
   ["Cuisine", "Seafood", "İskele"],
   ["Meal", "Brunch", "Forno"],
   ["Type", "Bar", "Mahzen"],
+  ["Style", "Fine dining", "Forno"],
   ["Features", "Sea view", "İskele"],
 ])("the filter %s: %s leaves %s", async (filterName, optionName, expectedName) => {
   await renderDine();
