@@ -12,7 +12,15 @@ const i18n = createI18n("en");
 
 function searchTitles(query: string, catalogue: Partial<SearchCatalogue>) {
   const entries = listSearchEntries(
-    { venues: [], events: [], amenities: [], articles: [], ...catalogue },
+    {
+      venues: [],
+      events: [],
+      programmes: [],
+      amenities: [],
+      arrivalOptions: [],
+      articles: [],
+      ...catalogue,
+    },
     i18n,
     "en",
   );

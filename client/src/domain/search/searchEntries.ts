@@ -1,4 +1,12 @@
-import type { Amenity, Article, Event, Photo, Venue } from "@meltem/api-client";
+import type {
+  Amenity,
+  Article,
+  Destination,
+  Event,
+  Photo,
+  Programme,
+  Venue,
+} from "@meltem/api-client";
 import type { i18n as I18n, TFunction } from "i18next";
 import { LOCALES, type Locale } from "@/core/i18n";
 import { formatEventType } from "../events/eventLabels";
@@ -10,14 +18,16 @@ import type { SearchDocument } from "./createSearch";
 export interface SearchCatalogue {
   venues: Venue[];
   events: Event[];
+  programmes: Programme[];
   amenities: Amenity[];
+  arrivalOptions: Destination["arrivalOptions"];
   articles: Article[];
 }
 
 export type SearchEntry = Required<SearchDocument> & { photo?: Photo } & (
     | { kind: "venue"; venue: Venue }
     | { kind: "amenity"; amenity: Amenity }
-    | { kind: "event" | "article" }
+    | { kind: "event" | "programme" | "arrival" | "article" }
   );
 
 function listVenueKeywords(venue: Venue, t: TFunction): string[] {
@@ -73,6 +83,15 @@ export function listSearchEntries(
     description: event.description,
     photo: event.photos[0],
   }));
+  const programmes = catalogue.programmes.map<SearchEntry>(programme => ({
+    kind: "programme",
+    id: programme.id,
+    title: programme.title,
+    subtitle: t("search.programme"),
+    keywords: translateKeywords(translate => [translate("search.synonyms.programme")]),
+    description: programme.description,
+    photo: programme.photos[0],
+  }));
   const amenities = catalogue.amenities.map<SearchEntry>(amenity => ({
     kind: "amenity",
     amenity,
@@ -85,6 +104,20 @@ export function listSearchEntries(
     ]),
     description: amenity.note,
   }));
+  // The other arrival options describe an amenity, which is a result already.
+  const arrivalOptions = catalogue.arrivalOptions
+    .filter(({ kind }) => kind === "road" || kind === "sea")
+    .map<SearchEntry>((option, index) => ({
+      kind: "arrival",
+      id: `arrival-${index}`,
+      title: option.title,
+      subtitle: t("arrival.title"),
+      keywords: translateKeywords(translate => [
+        translate("arrival.title"),
+        translate("search.synonyms.arrival"),
+      ]),
+      description: option.text,
+    }));
   const articles = catalogue.articles.map<SearchEntry>(article => ({
     kind: "article",
     id: article.id,
@@ -95,5 +128,5 @@ export function listSearchEntries(
     photo: article.photos[0],
   }));
 
-  return [...venues, ...events, ...amenities, ...articles];
+  return [...venues, ...events, ...programmes, ...amenities, ...arrivalOptions, ...articles];
 }

@@ -10,10 +10,21 @@ export const search = {
   noResults: "Nothing found for “{{query}}”",
   noResultsHint: "Try a name, a cuisine or something you need.",
   guide: "Neighbourhood guide",
-  scopes: { all: "All", venue: "Places", event: "Events", amenity: "Amenities", article: "Guides" },
+  programme: "Seasonal programme",
+  scopes: {
+    all: "All",
+    venue: "Places",
+    event: "Events",
+    programme: "Programmes",
+    amenity: "Amenities",
+    arrival: "Getting here",
+    article: "Guides",
+  },
   // Indexed for search and never displayed. A plural also matches its singular, which is its prefix.
   synonyms: {
     article: "neighbourhood guides articles nearby sightseeing",
+    programme: "programmes festivals",
+    arrival: "transport travel",
     venueTypes: {
       hotel: "hotels rooms suites stay accommodation",
       restaurant: "restaurants food eat dining tables",
@@ -61,7 +72,7 @@ export const search = {
       japanese: "asian sushi",
       chinese: "asian",
       mexican: "tacos",
-      vegetarian: "veggie",
+      vegetarian: "veggie vegan",
     },
     features: {
       stepFree: "step-free entrance wheelchair accessible",

@@ -12,15 +12,20 @@ export const search: typeof en = {
   noResults: "“{{query}}” için sonuç bulunamadı",
   noResultsHint: "Bir mekân adı, mutfak ya da hizmet yazmayı deneyin.",
   guide: "Çevre rehberi",
+  programme: "Sezon programı",
   scopes: {
     all: "Tümü",
     venue: "Mekânlar",
     event: "Etkinlikler",
     amenity: "Hizmetler",
+    programme: "Programlar",
+    arrival: "Ulaşım",
     article: "Rehberler",
   },
   synonyms: {
     article: "çevre rehberi yazılar gezilecek yerler",
+    programme: "programlar festivaller",
+    arrival: "nasıl gidilir gelinir",
     venueTypes: {
       hotel: "oteller odalar süitler konaklama",
       restaurant: "restoranlar lokanta yemek mutfağı masa",

@@ -1,3 +1,5 @@
+import type { LucideIcon } from "lucide-react-native";
+import Navigation from "lucide-react-native/icons/navigation";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AMENITY_ICONS } from "@/components/poiStyles";
@@ -17,8 +19,15 @@ type SearchResultRowProps = { entry: SearchEntry; onPress(): void };
 
 const THUMBNAIL_SIZE = 56;
 
+/** Undefined for the kinds that have a photo. */
+function getIcon(entry: SearchEntry): LucideIcon | undefined {
+  if (entry.kind === "amenity") return AMENITY_ICONS[entry.amenity.kind];
+  return entry.kind === "arrival" ? Navigation : undefined;
+}
+
 export function SearchResultRow({ entry, onPress }: SearchResultRowProps): ReactElement {
   const resolvePhoto = useResolvePhoto();
+  const icon = getIcon(entry);
   const hasStatus = entry.kind === "venue" && hasListedOpeningStatus(entry.venue);
   const opening = useOpeningLabels(hasStatus ? entry.venue : undefined);
 
@@ -28,8 +37,8 @@ export function SearchResultRow({ entry, onPress }: SearchResultRowProps): React
       onPress={onPress}
       style={styles.row}
     >
-      {entry.kind === "amenity" ? (
-        <IconTile icon={AMENITY_ICONS[entry.amenity.kind]} size={THUMBNAIL_SIZE} />
+      {icon ? (
+        <IconTile icon={icon} size={THUMBNAIL_SIZE} />
       ) : (
         <Picture {...resolvePhoto(entry.photo)} style={styles.thumbnail} />
       )}

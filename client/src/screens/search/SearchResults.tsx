@@ -14,7 +14,14 @@ import { SearchResultRow } from "./SearchResultRow";
 
 type SearchResultsProps = { results: SearchEntry[]; onOpenResult(): void };
 
-const KINDS: SearchEntry["kind"][] = ["venue", "event", "amenity", "article"];
+const KINDS: SearchEntry["kind"][] = [
+  "venue",
+  "event",
+  "programme",
+  "amenity",
+  "arrival",
+  "article",
+];
 
 type Scope = "all" | SearchEntry["kind"];
 
@@ -52,6 +59,10 @@ export function SearchResults({ results, onOpenResult }: SearchResultsProps): Re
     match(entry)
       .with({ kind: "venue" }, ({ venue }) => openVenue(venue))
       .with({ kind: "event" }, ({ id }) => navigation.navigate("EventDetail", { eventId: id }))
+      .with({ kind: "programme" }, ({ id }) =>
+        navigation.navigate("Programme", { programmeId: id }),
+      )
+      .with({ kind: "arrival" }, () => navigation.navigate("GettingHere"))
       .with({ kind: "amenity" }, ({ id }) => navigation.navigate("FocusedMap", { poiId: id }))
       .with({ kind: "article" }, ({ id }) => navigation.navigate("Article", { articleId: id }))
       .exhaustive();

@@ -1,7 +1,9 @@
 import {
   createAmenity,
   createArticle,
+  createDestination,
   createEvent,
+  createProgramme,
   createVenue,
 } from "@dev/mock-server/factories/catalogue";
 import { pressButton, selectRadio } from "@test/interactions";
@@ -12,11 +14,20 @@ const venue = createVenue({ name: "İskele Balık" });
 const event = createEvent({ venueId: venue.id, title: "Harbour Jazz" });
 const article = createArticle({ title: "The old harbour", body: "Set off early." });
 const amenity = createAmenity({ kind: "atm", title: "Cash machine", note: "Lira and euros." });
+const programme = createProgramme();
+const arrivalOption = { kind: "road", title: "By minibus", text: "Every 20 minutes." };
 
 function renderSearch() {
   return renderApp({
     path: "/search",
-    state: { venues: [venue], events: [event], articles: [article], amenities: [amenity] },
+    state: {
+      venues: [venue],
+      events: [event],
+      articles: [article],
+      amenities: [amenity],
+      programmes: [programme],
+      destination: createDestination({ arrivalOptions: [arrivalOption] }),
+    },
   });
 }
 
@@ -37,6 +48,8 @@ test("search finds a venue as the visitor types, offline", async () => {
 test.each([
   ["venue", venue.name, venue.description],
   ["event", event.title, event.description],
+  ["programme", programme.title, programme.description],
+  ["arrival option", arrivalOption.title, arrivalOption.text],
   ["article", article.title, article.body],
   ["amenity", amenity.title, amenity.note],
 ])("a result opens its %s", async (_kind, title, expectedText) => {

@@ -5,7 +5,9 @@ import { listSearchEntries, type SearchEntry } from "@/domain/search/searchEntri
 import {
   useAmenitiesQuery,
   useArticlesQuery,
+  useDestinationQuery,
   useEventsQuery,
+  useProgrammesQuery,
   useVenuesQuery,
 } from "@/hooks/catalogue";
 import { useLocale } from "@/hooks/useLocale";
@@ -17,6 +19,8 @@ export function useCatalogueSearch(): (query: string) => SearchEntry[] {
   const venues = useVenuesQuery().data;
   const events = useEventsQuery().data;
   const amenities = useAmenitiesQuery().data;
+  const programmes = useProgrammesQuery().data;
+  const arrivalOptions = useDestinationQuery().data?.arrivalOptions;
   const articles = useArticlesQuery().data;
 
   return useMemo(() => {
@@ -24,8 +28,10 @@ export function useCatalogueSearch(): (query: string) => SearchEntry[] {
       venues: venues ?? [],
       events: events ?? [],
       amenities: amenities ?? [],
+      programmes: programmes ?? [],
+      arrivalOptions: arrivalOptions ?? [],
       articles: articles ?? [],
     };
     return createSearch(listSearchEntries(catalogue, i18n, locale));
-  }, [venues, events, amenities, articles, i18n, locale]);
+  }, [venues, events, amenities, programmes, arrivalOptions, articles, i18n, locale]);
 }
