@@ -5,6 +5,7 @@ export const amenities = {
   nearest: "Nearest",
   walkingFrom: "Walking from",
   pickStart: "Choose a starting point to see what’s nearest to it.",
+  closed: "Temporarily closed",
   rightHere: "Right here",
   showOnMap: "Shows it on the map",
   directionsTo: "Directions to {{name}}",

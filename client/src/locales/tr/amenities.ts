@@ -7,6 +7,7 @@ export const amenities: typeof en = {
   nearest: "En yakın",
   walkingFrom: "Başlangıç noktası",
   pickStart: "En yakındakileri görmek için bir başlangıç noktası seçin.",
+  closed: "Geçici olarak kapalı",
   rightHere: "Hemen yanınızda",
   showOnMap: "Haritada gösterir",
   directionsTo: "Yol tarifi: {{name}}",

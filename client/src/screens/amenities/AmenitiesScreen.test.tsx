@@ -1,5 +1,5 @@
 import { createAmenity } from "@dev/mock-server/factories/catalogue";
-import { createPosition } from "@dev/mock-server/factories/map";
+import { createMapClosure, createPosition } from "@dev/mock-server/factories/map";
 import { pressButton } from "@test/interactions";
 import { createTerraceSite } from "@test/map";
 import { renderApp } from "@test/renderApp";
@@ -51,6 +51,23 @@ describe("AmenitiesScreen", () => {
         name: "Cash machine, Upper Terrace · Level 1, 24 hours",
       }),
     ).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["lift", "Temporarily closed, Repairs · Until further notice"],
+    ["stairs", "24 hours, Takes a buggy."],
+  ])("with the %s closed, describes the lift as %s", async (edgeId, expectedText) => {
+    const { mapGraph } = createTerraceSite();
+    mapGraph.closures = [createMapClosure(edgeId, { reason: "Repairs" })];
+    const lift = createAmenity({
+      kind: "stepfree",
+      mapNodeId: "foot",
+      hours: "24 hours",
+      note: "Takes a buggy.",
+    });
+    await renderApp({ path: "/amenities", state: { mapGraph, amenities: [lift] } });
+
+    expect(await screen.findByRole("button", { name: new RegExp(expectedText) })).toBeOnTheScreen();
   });
 
   test("says that admission is free and pets are welcome", async () => {

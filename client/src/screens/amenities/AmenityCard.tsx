@@ -11,6 +11,7 @@ import { AMENITY_ICONS } from "@/components/poiStyles";
 import { joinFacts } from "@/domain/joinFacts";
 import { describeLocation } from "@/domain/map/poiLabels";
 import { getWalkingMinutes } from "@/domain/routing/route";
+import { useAmenityStatus } from "@/hooks/closureLabels";
 import { useFormatters } from "@/hooks/formatters";
 import { stepFreeAtom } from "@/state/stepFree";
 import { Badge } from "@/ui/components/Badge";
@@ -30,7 +31,8 @@ export function AmenityCard({ amenity, meters, fromId }: AmenityCardProps): Reac
   const navigation = useNavigation();
   const { formatDistance, formatDuration } = useFormatters();
   const stepFree = useAtomValue(stepFreeAtom);
-  const { id, kind, title, hours, note } = amenity;
+  const { id, kind, title } = amenity;
+  const { isClosed, hours, note } = useAmenityStatus(amenity);
   const location = describeLocation(amenity, t);
 
   function describeWalk(): string | undefined {
@@ -67,7 +69,9 @@ export function AmenityCard({ amenity, meters, fromId }: AmenityCardProps): Reac
               tone={meters === null ? "warning" : "info"}
             />
           ) : null}
-          {hours ? <Badge label={hours} icon={Clock} /> : null}
+          {hours ? (
+            <Badge label={hours} icon={Clock} tone={isClosed ? "danger" : "neutral"} />
+          ) : null}
         </View>
         {note ? (
           <Text variant="caption" color="textSecondary">

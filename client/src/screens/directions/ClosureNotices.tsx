@@ -2,17 +2,15 @@ import type { MapEdge } from "@meltem/api-client";
 import Construction from "lucide-react-native/icons/construction";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { joinFacts } from "@/domain/joinFacts";
-import { getReopeningTime } from "@/domain/routing/closures";
 import type { Directions } from "@/domain/routing/directions";
-import { useFormatters } from "@/hooks/formatters";
+import { useFormatClosureDetails } from "@/hooks/closureLabels";
 import { useActiveClosures } from "@/hooks/map";
 import { Notice } from "@/ui/components/Notice";
 
 /** One notice for each closed lift or path that changed the route. */
 export function ClosureNotices({ directions }: { directions: Directions }): ReactElement[] {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const formatClosureDetails = useFormatClosureDetails();
   const activeClosures = useActiveClosures();
   const { route, blockingEdges } = directions;
 
@@ -23,13 +21,6 @@ export function ClosureNotices({ directions }: { directions: Directions }): Reac
   return [...new Set(blockingEdges.map(getName))].map(name => {
     const edgeIds = blockingEdges.filter(edge => getName(edge) === name).map(edge => edge.id);
     const closures = activeClosures.filter(closure => edgeIds.includes(closure.edgeId));
-    const reopensAt = getReopeningTime(closures);
-    const details = joinFacts(
-      closures.find(closure => closure.reason)?.reason,
-      reopensAt
-        ? t("directions.closure.until", { time: formatDateTime(reopensAt) })
-        : t("directions.closure.indefinite"),
-    );
 
     return (
       <Notice
@@ -37,7 +28,7 @@ export function ClosureNotices({ directions }: { directions: Directions }): Reac
         tone="warning"
         icon={Construction}
         title={t(route ? "directions.closure.rerouted" : "directions.closure.closed", { name })}
-        message={details}
+        message={formatClosureDetails(closures)}
       />
     );
   });

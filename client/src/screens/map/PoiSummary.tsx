@@ -1,4 +1,4 @@
-import type { Venue } from "@meltem/api-client";
+import type { Amenity, Venue } from "@meltem/api-client";
 import { useNavigation } from "@react-navigation/native";
 import Navigation from "lucide-react-native/icons/navigation";
 import type { ReactElement } from "react";
@@ -8,6 +8,7 @@ import { AMENITY_ICONS } from "@/components/poiStyles";
 import { OpeningBadge } from "@/components/venue/OpeningBadge";
 import type { Poi } from "@/domain/map/poi";
 import { describePoi } from "@/domain/map/poiLabels";
+import { useAmenityStatus } from "@/hooks/closureLabels";
 import { useOpenVenue } from "@/hooks/navigation";
 import { useOpeningLabels } from "@/hooks/useOpeningLabels";
 import { useResolvePhoto } from "@/hooks/useResolvePhoto";
@@ -27,8 +28,6 @@ export function PoiSummary({ poi, onClose }: PoiSummaryProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openVenue = useOpenVenue();
-  const resolvePhoto = useResolvePhoto();
-  const isAmenity = poi.type === "amenity";
 
   function openDetails(): void {
     if (poi.type === "amenity") navigation.navigate("Amenities", { kind: poi.kind });
@@ -37,23 +36,11 @@ export function PoiSummary({ poi, onClose }: PoiSummaryProps): ReactElement {
 
   return (
     <>
-      <PinHeading
-        title={poi.name}
-        onClose={onClose}
-        leading={
-          isAmenity ? (
-            <IconTile icon={AMENITY_ICONS[poi.kind]} size={56} />
-          ) : (
-            <Picture {...resolvePhoto(poi.photos[0])} style={styles.thumbnail} />
-          )
-        }
-      >
-        <Text variant="caption" color="textSecondary">
-          {describePoi(poi, t)}
-        </Text>
-        {isAmenity ? <Text variant="labelSmall">{poi.hours}</Text> : <VenueOpening venue={poi} />}
-      </PinHeading>
-      {isAmenity && poi.note !== "" && <Text color="textSecondary">{poi.note}</Text>}
+      {poi.type === "amenity" ? (
+        <AmenityHeading poi={poi} onClose={onClose} />
+      ) : (
+        <VenueHeading poi={poi} onClose={onClose} />
+      )}
       <ButtonRow>
         <Button variant="secondary" label={t("map.details")} onPress={openDetails} />
         <Button
@@ -66,17 +53,52 @@ export function PoiSummary({ poi, onClose }: PoiSummaryProps): ReactElement {
   );
 }
 
-function VenueOpening({ venue }: { venue: Venue }): ReactElement | null {
-  const opening = useOpeningLabels(venue);
-  if (!opening) return null;
+function AmenityHeading({ poi, onClose }: PoiSummaryProps & { poi: Amenity }): ReactElement {
+  const { t } = useTranslation();
+  const { isClosed, hours, note } = useAmenityStatus(poi);
 
   return (
-    <View style={layout.wrap}>
-      <OpeningBadge opening={opening} />
+    <>
+      <PinHeading
+        title={poi.name}
+        onClose={onClose}
+        leading={<IconTile icon={AMENITY_ICONS[poi.kind]} size={56} />}
+      >
+        <Text variant="caption" color="textSecondary">
+          {describePoi(poi, t)}
+        </Text>
+        <Text variant="labelSmall" color={isClosed ? "danger" : "text"}>
+          {hours}
+        </Text>
+      </PinHeading>
+      {note !== "" && <Text color="textSecondary">{note}</Text>}
+    </>
+  );
+}
+
+function VenueHeading({ poi, onClose }: PoiSummaryProps & { poi: Venue }): ReactElement {
+  const { t } = useTranslation();
+  const resolvePhoto = useResolvePhoto();
+  const opening = useOpeningLabels(poi);
+
+  return (
+    <PinHeading
+      title={poi.name}
+      onClose={onClose}
+      leading={<Picture {...resolvePhoto(poi.photos[0])} style={styles.thumbnail} />}
+    >
       <Text variant="caption" color="textSecondary">
-        {opening.detail}
+        {describePoi(poi, t)}
       </Text>
-    </View>
+      {opening && (
+        <View style={layout.wrap}>
+          <OpeningBadge opening={opening} />
+          <Text variant="caption" color="textSecondary">
+            {opening.detail}
+          </Text>
+        </View>
+      )}
+    </PinHeading>
   );
 }
 
