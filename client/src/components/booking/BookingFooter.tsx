@@ -12,6 +12,7 @@ import { isNoteValid, isSameInventory } from "@/domain/bookings/bookingRules";
 import type { SignInReason } from "@/domain/signInReason";
 import { useUpcomingBookingsQuery } from "@/hooks/bookings";
 import { useConfirmFlow } from "@/hooks/useConfirmFlow";
+import type { Action } from "@/ui/components/Button";
 import { showToast } from "@/ui/showToast";
 import { ConfirmFooter, type ConfirmFooterText } from "./ConfirmFooter";
 
@@ -20,6 +21,7 @@ type BookingFooterProps = Partial<ConfirmFooterText> & {
   request: CreateBookingRequest | null;
   /** Changes this booking to match `request`, instead of creating one. */
   bookingId?: string;
+  missingInputAction?: Action;
   onError?(error: Error): void;
 };
 
@@ -40,6 +42,7 @@ function useIsAlreadyBooked(request: CreateBookingRequest | null, bookingId?: st
 export function BookingFooter({
   request,
   bookingId,
+  missingInputAction,
   onError,
   label,
   summary,
@@ -86,6 +89,7 @@ export function BookingFooter({
       label={label ?? t(bookingId ? "bookings.saveChanges" : "common.confirm")}
       flow={hasPickedAnother ? { ...flow, error: null } : flow}
       body={isNoteValid(request?.note) ? request : null}
+      missingInputAction={missingInputAction}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ConfirmFlow } from "@/hooks/useConfirmFlow";
 import { useIsOffline } from "@/hooks/useIsOffline";
-import { Button } from "@/ui/components/Button";
+import { type Action, Button } from "@/ui/components/Button";
 import { Footer } from "@/ui/components/Footer";
 import { Sheet } from "@/ui/components/Sheet";
 import { Text } from "@/ui/components/Text";
@@ -17,6 +17,8 @@ type ConfirmFooterProps<Body> = ConfirmFooterText & {
   flow: ConfirmFlow<Body>;
   /** Null while the selection is incomplete, which disables the button. */
   body: Body | null;
+  /** Replaces the disabled button with one that leads to the missing input. */
+  missingInputAction?: Action;
 };
 
 /** The button, the error notice and the name prompt of a `useConfirmFlow`. */
@@ -24,6 +26,7 @@ export function ConfirmFooter<Body>({
   flow,
   body,
   label,
+  missingInputAction,
   ...footerProps
 }: ConfirmFooterProps<Body>): ReactElement {
   const { t } = useTranslation();
@@ -41,12 +44,16 @@ export function ConfirmFooter<Body>({
         {...footerProps}
         notice={<MutationNotice error={flow.error} onRetry={submitSelection} />}
       >
-        <Button
-          label={label}
-          loading={flow.isPending}
-          disabled={isOffline || body === null}
-          onPress={submitSelection}
-        />
+        {missingInputAction ? (
+          <Button {...missingInputAction} />
+        ) : (
+          <Button
+            label={label}
+            loading={flow.isPending}
+            disabled={isOffline || body === null}
+            onPress={submitSelection}
+          />
+        )}
       </Footer>
       <Sheet
         visible={flow.isNameRequired}

@@ -22,6 +22,8 @@ export const events = {
     insufficientCapacity: "Not enough places left for your family",
   },
   party: {
+    title: "Who’s coming?",
+    chooseAges: "Choose ages",
     adults: "Adults",
     addAdult: "Add an adult",
     removeAdult: "Remove an adult",

@@ -24,6 +24,8 @@ export const events: typeof en = {
     insufficientCapacity: "Aileniz için yeterli yer kalmadı",
   },
   party: {
+    title: "Kimler geliyor?",
+    chooseAges: "Yaşları seç",
     adults: "Yetişkin",
     addAdult: "Yetişkin ekle",
     removeAdult: "Yetişkin çıkar",

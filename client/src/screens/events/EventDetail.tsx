@@ -17,6 +17,7 @@ import { CheckList } from "@/ui/components/CheckList";
 import { Divider } from "@/ui/components/Divider";
 import { Notice } from "@/ui/components/Notice";
 import { SectionHeader } from "@/ui/components/SectionHeader";
+import { Sheet } from "@/ui/components/Sheet";
 import { Text } from "@/ui/components/Text";
 import { spacing } from "@/ui/tokens";
 import { BoatFacts } from "./BoatFacts";
@@ -57,6 +58,20 @@ export function EventDetail({
     booking,
   });
   const { session, sessions } = selection;
+  const [isPartySheetOpen, setIsPartySheetOpen] = useState(false);
+  const partyFields = (
+    <PartyFields
+      event={event}
+      limits={limits}
+      remainingCapacity={session?.remainingCapacity}
+      party={party}
+      onChange={setParty}
+    />
+  );
+
+  function closePartySheet(): void {
+    setIsPartySheetOpen(false);
+  }
 
   return (
     <DetailScreen
@@ -74,6 +89,7 @@ export function EventDetail({
           party={party}
           note={note}
           bookingId={booking?.id}
+          onChooseAges={() => setIsPartySheetOpen(true)}
         />
       }
     >
@@ -98,13 +114,7 @@ export function EventDetail({
       />
       {sessions?.length !== 0 && (
         <>
-          <PartyFields
-            event={event}
-            limits={limits}
-            remainingCapacity={session?.remainingCapacity}
-            party={party}
-            onChange={setParty}
-          />
+          {partyFields}
           <NoteField kind={event.kind} value={note} onChange={setNote} />
         </>
       )}
@@ -125,6 +135,16 @@ export function EventDetail({
           </AddToPlan>
         )}
       </EventLocation>
+      {/* The fields are far down the screen, so the footer opens them in a sheet. */}
+      <Sheet
+        visible={isPartySheetOpen}
+        title={t("events.party.title")}
+        closeLabel={t("common.close")}
+        onClose={closePartySheet}
+        footer={<Button label={t("common.done")} onPress={closePartySheet} />}
+      >
+        {partyFields}
+      </Sheet>
       <DiscardGuard hasUnsentText={note.trim() !== (booking?.note ?? "")} />
     </DetailScreen>
   );

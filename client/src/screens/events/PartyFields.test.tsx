@@ -63,7 +63,18 @@ test("every child needs an age", async () => {
   await pressButton("Add a child");
 
   expect(await screen.findByText("Choose each child’s age to continue")).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Reserve 2 places" })).toBeDisabled();
+  expect(screen.queryByRole("button", { name: /^Reserve/ })).toBeNull();
+});
+
+test("the footer leads to a missing age without scrolling", async () => {
+  await renderEvent(workshop);
+
+  await pressButton("Choose ages");
+  await screen.findByRole("heading", { name: "Who’s coming?" });
+  await selectAge(1, 5);
+  await pressButton("Done");
+
+  expect(await screen.findByRole("button", { name: "Reserve 1 place" })).toBeEnabled();
 });
 
 test("an age outside the range names the range and blocks the booking", async () => {

@@ -24,6 +24,7 @@ type ReserveFooterProps = {
   party: Party;
   note: string;
   bookingId: string | undefined;
+  onChooseAges(): void;
 };
 
 /** Above the button is the selection, or the reason why it cannot be booked. */
@@ -34,6 +35,7 @@ export function ReserveFooter({
   party,
   note,
   bookingId,
+  onChooseAges,
 }: ReserveFooterProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
@@ -80,6 +82,11 @@ export function ReserveFooter({
       request={session && !problem ? createSessionRequest(event, session, party, note) : null}
       bookingId={bookingId}
       label={getLabel()}
+      missingInputAction={
+        problem === "missingAge"
+          ? { label: t("events.party.chooseAges"), onPress: onChooseAges }
+          : undefined
+      }
       hint={isOffline ? undefined : hint}
     />
   );
