@@ -39,7 +39,9 @@ export const bookingSchema = z
     statusReason: z
       .string()
       .nullable()
-      .describe("Why staff declined or cancelled. A room declined without one went unanswered"),
+      .describe(
+        "Why staff declined or cancelled; on a confirmed stay, why they declined its last change request. A room declined without one went unanswered",
+      ),
     cancelledByStaff: z.boolean(),
     startAt: z.string(),
     endAt: z.string(),

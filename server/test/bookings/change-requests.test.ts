@@ -109,11 +109,23 @@ describe("a change request", () => {
 
     expect(response.body).toMatchObject({
       status: "confirmed",
-      statusReason: null,
+      statusReason: "Group booking",
       changeRequest: null,
     });
     expect(response.body.history.at(-1).reason).toBe("Group booking");
     expect(await listBookedDates(server, roomType)).toEqual(ORIGINAL_NIGHTS);
+  });
+
+  it("clears the reason for a declined request when the visitor sends another", async () => {
+    const { client, path, manager, staffPath } = await requestChange();
+    await manager
+      .post(`${staffPath}/change-request/decline`)
+      .send({ version: 3, reason: "Full" })
+      .expect(200);
+
+    const response = await client.patch(path).send(NEW_DATES).expect(200);
+
+    expect(response.body.statusReason).toBeNull();
   });
 
   it("releases its nights when the visitor withdraws it", async () => {

@@ -100,6 +100,7 @@ export const bookings = {
     pendingTitle: "Waiting for the hotel to confirm",
     pendingMessage: "Your room is held. We’ll tell you as soon as they answer.",
     declinedTitle: "The hotel couldn’t take this booking",
+    changeDeclinedTitle: "The hotel couldn’t change your stay",
     unanswered: "They didn’t answer in time, so the room was released.",
     cancelledTitle: "Cancelled by the venue",
     cancelledWithoutReason: "Please call them if you’d like to know why.",

@@ -101,6 +101,7 @@ export const bookings: typeof en = {
     pendingTitle: "Otelin onayı bekleniyor",
     pendingMessage: "Odanız sizin için tutuluyor. Yanıt gelir gelmez haber vereceğiz.",
     declinedTitle: "Otel bu rezervasyonu kabul edemedi",
+    changeDeclinedTitle: "Otel değişiklik talebinizi kabul edemedi",
     unanswered: "Otel zamanında yanıt vermediği için rezervasyonunuz onaylanamadı.",
     cancelledTitle: "Mekân tarafından iptal edildi",
     cancelledWithoutReason: "Nedenini öğrenmek için mekânı arayabilirsiniz.",

@@ -105,6 +105,7 @@ describe("statuses", () => {
     ["declined", "Closed for repairs", "Closed for repairs"],
     ["declined", null, /didn’t answer in time/],
     ["no_show", null, /marked this booking as missed/],
+    ["confirmed", "Fully booked", "The hotel couldn’t change your stay"],
   ])("%s with the reason %p is explained", async (status, statusReason, expectedText) => {
     await renderBooking(createBooking({ status, statusReason }));
 

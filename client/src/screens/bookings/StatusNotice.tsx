@@ -2,7 +2,7 @@ import type { Booking } from "@meltem/api-client";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { match } from "ts-pattern";
+import { match, P } from "ts-pattern";
 import { Notice } from "@/ui/components/Notice";
 
 /** Explains a status that the visitor did not choose. */
@@ -16,6 +16,13 @@ export function StatusNotice({ booking }: { booking: Booking }): ReactElement | 
         icon={Hourglass}
         title={t("bookings.notices.pendingTitle")}
         message={t("bookings.notices.pendingMessage")}
+      />
+    ))
+    .with({ status: "confirmed", statusReason: P.string }, ({ statusReason }) => (
+      <Notice
+        tone="warning"
+        title={t("bookings.notices.changeDeclinedTitle")}
+        message={statusReason}
       />
     ))
     .with({ status: "declined" }, ({ statusReason }) => (

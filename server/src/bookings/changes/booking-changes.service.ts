@@ -19,6 +19,9 @@ import { listCapacityChanges } from "../capacity/capacity-holds.js";
 import { CapacityRepository } from "../capacity/capacity.repository.js";
 import { recordBookingAction } from "../record-booking-action.js";
 
+/** The reason for a declined change stays on the booking until the next of these actions. */
+const STAY_CHANGE_ACTIONS: ChangeAction[] = ["changeDeclined", "changeRequested", "modified"];
+
 export interface BookingChange {
   action: ChangeAction;
   values?: Partial<BookingValues>;
@@ -82,12 +85,14 @@ export class BookingChangesService {
     const { id, version, serviceDate } = previous.booking;
     const isDateChanged = values?.serviceDate !== undefined && values.serviceDate !== serviceDate;
     const status = getNextStatus(previous.booking, action);
+    const replacesReason =
+      status !== previous.booking.status || STAY_CHANGE_ACTIONS.includes(action);
     const booking = await this.bookingsRepository.updateBooking(transaction, id, {
       ...values,
       // A check-in applies to one date. Otherwise the code would scan as used on the new one.
       checkedInAt: isDateChanged ? null : values?.checkedInAt,
       status,
-      statusReason: status === previous.booking.status ? undefined : reason,
+      statusReason: replacesReason ? reason : undefined,
       version: version + 1,
       updatedAt: now,
     });
