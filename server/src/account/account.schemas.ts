@@ -4,7 +4,9 @@ import { typedPhoneSchema } from "./typed-phone.schema.js";
 
 const MAX_NAME_LENGTH = 100;
 
-export const personNameSchema = createTextSchema(1, MAX_NAME_LENGTH);
+export const personNameSchema = createTextSchema(1, MAX_NAME_LENGTH).overwrite(name =>
+  name.replace(/\s+/g, " "),
+);
 
 export const accountSchema = z
   .object({

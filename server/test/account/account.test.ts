@@ -42,6 +42,14 @@ describe("PATCH /account", () => {
     expect(response.body.email).toBe(email);
   });
 
+  it("leaves one space between the words of a name", async () => {
+    const { client } = await createVisitor(server);
+
+    const response = await client.patch("/account").send({ name: "Ayşe   Nur\u00a0Işık" });
+
+    expect(response.body.name).toBe("Ayşe Nur Işık");
+  });
+
   it("refuses a blank name", async () => {
     const { client } = await createVisitor(server);
 
