@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { formatAge } from "@/domain/events/eventLabels";
+import { formatAge, formatAgeNumber } from "@/domain/events/eventLabels";
 import { useDestinationQuery } from "@/hooks/catalogue";
 import type { Option } from "@/ui/types";
 
@@ -13,7 +13,7 @@ export function useAgeOptions(): (Option<number> & { "aria-label": string })[] {
 
   return Array.from({ length: limits.maxChildAgeYears + 1 }, (_, age) => ({
     value: age,
-    label: age === 0 ? "<1" : String(age),
+    label: formatAgeNumber(age),
     "aria-label": formatAge(age, t),
   }));
 }

@@ -1,5 +1,7 @@
 import type { Event } from "@meltem/api-client";
 
+const MAX_BABY_AGE_YEARS = 1;
+
 /** In years. Both ends are inclusive, and null is an open end. */
 export type AgeRange = Pick<Event, "ageMin" | "ageMax">;
 
@@ -22,4 +24,19 @@ export function isChildrenOnly(event: Pick<Event, "category">): boolean {
 /** A party must include a child for such an event to suit it. */
 export function isForFamilies(event: Pick<Event, "category" | "kind">): boolean {
   return isChildrenOnly(event) || event.kind === "package";
+}
+
+/**
+ * The children who need a place. A baby who is too young for a children-only event stays with the
+ * adults, who take no place either.
+ */
+export function listParticipantAges(event: Event, childAges: number[]): number[] {
+  if (!isChildrenOnly(event)) return childAges;
+  return childAges.filter(age => age > MAX_BABY_AGE_YEARS || isAgeInRange(age, event));
+}
+
+/** True if at least one child takes part, and every child who does fits the age range. */
+export function admitsChildren(event: Event, childAges: number[]): boolean {
+  const participantAges = listParticipantAges(event, childAges);
+  return participantAges.length > 0 && participantAges.every(age => isAgeInRange(age, event));
 }

@@ -29,6 +29,7 @@ test.each([
 test.each([
   [[4], "4 yaş"],
   [[4, 9], "4 ve 9 yaş"],
+  [[4, 0], "4 ve <1 yaş"],
   [[2, 4, 12], "2, 4 ve 12 yaş"],
 ])("in Turkish, the ages %j read %s", (ages, expected) => {
   expect(formatAges(ages, createI18n("tr").t)).toBe(expected);

@@ -24,6 +24,11 @@ export function formatAge(age: number, t: TFunction): string {
   return age === 0 ? t("family.ages.underOne") : t("family.ages.list", { count: 1, ages: age });
 }
 
+/** "4" or "<1" */
+export function formatAgeNumber(age: number): string {
+  return age === 0 ? "<1" : String(age);
+}
+
 /** "Ages 4, 9" */
 export function formatAges(ages: number[], t: TFunction): string {
   return t("family.ages.list", { count: ages.length, ages: joinAges(ages, t) });
@@ -31,7 +36,10 @@ export function formatAges(ages: number[], t: TFunction): string {
 
 /** Turkish needs a conjunction, because "4, 9" looks like a decimal number there. */
 export function joinAges(ages: number[], t: TFunction): string {
-  return ages.join(", ").replace(/, (?=\d+$)/, t("family.ages.lastSeparator"));
+  return ages
+    .map(formatAgeNumber)
+    .join(", ")
+    .replace(/, (?=[^,]+$)/, t("family.ages.lastSeparator"));
 }
 
 /** "4 places left" or "Sold out"; undefined while the capacity is unknown. */

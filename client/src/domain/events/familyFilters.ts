@@ -1,6 +1,6 @@
 import type { Event } from "@meltem/api-client";
 import type { IsoDate } from "../time";
-import { isAgeInRange, isChildrenOnly } from "./ageRange";
+import { admitsChildren, isAgeInRange, isChildrenOnly } from "./ageRange";
 import {
   type EventListing,
   type FamilyActivityType,
@@ -24,8 +24,8 @@ export const DEFAULT_FAMILY_FILTERS: FamilyFilters = {
 
 function matchesAges(event: Event, ageMatch: FamilyFilters["ageMatch"], ages: number[]): boolean {
   if (ageMatch === "ignored" || ages.length === 0) return true;
-  const admittedCount = ages.filter(age => isAgeInRange(age, event)).length;
-  return ageMatch === "every" ? admittedCount === ages.length : admittedCount > 0;
+  if (ageMatch === "every") return admitsChildren(event, ages);
+  return ages.some(age => isAgeInRange(age, event));
 }
 
 /** With `date`, each listing keeps only that day's sessions. The soonest comes first. */

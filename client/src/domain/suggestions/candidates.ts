@@ -1,10 +1,11 @@
 import type { Event, SeatBookingRequest, Venue } from "@meltem/api-client";
 import {
-  type AgeRange,
+  admitsChildren,
   hasAgeRange,
   isAgeInRange,
   isChildrenOnly,
   isForFamilies,
+  listParticipantAges,
 } from "../events/ageRange";
 import { isItemActive } from "../plan/dates";
 import type { MinuteRange } from "../plan/minuteRange";
@@ -15,20 +16,16 @@ import type { SuggestedStop, SuggestionCriteria, SuggestionInput } from "./types
 
 type ToRange = (times: { startsAt: string; endsAt: string }) => MinuteRange;
 
-function admitsEveryChild({ childAges }: SuggestionCriteria, range: AgeRange): boolean {
-  return childAges.every(age => isAgeInRange(age, range));
-}
-
 function isVenueSuitable(venue: Venue, criteria: SuggestionCriteria): boolean {
   if (criteria.childAges.length === 0) return true;
   const isChildFriendly = venue.type !== "bar" && venue.features.includes("childFriendly");
-  return isChildFriendly && admitsEveryChild(criteria, venue);
+  return isChildFriendly && criteria.childAges.every(age => isAgeInRange(age, venue));
 }
 
 function isEventSuitable(event: Event, venue: Venue, criteria: SuggestionCriteria): boolean {
   if (criteria.stepFree && event.boat?.stepFreeBoarding === false) return false;
   if (criteria.childAges.length === 0) return !isForFamilies(event);
-  if (hasAgeRange(event)) return admitsEveryChild(criteria, event);
+  if (hasAgeRange(event)) return admitsChildren(event, criteria.childAges);
   return isForFamilies(event) || event.kind === "boat" || isVenueSuitable(venue, criteria);
 }
 
@@ -37,7 +34,8 @@ function createSessionRequest(
   refId: string,
   { adultCount, childAges }: SuggestionCriteria,
 ): SeatBookingRequest {
-  const children = childAges.length;
+  const participantAges = listParticipantAges(event, childAges);
+  const children = participantAges.length;
   const guests = isChildrenOnly(event) ? children : adultCount + children;
   // Ages leave the phone only where the server checks them.
   return {
@@ -45,7 +43,7 @@ function createSessionRequest(
     refId,
     guests,
     children,
-    childAges: hasAgeRange(event) ? childAges : [],
+    childAges: hasAgeRange(event) ? participantAges : [],
   };
 }
 

@@ -51,6 +51,17 @@ test("the sample has every kind of activity, both main meals and walk-ins", () =
   );
 });
 
+function isAgeAdmitted(age, event) {
+  return age >= (event?.ageMin ?? 0) && age <= (event?.ageMax ?? 17);
+}
+
+/** Every child, except a baby whom a children-only event does not admit. */
+function listExpectedAges(event, { childAges }) {
+  return childAges.filter(
+    age => event?.category !== "kids" || age >= 2 || isAgeAdmitted(age, event),
+  );
+}
+
 describe("every stop of a suggested or swapped day", () => {
   test("lies between arrival and departure", () => {
     const violations = findViolations(
@@ -75,7 +86,8 @@ describe("every stop of a suggested or swapped day", () => {
       if (!request) return true;
       const { remainingCapacity } = [...sessions, ...slots].find(({ id }) => id === request.refId);
       const guests =
-        criteria.childAges.length + (event?.category === "kids" ? 0 : criteria.adultCount);
+        listExpectedAges(event, criteria).length +
+        (event?.category === "kids" ? 0 : criteria.adultCount);
       return (
         request.guests === guests &&
         guests > 0 &&
@@ -86,9 +98,9 @@ describe("every stop of a suggested or swapped day", () => {
     expect(violations).toEqual([]);
   });
 
-  test("admits every child's age", () => {
+  test("admits the age of every child who takes part", () => {
     const violations = findViolations(({ event }, { criteria }) =>
-      criteria.childAges.every(age => age >= (event?.ageMin ?? 0) && age <= (event?.ageMax ?? 17)),
+      listExpectedAges(event, criteria).every(age => isAgeAdmitted(age, event)),
     );
 
     expect(violations).toEqual([]);

@@ -54,6 +54,23 @@ test("adults alone get nothing that is for children", () => {
   expect(listStopNames(input)).toEqual([["Pizzeria", "Cruise"]]);
 });
 
+test("a workshop is booked for the older child while the baby stays with the adults", () => {
+  const input = createSuggestionInput(createFamilyCatalogue(), { childAges: [1, 6] });
+
+  const [{ stops }] = suggestDays(createPlanner(input));
+
+  expect(stops[0]).toMatchObject({
+    event: { title: "Pottery" },
+    request: { guests: 1, children: 1, childAges: [6] },
+  });
+});
+
+test("a baby alone gets no workshop", () => {
+  const input = createSuggestionInput(createFamilyCatalogue(), { childAges: [1] });
+
+  expect(listStopNames(input)).toEqual([["Pizzeria", "Cruise"]]);
+});
+
 test("a one-way sea transfer is not suggested", () => {
   const input = createSuggestionInput();
   input.events.at(-1).boat.type = "transfer";

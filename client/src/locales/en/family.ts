@@ -22,6 +22,8 @@ export const family = {
     addChild: "Add a child: {{age}}",
     removeChild: "Remove a child: {{age}}",
     partialMatches: "Include activities that suit only some of them",
+    showPartialMatches: "Show what suits some of them",
+    noSharedMatches: "No activity suits all your children at once.",
     noMatchesHint: "Try another day, or check the children’s ages.",
   },
   partialMatch_one: "Not for your child aged {{ages}}",

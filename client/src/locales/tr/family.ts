@@ -25,6 +25,8 @@ export const family: typeof en = {
     addChild: "Çocuk ekle: {{age}}",
     removeChild: "Çocuğu çıkar: {{age}}",
     partialMatches: "Yalnızca bazılarına uyan etkinlikleri de göster",
+    showPartialMatches: "Bazılarına uyanları göster",
+    noSharedMatches: "Çocuklarınızın hepsine birden uyan bir etkinlik yok.",
     noMatchesHint: "Başka bir gün deneyin ya da çocukların yaşını kontrol edin.",
   },
   partialMatch_one: "{{ages}} yaşındaki çocuğunuz için uygun değil",

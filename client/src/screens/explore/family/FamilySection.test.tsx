@@ -178,3 +178,17 @@ test("offline, sessions are not called free", async () => {
 
   expect(await screen.findAllByText("Next sessions")).toHaveLength(3);
 });
+
+test("a baby does not hide the children-only activities that suit an older child", async () => {
+  await renderSection([1, 5]);
+
+  expect(listTitles()).toEqual(["Pirates"]);
+});
+
+test("if no activity suits every child, those that suit some are one tap away", async () => {
+  await renderSection([3, 13]);
+
+  await pressButton("Show what suits some of them");
+
+  await waitFor(() => expect(listTitles()).toEqual(["Picnic", "Sailing"]));
+});

@@ -6,7 +6,11 @@ import { StyleSheet } from "react-native";
 import { CardList } from "@/components/CardList";
 import { NoMatches } from "@/components/filters/NoMatches";
 import { ResultCount } from "@/components/filters/ResultCount";
-import { DEFAULT_FAMILY_FILTERS, filterFamilyListings } from "@/domain/events/familyFilters";
+import {
+  DEFAULT_FAMILY_FILTERS,
+  type FamilyFilters,
+  filterFamilyListings,
+} from "@/domain/events/familyFilters";
 import { FAMILY_ACTIVITY_TYPES } from "@/domain/events/listings";
 import { getIstanbulDate } from "@/domain/time";
 import { useLiveEventListings } from "@/hooks/eventSchedule";
@@ -48,6 +52,13 @@ export function FamilySection(): ReactElement {
   const resetFilters = hasFilter
     ? () => setFilters({ ...DEFAULT_FAMILY_FILTERS, ageMatch: "ignored" })
     : undefined;
+  const partialFilters: FamilyFilters = { ...filters, ageMatch: "some" };
+  const hasPartialMatches =
+    filterFamilyListings(result.listings, partialFilters, childAges).length > 0;
+  const partialMatchesAction = {
+    label: t("family.filters.showPartialMatches"),
+    onPress: () => setFilters(partialFilters),
+  };
 
   return (
     <>
@@ -98,7 +109,15 @@ export function FamilySection(): ReactElement {
           }
           ListEmptyComponent={
             resetFilters ? (
-              <NoMatches message={t("family.filters.noMatchesHint")} onReset={resetFilters} />
+              <NoMatches
+                message={t(
+                  hasPartialMatches
+                    ? "family.filters.noSharedMatches"
+                    : "family.filters.noMatchesHint",
+                )}
+                onReset={resetFilters}
+                secondaryAction={hasPartialMatches ? partialMatchesAction : undefined}
+              />
             ) : (
               <EmptySection section="family" onRefresh={pullToRefresh.onRefresh} />
             )
