@@ -11,7 +11,7 @@ interface SlotOptions extends Partial<LocalDateTime> {
 }
 
 /** Gives `venue` a daily lunch schedule, and returns its slot at `date` and `time`. */
-export async function createTableSlot(
+async function createTableSlot(
   staff: StaffSession,
   venue: api.StaffVenue,
   { date = VISIT_DATE, time = "12:30", lastTime = time, capacity = 10 }: SlotOptions = {},

@@ -12,7 +12,7 @@ import {
   type VisitorSession,
 } from "./sessions";
 
-export const ADMINISTRATOR_EMAIL = "selin@example.com";
+const ADMINISTRATOR_EMAIL = "selin@example.com";
 export const VISITOR_EMAIL = "deniz@example.com";
 export const VISITOR_PROFILE = { name: "Deniz Yılmaz", phone: "+905320000000" };
 

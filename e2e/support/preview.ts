@@ -11,7 +11,7 @@ export interface PreviewServer {
   stop(): void;
 }
 
-export interface PreviewSettings {
+interface PreviewSettings {
   previewUrl: string;
   apiUrl: string;
   /** Omitted for a guest. */

@@ -5,7 +5,7 @@ import { runStatement } from "./database";
 
 const BUILD_DIRECTORY = fileURLToPath(new URL("../../server/dist-e2e", import.meta.url));
 
-export interface ServerOptions {
+interface ServerOptions {
   host: string;
   databaseUrl: string;
   smtpUrl: string;

@@ -1,7 +1,7 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import { atom } from "jotai";
 
-export interface Session {
+interface Session {
   token: string;
   /** Identifies the session in query keys, which are stored unencrypted. */
   id: string;

@@ -1,7 +1,7 @@
 import type { Booking } from "@meltem/api-client";
 import { hasDeadlinePassed, isUpcoming } from "./bookingRules";
 
-export interface BlockingBookings {
+interface BlockingBookings {
   cancellable: Booking[];
   /** Only the venue can cancel these. */
   pastDeadline: Booking[];

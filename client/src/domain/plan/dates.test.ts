@@ -2,7 +2,7 @@ import { createBooking } from "@dev/mock-server/factories/bookings";
 import { createVenue } from "@dev/mock-server/factories/catalogue";
 import { createPlanDay, createVisit } from "@dev/mock-server/factories/plan";
 import { createInstant } from "../time";
-import { findDefaultDate, hasMovedAway } from "./dates";
+import { findDefaultDate, isOnAnotherDate } from "./dates";
 import { createBookingItem } from "./items";
 
 function createBookedItem(date: string, time: string) {
@@ -31,6 +31,6 @@ test.each([
   ["2027-06-11", "19:30", true],
   ["2027-06-13", "00:30", false],
   ["2027-06-13", "09:00", true],
-])("hasMovedAway from 12 June for a booking on %s at %s is %s", (date, time, expected) => {
-  expect(hasMovedAway(createBookedItem(date, time), "2027-06-12")).toBe(expected);
+])("isOnAnotherDate from 12 June for a booking on %s at %s is %s", (date, time, expected) => {
+  expect(isOnAnotherDate(createBookedItem(date, time), "2027-06-12")).toBe(expected);
 });

@@ -18,14 +18,14 @@ export function getPlanDay(days: PlanDay[], date: IsoDate): PlanDay {
 }
 
 /** True if the item's booking was changed to a day other than `date`. */
-export function hasMovedAway(item: PlanItem, date: IsoDate): boolean {
+export function isOnAnotherDate(item: PlanItem, date: IsoDate): boolean {
   const startMinute = toMinute(date, item.startTime);
   return item.bookingId !== null && (startMinute < 0 || startMinute >= PLAN_DAY_MINUTES);
 }
 
 /** Whether the visitor will be at the item on `date`. */
 export function isItemActive(item: PlanItem, date: IsoDate): boolean {
-  return !item.cancelled && !hasMovedAway(item, date);
+  return !item.cancelled && !isOnAnotherDate(item, date);
 }
 
 /** The earliest day that has an item still to finish, or else today. */

@@ -1,6 +1,6 @@
 import type { PlanItem } from "@meltem/api-client";
 import type { IsoDate } from "../time";
-import { hasMovedAway, isItemActive } from "./dates";
+import { isItemActive, isOnAnotherDate } from "./dates";
 import { isFlexible, sortItems } from "./items";
 import { roundUpToStep, toMinuteRange, toTimeRange } from "./minuteRange";
 
@@ -73,7 +73,7 @@ export function moveItem(items: PlanItem[], move: Move): PlanItem[] {
   const moved = slots[fromIndex];
   const target = slots[toIndex];
   if (!moved || !target || moved === target || !isFlexible(moved.item)) return items;
-  if (hasMovedAway(target.item, date)) return items;
+  if (isOnAnotherDate(target.item, date)) return items;
 
   const getSpacing: GetSpacing = (first, second) =>
     first.durationMinutes + roundUpToStep(getWalkMinutes(first.item, second.item));

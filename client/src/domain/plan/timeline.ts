@@ -1,7 +1,7 @@
 import type { Booking, Event, Photo, PlanItem, Venue } from "@meltem/api-client";
 import type { FindWalk, Walk } from "../routing/walk";
 import { getMinutesBetween, type IsoDate } from "../time";
-import { hasMovedAway, isItemActive } from "./dates";
+import { isItemActive, isOnAnotherDate } from "./dates";
 import { areOverlapping, isFlexible } from "./items";
 import { isClosedDuring } from "./visitTimes";
 
@@ -78,7 +78,7 @@ export function buildTimeline(
 ): TimelineStop[] {
   function findProblem({ item, venue }: TimelineStop): StopProblem | undefined {
     if (item.cancelled) return "cancelled";
-    if (hasMovedAway(item, date)) return "moved";
+    if (isOnAnotherDate(item, date)) return "moved";
     if (items.some(otherItem => areOverlapping(item, otherItem))) return "overlap";
     return venue && isFlexible(item) && isClosedDuring(venue, item) ? "closed" : undefined;
   }

@@ -10,7 +10,7 @@ export type StayCriteria = Partial<StayDates & StayParty>;
 /** Without `venueId`, every hotel is searched. With `bookingId`, that stay is being changed. */
 export type StayParams = StayCriteria & { venueId?: string; bookingId?: string };
 
-export type StayDatesError = "noNights" | "tooManyNights" | "checkInPassed" | "checkInTooFar";
+type StayDatesError = "noNights" | "tooManyNights" | "checkInPassed" | "checkInTooFar";
 
 export function validateStayDates(
   { checkIn, checkOut }: StayDates,
@@ -37,7 +37,7 @@ export function getBookedStayParams(booking: Booking): StayParams {
 }
 
 /** `direct` applies at once. `request` waits for the hotel, and the stay remains as it is. */
-export type StayChangeKind = "none" | "direct" | "request";
+type StayChangeKind = "none" | "direct" | "request";
 
 /** Predicts how the server will treat `request`, so that the confirm step can explain it. */
 export function getStayChangeKind(booking: Booking, request: StayBookingRequest): StayChangeKind {

@@ -14,7 +14,7 @@ import { DirectionsSheet } from "./DirectionsSheet";
 import { EndpointsCard } from "./EndpointsCard";
 import { type DirectionsParams, useDirections } from "./useDirections";
 
-const RESTING_SHEET_FRACTION = 0.42;
+const COLLAPSED_SHEET_FRACTION = 0.42;
 
 export function DirectionsScreen({
   route,
@@ -43,7 +43,7 @@ function DirectionsView({ params }: { params: DirectionsParams }): ReactElement 
   const selectedStepIndex =
     selection && selection.routeKey === routeKey ? selection.stepIndex : null;
 
-  const sheetHeight = Math.round(height * RESTING_SHEET_FRACTION);
+  const sheetHeight = Math.round(height * COLLAPSED_SHEET_FRACTION);
 
   function toggleStep(stepIndex: number): void {
     setSelection(stepIndex === selectedStepIndex ? null : { routeKey, stepIndex });
@@ -73,7 +73,7 @@ function DirectionsView({ params }: { params: DirectionsParams }): ReactElement 
         selectedStepIndex={selectedStepIndex}
         height={height - sheetHeight + radii.sheet}
       />
-      <DirectionsSheet restingHeight={sheetHeight} ref={sheetRef}>
+      <DirectionsSheet collapsedHeight={sheetHeight} ref={sheetRef}>
         <DirectionsPanel
           params={params}
           directions={directions}

@@ -19,7 +19,7 @@ import { Touchable } from "@/ui/components/Touchable";
 import { layout, sizes, spacing } from "@/ui/tokens";
 
 type DirectionsSheetProps = {
-  restingHeight: number;
+  collapsedHeight: number;
   ref: Ref<BottomSheet>;
   children: ReactNode;
 };
@@ -32,13 +32,13 @@ const IsExpandedContext = createContext(false);
 
 /** Its content scrolls at either height, so that any step can be tapped with the map in view. */
 export function DirectionsSheet({
-  restingHeight,
+  collapsedHeight,
   ref,
   children,
 }: DirectionsSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [isExpanded, setIsExpanded] = useState(false);
-  const snapPoints = useMemo(() => [restingHeight, "100%"], [restingHeight]);
+  const snapPoints = useMemo(() => [collapsedHeight, "100%"], [collapsedHeight]);
 
   return (
     <IsExpandedContext value={isExpanded}>
@@ -80,7 +80,7 @@ function ExpandHandle(): ReactElement {
   );
 }
 
-/** The sheet lays its content out at full height, part of which is below the screen at rest. */
+/** The sheet lays its content out at full height, part of which is off screen when collapsed. */
 function VisibleArea({ children }: { children: ReactNode }): ReactElement {
   const { animatedPosition } = useBottomSheet();
   const hiddenPart = useAnimatedStyle(() => ({
