@@ -10,9 +10,10 @@ import MapIcon from "lucide-react-native/icons/map";
 import Ticket from "lucide-react-native/icons/ticket";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { tabLeaveGuardAtom } from "@/state/tabLeaveGuard";
 import { Icon } from "@/ui/components/Icon";
+import { TabList } from "@/ui/components/TabList";
 import { Text } from "@/ui/components/Text";
 import { Touchable } from "@/ui/components/Touchable";
 import { CELL_MAX_FONT_SCALE, colors, sizes, spacing } from "@/ui/tokens";
@@ -45,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <TabList style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const item = TAB_ITEMS[route.name];
         if (!item) throw new Error(`TAB_ITEMS has no entry for route ${route.name}`);
@@ -75,7 +76,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 
@@ -88,5 +89,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: spacing.sm, paddingBottom: 2 },
-  label: { fontSize: 11 },
+  // With a `lineHeight`, a rounding error in the layout makes iOS shrink fitted text to 4 points.
+  label: { fontSize: 11, lineHeight: undefined, marginVertical: 1.5 },
 });

@@ -1,5 +1,5 @@
 import { useSetAtom } from "jotai";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SECTION_ICONS } from "@/components/categoryIcons";
 import type { ExploreSection } from "@/domain/exploreSections";
@@ -10,7 +10,7 @@ import { Grid } from "@/ui/components/Grid";
 
 const SHORTCUT_SECTIONS = ["stay", "dine", "events", "family"] as const;
 
-export function Shortcuts(): ReactElement {
+export const Shortcuts = memo(function Shortcuts(): ReactElement {
   const { t } = useTranslation();
   const openExplore = useOpenExplore();
   const startTableSearch = useSetAtom(startTableSearchAtom);
@@ -33,4 +33,4 @@ export function Shortcuts(): ReactElement {
       ))}
     </Grid>
   );
-}
+});

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import CarFront from "lucide-react-native/icons/car-front";
 import PawPrint from "lucide-react-native/icons/paw-print";
 import TicketCheck from "lucide-react-native/icons/ticket-check";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AMENITY_ICONS } from "@/components/poiStyles";
 import { useAmenitiesQuery } from "@/hooks/catalogue";
@@ -25,7 +25,7 @@ const SHORTCUT_KINDS: AmenityKind[] = [
 ];
 
 /** Amenity shortcuts, the way here, and what every visitor should know. */
-export function VisitSection(): ReactElement {
+export const VisitSection = memo(function VisitSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: amenities = [] } = useAmenitiesQuery();
@@ -71,4 +71,4 @@ export function VisitSection(): ReactElement {
       </HomeSection>
     </>
   );
-}
+});

@@ -98,7 +98,7 @@ function RoomPrice({ room }: { room: RoomAvailability }): ReactElement {
   const { formatRateRange } = useStayFormatters();
 
   return (
-    <View accessible style={styles.price}>
+    <View accessible style={layout.wrapStart}>
       <Text variant="heading">
         {formatPrice(room.totalPrice)}
         <Text variant="caption" color="textSecondary">{` ${t("stay.total")}`}</Text>
@@ -125,6 +125,5 @@ const styles = StyleSheet.create({
   compareChip: { marginLeft: "auto" },
   text: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
   footer: { ...layout.wrap, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  price: { flexGrow: 1, flexShrink: 1 },
   chooseButton: { minWidth: 92 },
 });

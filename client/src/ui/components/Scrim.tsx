@@ -1,9 +1,9 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
-import { type DimensionValue, StyleSheet } from "react-native";
+import { type DimensionValue, StyleSheet, View } from "react-native";
 import { applyOpacity, colors } from "../tokens";
 
-type ScrimProps = { edge: "top" | "bottom"; height?: DimensionValue };
+type ScrimProps = { edge: "top" | "bottom"; height: DimensionValue };
 
 const GRADIENTS = {
   top: [applyOpacity(colors.scrim, 0.6), applyOpacity(colors.scrim, 0)],
@@ -15,14 +15,18 @@ const GRADIENTS = {
 } as const;
 
 /** Darkens one edge of a picture, so that white text or the status bar is legible on it. */
-export function Scrim({ edge, height = "60%" }: ScrimProps): ReactElement {
+export function Scrim({ edge, height }: ScrimProps): ReactElement {
+  // The frame has no padding, which Yoga would subtract before it applies a percentage `height`.
   return (
-    <LinearGradient colors={GRADIENTS[edge]} style={[styles.scrim, styles[edge], { height }]} />
+    <View style={[StyleSheet.absoluteFill, styles.frame]}>
+      <LinearGradient colors={GRADIENTS[edge]} style={[styles.scrim, styles[edge], { height }]} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },
+  frame: { pointerEvents: "none" },
+  scrim: { position: "absolute", left: 0, right: 0 },
   top: { top: 0 },
   bottom: { bottom: 0 },
 });

@@ -21,7 +21,7 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactElement {
   return (
     <View style={[layout.wrap, style]}>
-      <Text role="heading" variant={variant} style={styles.title}>
+      <Text role="heading" variant={variant} style={layout.wrapStart}>
         {title}
       </Text>
       {trailing}
@@ -31,7 +31,6 @@ export function SectionHeader({
 }
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexShrink: 1 },
   // The touch target overflows the row, so headers with and without an action are equally tall.
   action: { marginVertical: (typography.heading.lineHeight - sizes.touchTarget) / 2 },
 });

@@ -9,6 +9,7 @@ import {
 import { useReducedMotion } from "react-native-reanimated";
 import { colors, sizes, spacing } from "../tokens";
 import type { SingleChoiceProps } from "../types";
+import { TabList } from "./TabList";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -41,7 +42,7 @@ export function Tabs<Value extends string>({
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
     >
-      <View role="tablist" style={styles.list}>
+      <TabList style={styles.list}>
         {options.map(option => {
           const isSelected = option.value === value;
           return (
@@ -66,7 +67,7 @@ export function Tabs<Value extends string>({
             </Touchable>
           );
         })}
-      </View>
+      </TabList>
     </ScrollView>
   );
 }

@@ -18,5 +18,10 @@ export const layout = {
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
+  /**
+   * The first child of a `wrap` row, which pushes the others to the end. With `flexGrow` in place
+   * of the margin, Yoga would give it a basis of 0 and squeeze it where the row should wrap.
+   */
+  wrapStart: { flexShrink: 1, marginRight: "auto" },
   fill: { flex: 1 },
 } as const satisfies Record<string, ViewStyle>;
