@@ -46,7 +46,7 @@ export class BookingsService {
     locale: Locale,
   ): Promise<Booking> {
     const batch = { userId, requests: [body], idempotencyKey, body };
-    const { id } = getOnlyRow(await this.creationService.createVisitorBookings(batch));
+    const id = getOnlyRow(await this.creationService.createVisitorBookings(batch));
     return this.getBooking(userId, id, locale);
   }
 

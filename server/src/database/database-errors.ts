@@ -4,6 +4,7 @@ import { DatabaseError } from "pg";
 // SQLSTATE classes: connection exception, transaction rollback (deadlock), insufficient resources,
 // operator intervention; and the code for a lock timeout.
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|55P03)/;
+const NO_DATA_FOUND_SQLSTATE = "P0002";
 const NETWORK_ERROR_CODES = [
   "EAI_AGAIN",
   "ECONNREFUSED",
@@ -22,6 +23,12 @@ const CONNECTION_MESSAGE_PATTERN =
 export function getViolatedConstraint(error: unknown): string | undefined {
   const cause = unwrapQueryError(error);
   return cause instanceof DatabaseError ? cause.constraint : undefined;
+}
+
+/** Whether the SQL function `assert_row_count` raised `error`. */
+export function isRowCountMismatch(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  return cause instanceof DatabaseError && cause.code === NO_DATA_FOUND_SQLSTATE;
 }
 
 /** Whether the same request may succeed when retried. */

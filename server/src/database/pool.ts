@@ -15,6 +15,7 @@ export function createPool(databaseUrl: string, poolSize: number): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     max: poolSize,
+    pipeline: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     lock_timeout: LOCK_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,

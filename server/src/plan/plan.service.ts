@@ -53,7 +53,7 @@ export class PlanService {
       return { day: await this.savePlan(userId, body, locale), bookings: [] };
     }
 
-    const rows = await this.bookingCreationService.createVisitorBookings({
+    const bookingIds = await this.bookingCreationService.createVisitorBookings({
       userId,
       requests,
       idempotencyKey,
@@ -63,7 +63,7 @@ export class PlanService {
       },
     });
     const day = await this.repository.getDay(this.database, userId, body.date);
-    const bookings = await this.bookingDetailsRepository.listByIds(rows.map(row => row.id));
+    const bookings = await this.bookingDetailsRepository.listByIds(bookingIds);
     return {
       day: toPlanDay(day, locale),
       bookings: bookings.map(details => toBooking(details, locale)),

@@ -54,7 +54,7 @@ const OPTIONAL_VALUES: Partial<NewBooking> = {
 
 const listByKeyStatement = new PreparedStatement("list_bookings_by_idempotency_key", executor =>
   executor
-    .select()
+    .select({ id: bookings.id, requestHash: bookings.requestHash })
     .from(bookings)
     .where(eq(bookings.idempotencyKeyHash, sql.placeholder("keyHash"))),
 );
@@ -81,7 +81,10 @@ const insertStatement = new PreparedStatement("insert_booking", executor =>
 
 @Injectable()
 export class BookingCreationRepository {
-  listByIdempotencyKey(executor: Executor, keyHash: string): Promise<BookingRow[]> {
+  listByIdempotencyKey(
+    executor: Executor,
+    keyHash: string,
+  ): Promise<Pick<BookingRow, "id" | "requestHash">[]> {
     return listByKeyStatement.execute(executor, { keyHash });
   }
 

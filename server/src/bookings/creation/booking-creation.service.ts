@@ -4,6 +4,7 @@ import { assertVenueAccess, type Staff } from "../../access/principals.js";
 import { ProblemException } from "../../common/problem.js";
 import { type Database, type Executor, getOnlyRow } from "../../database/database.js";
 import { DATABASE } from "../../database/database.module.js";
+import { awaitPipeline, runWithPipelinedCommit } from "../../database/pipeline.js";
 import type { BookingRow } from "../../database/schema/bookings.js";
 import { lockStaffAccount, lockVisitorAccount } from "../account-locks.js";
 import type { BookingContext } from "../booking-context.js";
@@ -33,6 +34,12 @@ interface RequestHashes {
   requestHash: string;
 }
 
+/** A retry has only `previousIds`, and a first attempt only `newBookings`. */
+interface InsertionResult {
+  previousIds: string[];
+  newBookings: BookingRow[];
+}
+
 @Injectable()
 export class BookingCreationService {
   constructor(
@@ -42,50 +49,53 @@ export class BookingCreationService {
     private readonly termsService: BookingTermsService,
   ) {}
 
-  /** Books all of `requests` or none. A retry returns the bookings of the first attempt. */
-  createVisitorBookings(batch: VisitorBookingBatch): Promise<BookingRow[]> {
+  /** Books all of `requests` or none, and returns the ids. A retry returns the same ids. */
+  createVisitorBookings(batch: VisitorBookingBatch): Promise<string[]> {
     const { userId, requests } = batch;
     const hashes = hashRequest(userId, batch.idempotencyKey, batch.body);
 
-    return this.database.transaction(async transaction => {
-      const account = await lockVisitorAccount(transaction, userId);
-      const previousBookings = await this.listPreviousBookings(transaction, hashes);
-      if (previousBookings.length > 0) {
-        return previousBookings;
+    return this.insertAndReserve(async transaction => {
+      const [account, previousIds, upcomingCount] = await awaitPipeline([
+        lockVisitorAccount(transaction, userId),
+        this.listPreviousBookingIds(transaction, hashes),
+        this.creationRepository.countUpcoming(transaction, userId, new Date()),
+      ]);
+      if (previousIds.length > 0) {
+        return { previousIds, newBookings: [] };
       }
       if (account.name === "") {
         throw new ProblemException("name_required", "The account needs a name before it can book");
       }
+      assertUpcomingLimit(upcomingCount, requests.length);
+
       const context: BookingContext = {
         transaction,
         actor: { type: "visitor", userId },
         now: new Date(),
       };
-      await this.assertUpcomingLimit(context, userId, requests.length);
-
-      const bookings: BookingRow[] = [];
+      const newBookings: BookingRow[] = [];
       for (const request of requests) {
-        bookings.push(await this.insertBooking(context, request, { ...hashes, userId }));
+        newBookings.push(await this.insertBooking(context, request, { ...hashes, userId }));
       }
-      await batch.onInserted?.(transaction, bookings);
-      await this.reserveCapacity(transaction, bookings);
-      return bookings;
+      await batch.onInserted?.(transaction, newBookings);
+      return { previousIds, newBookings };
     });
   }
 
-  createPhoneBooking(
+  /** Returns the booking's id. */
+  async createPhoneBooking(
     staff: Staff,
     body: CreatePhoneBookingRequest,
     idempotencyKey: string,
-  ): Promise<BookingRow> {
+  ): Promise<string> {
     const { booking: request, ...guest } = body;
     const hashes = hashRequest(staff.id, idempotencyKey, body);
 
-    return this.database.transaction(async transaction => {
+    const ids = await this.insertAndReserve(async transaction => {
       await lockStaffAccount(transaction, staff.id);
-      const previousBookings = await this.listPreviousBookings(transaction, hashes);
-      if (previousBookings.length > 0) {
-        return getOnlyRow(previousBookings);
+      const previousIds = await this.listPreviousBookingIds(transaction, hashes);
+      if (previousIds.length > 0) {
+        return { previousIds, newBookings: [] };
       }
       const context: BookingContext = {
         transaction,
@@ -93,15 +103,27 @@ export class BookingCreationService {
         now: new Date(),
       };
       const booking = await this.insertBooking(context, request, { ...hashes, ...guest });
-      await this.reserveCapacity(transaction, [booking]);
-      return booking;
+      return { previousIds, newBookings: [booking] };
     });
+    return getOnlyRow(ids);
   }
 
-  private async listPreviousBookings(
+  /** One transaction, which ends by reserving the capacity of the new bookings. */
+  private async insertAndReserve(
+    insertBookings: (transaction: Executor) => Promise<InsertionResult>,
+  ): Promise<string[]> {
+    const result = await runWithPipelinedCommit(
+      this.database,
+      insertBookings,
+      (transaction, { newBookings }) => this.reserveCapacity(transaction, newBookings),
+    );
+    return [...result.previousIds, ...result.newBookings.map(booking => booking.id)];
+  }
+
+  private async listPreviousBookingIds(
     transaction: Executor,
     { idempotencyKeyHash, requestHash }: RequestHashes,
-  ): Promise<BookingRow[]> {
+  ): Promise<string[]> {
     const rows = await this.creationRepository.listByIdempotencyKey(
       transaction,
       idempotencyKeyHash,
@@ -112,21 +134,7 @@ export class BookingCreationService {
         "Idempotency-Key was already used with another body",
       );
     }
-    return rows;
-  }
-
-  private async assertUpcomingLimit(
-    { transaction, now }: BookingContext,
-    userId: string,
-    newCount: number,
-  ): Promise<void> {
-    const upcomingCount = await this.creationRepository.countUpcoming(transaction, userId, now);
-    if (upcomingCount + newCount > MAX_UPCOMING_BOOKINGS) {
-      throw new ProblemException(
-        "booking_limit_reached",
-        `An account holds at most ${MAX_UPCOMING_BOOKINGS} upcoming bookings, found ${upcomingCount}`,
-      );
-    }
+    return rows.map(booking => booking.id);
   }
 
   private async insertBooking(
@@ -158,6 +166,15 @@ export class BookingCreationService {
   private reserveCapacity(transaction: Executor, bookings: BookingRow[]): Promise<void> {
     const states = bookings.map(booking => ({ booking, changeRequest: null }));
     return this.capacityRepository.applyChanges(transaction, listCapacityChanges([], states));
+  }
+}
+
+function assertUpcomingLimit(upcomingCount: number, newCount: number): void {
+  if (upcomingCount + newCount > MAX_UPCOMING_BOOKINGS) {
+    throw new ProblemException(
+      "booking_limit_reached",
+      `An account holds at most ${MAX_UPCOMING_BOOKINGS} upcoming bookings, found ${upcomingCount}`,
+    );
   }
 }
 

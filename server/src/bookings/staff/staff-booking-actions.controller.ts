@@ -46,7 +46,7 @@ export class StaffBookingActionsController {
     @IdempotencyKey() idempotencyKey: string,
     @RequestLocale() locale: Locale,
   ): Promise<StaffBookingDetail> {
-    const { id } = await this.creationService.createPhoneBooking(staff, body, idempotencyKey);
+    const id = await this.creationService.createPhoneBooking(staff, body, idempotencyKey);
     return this.bookingsService.getBooking(staff, id, locale);
   }
 
