@@ -1,5 +1,6 @@
 import { Inject, Injectable } from "@nestjs/common";
-import { and, eq, gte, isNull, lt, sql } from "drizzle-orm";
+import { and, count, eq, gte, isNull, lt, type SQL, sql } from "drizzle-orm";
+import { countDaysBetween } from "../common/istanbul-time.js";
 import type { Database } from "../database/database.js";
 import { BROWSING_DATABASE } from "../database/database.module.js";
 import { createOptionalFilter } from "../database/optional-filter.js";
@@ -7,16 +8,11 @@ import { roomNights, type RoomTypeRow, roomTypes } from "../database/schema/room
 import { venues } from "../database/schema/venues.js";
 import type { StayDates } from "./stay-dates.js";
 
-interface NightInventory {
-  date: string;
-  rate: string | null;
-  remainingCapacity: number;
-}
-
+/** Both arrays have one item per night of the stay, in date order. */
 export interface RoomTypeInventory {
   roomType: RoomTypeRow;
-  /** In date order. A closed night is missing. */
-  nights: NightInventory[];
+  datedRates: (string | null)[];
+  remainingCapacities: number[];
 }
 
 @Injectable()
@@ -28,13 +24,10 @@ export class RoomAvailabilityRepository {
       .select({
         roomType: roomTypes,
         // The cast keeps the rate exact: a JSON number would be parsed as a float.
-        nights: sql<NightInventory[]>`json_agg(
-          json_build_object(
-            'date', ${roomNights.date},
-            'rate', ${roomNights.rate}::text,
-            'remainingCapacity', ${roomNights.capacity} - ${roomNights.bookedCount}
-          ) order by ${roomNights.date}
-        )`,
+        datedRates: aggregateNights<string | null>(sql`${roomNights.rate}::text`),
+        remainingCapacities: aggregateNights<number>(
+          sql`${roomNights.capacity} - ${roomNights.bookedCount}`,
+        ),
       })
       .from(roomTypes)
       .innerJoin(venues, eq(venues.id, roomTypes.venueId))
@@ -51,16 +44,22 @@ export class RoomAvailabilityRepository {
         ),
       )
       .groupBy(roomTypes.id)
+      .having(eq(count(), sql.placeholder("nightCount")))
       .orderBy(roomTypes.id)
       .prepare("list_room_inventory");
   }
 
-  /** The bookable room types that fit `guests`, each with its nights during the stay. */
+  /** The bookable room types that fit `guests` and are open on every night of the stay. */
   listInventory(
     { checkIn, checkOut }: StayDates,
     guests: number,
     venueId: string | null = null,
   ): Promise<RoomTypeInventory[]> {
-    return this.inventoryQuery.execute({ checkIn, checkOut, guests, venueId });
+    const nightCount = countDaysBetween(checkIn, checkOut);
+    return this.inventoryQuery.execute({ checkIn, checkOut, nightCount, guests, venueId });
   }
+}
+
+function aggregateNights<Value>(value: SQL): SQL<Value[]> {
+  return sql`json_agg(${value} order by ${roomNights.date})`;
 }

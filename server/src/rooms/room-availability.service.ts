@@ -1,6 +1,5 @@
 import { Injectable } from "@nestjs/common";
-import Big from "big.js";
-import { countDaysBetween } from "../common/istanbul-time.js";
+import { listDates } from "../common/istanbul-time.js";
 import type { PricedNight } from "../database/schema/bookings.js";
 import type { Locale } from "../database/schema/columns.js";
 import {
@@ -10,7 +9,7 @@ import {
 import type { RoomAvailability, RoomAvailabilityQuery } from "./room-availability.schemas.js";
 import { toRoomType } from "./room-type.mapper.js";
 import { assertValidStayDates } from "./stay-dates.js";
-import { priceStay } from "./stay-pricing.js";
+import { priceStay, toMinorUnits } from "./stay-pricing.js";
 
 export interface HeldNight extends PricedNight {
   roomTypeId: string;
@@ -31,31 +30,35 @@ export class RoomAvailabilityService {
     now = new Date(),
   ): Promise<RoomAvailability[]> {
     assertValidStayDates(query, now);
-    const nightCount = countDaysBetween(query.checkIn, query.checkOut);
+    const dates = listDates(query.checkIn, query.checkOut);
     const guests = query.adults + query.children;
 
     const inventories = await this.repository.listInventory(query, guests, query.venueId);
     return inventories
-      .filter(inventory => inventory.nights.length === nightCount)
-      .map(inventory => toRoomAvailability(inventory, heldNights, locale))
+      .map(inventory => toRoomAvailability(inventory, dates, heldNights, locale))
       .filter(availability => availability.availableCount > 0)
-      .toSorted((first, second) => new Big(first.totalPrice).cmp(second.totalPrice));
+      .toSorted(
+        (first, second) => toMinorUnits(first.totalPrice) - toMinorUnits(second.totalPrice),
+      );
   }
 }
 
 function toRoomAvailability(
-  { roomType, nights }: RoomTypeInventory,
+  { roomType, datedRates, remainingCapacities }: RoomTypeInventory,
+  dates: string[],
   allHeldNights: HeldNight[],
   locale: Locale,
 ): RoomAvailability {
   const heldNights = allHeldNights.filter(night => night.roomTypeId === roomType.id);
   const heldDates = new Set(heldNights.map(night => night.date));
-  const freeCounts = nights.map(
-    night => night.remainingCapacity + (heldDates.has(night.date) ? 1 : 0),
-  );
+  const nights = dates.map((date, index) => ({
+    date,
+    rate: datedRates[index] ?? null,
+    freeCount: (remainingCapacities[index] ?? 0) + (heldDates.has(date) ? 1 : 0),
+  }));
   return {
     roomType: toRoomType(roomType, locale),
     ...priceStay(roomType.nightlyRate, nights, heldNights),
-    availableCount: Math.min(...freeCounts),
+    availableCount: Math.min(...nights.map(night => night.freeCount)),
   };
 }

@@ -1,5 +1,6 @@
-import Big from "big.js";
 import type { PricedNight } from "../database/schema/bookings.js";
+
+const MINOR_UNITS_PER_LIRA = 100;
 
 interface StayPrice {
   nights: PricedNight[];
@@ -23,6 +24,12 @@ export function priceStay(
   return { nights, totalPrice: sumNightlyRates(nights) };
 }
 
+/** Exact for a decimal `amount` of up to 15 digits. The largest total has 14. */
+export function toMinorUnits(amount: string): number {
+  return Math.round(Number(amount) * MINOR_UNITS_PER_LIRA);
+}
+
 function sumNightlyRates(nights: PricedNight[]): string {
-  return nights.reduce((total, night) => total.plus(night.rate), new Big(0)).toFixed(2);
+  const minorUnits = nights.reduce((total, night) => total + toMinorUnits(night.rate), 0);
+  return (minorUnits / MINOR_UNITS_PER_LIRA).toFixed(2);
 }

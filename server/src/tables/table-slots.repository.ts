@@ -22,6 +22,7 @@ import { createOptionalFilter } from "../database/optional-filter.js";
 import { bookings } from "../database/schema/bookings.js";
 import { type Meal, type TableSlotRow, tableSlots } from "../database/schema/tables.js";
 import { venues } from "../database/schema/venues.js";
+import { UnmappedStatement } from "../database/unmapped-statement.js";
 import type { SlotChange } from "./slot-changes.js";
 import { getFirstScheduleDate } from "./slot-schedule.js";
 import type { TableSlot } from "./table-slots.schemas.js";
@@ -61,22 +62,25 @@ export class TableSlotsRepository {
   private readonly nextFreeDateQuery;
 
   constructor(@Inject(BROWSING_DATABASE) database: Database) {
-    this.freeSlotsQuery = database
-      .select({
-        id: tableSlots.id,
-        venueId: tableSlots.venueId,
-        date: tableSlots.date,
-        time: tableSlots.time,
-        meal: tableSlots.meal,
-        startsAt: formatInstant(tableSlots.startsAt),
-        endsAt: formatInstant(tableSlots.endsAt),
-        remainingCapacity,
-      })
-      .from(tableSlots)
-      .innerJoin(venues, eq(venues.id, tableSlots.venueId))
-      .where(and(eq(tableSlots.date, sql.placeholder("date")), freeSlotCondition))
-      .orderBy(tableSlots.startsAt, tableSlots.meal, tableSlots.venueId)
-      .prepare("list_free_table_slots");
+    this.freeSlotsQuery = new UnmappedStatement(
+      database,
+      "list_free_table_slots",
+      database
+        .select({
+          id: tableSlots.id,
+          venueId: sql<string>`${tableSlots.venueId}`.as("venueId"),
+          date: sql<string>`${tableSlots.date}::text`.as("date"),
+          time: tableSlots.time,
+          meal: tableSlots.meal,
+          startsAt: formatInstant(tableSlots.startsAt).as("startsAt"),
+          endsAt: formatInstant(tableSlots.endsAt).as("endsAt"),
+          remainingCapacity: remainingCapacity.as("remainingCapacity"),
+        })
+        .from(tableSlots)
+        .innerJoin(venues, eq(venues.id, tableSlots.venueId))
+        .where(and(eq(tableSlots.date, sql.placeholder("date")), freeSlotCondition))
+        .orderBy(tableSlots.startsAt, tableSlots.meal, tableSlots.venueId),
+    );
 
     this.nextFreeDateQuery = database
       .select({ date: tableSlots.date })

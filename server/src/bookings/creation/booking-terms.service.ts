@@ -1,10 +1,9 @@
 import { Injectable } from "@nestjs/common";
-import Big from "big.js";
 import { countDaysBetween, toInstant, toIstanbulDate } from "../../common/istanbul-time.js";
 import { ProblemException } from "../../common/problem.js";
 import type { BookingRow, ChangeRequestRow } from "../../database/schema/bookings.js";
 import { assertValidStayDates } from "../../rooms/stay-dates.js";
-import { priceStay } from "../../rooms/stay-pricing.js";
+import { priceStay, toMinorUnits } from "../../rooms/stay-pricing.js";
 import type { BookingContext, BookingState } from "../booking-context.js";
 import { MAX_SESSION_GUESTS, MAX_TABLE_PARTY_SIZE, MIN_ROOM_ADULTS } from "../booking-limits.js";
 import type { BookingSelection, SeatSelection, StaySelection } from "../rules/booking-selection.js";
@@ -66,7 +65,10 @@ export class BookingTermsService {
     }
     const heldNights = current && listHeldNights(current).filter(held => held.roomTypeId === refId);
     const { nights, totalPrice } = priceStay(roomType.nightlyRate, datedRates, heldNights);
-    if (expectedTotalPrice !== undefined && !new Big(totalPrice).eq(expectedTotalPrice)) {
+    if (
+      expectedTotalPrice !== undefined &&
+      toMinorUnits(expectedTotalPrice) !== toMinorUnits(totalPrice)
+    ) {
       throw new ProblemException(
         "price_changed",
         `expectedTotalPrice must be ${totalPrice}, received ${expectedTotalPrice}`,
