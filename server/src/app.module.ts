@@ -1,8 +1,6 @@
 import { type DynamicModule, Module } from "@nestjs/common";
 import { ConfigModule } from "@nestjs/config";
 import { APP_FILTER, APP_PIPE } from "@nestjs/core";
-import { LoggerModule } from "nestjs-pino";
-import { createLoggerOptions } from "./common/logging.js";
 import { ProblemFilter } from "./common/problem.filter.js";
 import { validationPipe } from "./common/validation.pipe.js";
 import type { AppConfig } from "./config/app-config.js";
@@ -76,7 +74,6 @@ export class AppModule {
           skipProcessEnv: true,
           load: [() => config],
         }),
-        LoggerModule.forRoot(createLoggerOptions(config)),
       ],
     };
   }

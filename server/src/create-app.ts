@@ -4,9 +4,8 @@ import fastifyCookie from "@fastify/cookie";
 import fastifyMultipart from "@fastify/multipart";
 import { NestFactory } from "@nestjs/core";
 import { FastifyAdapter, type NestFastifyApplication } from "@nestjs/platform-fastify";
-import { Logger } from "nestjs-pino";
 import { AppModule } from "./app.module.js";
-import { logResponse } from "./common/logging.js";
+import { createLogger, logResponse } from "./common/logging.js";
 import { createSecurityHeadersHook } from "./common/security-headers.js";
 import type { AppConfig } from "./config/app-config.js";
 
@@ -22,13 +21,12 @@ export async function createApp(config: AppConfig): Promise<NestFastifyApplicati
     trustProxy: config.trustedProxies ?? false,
   });
   const app = await NestFactory.create<NestFastifyApplication>(AppModule.forRoot(config), adapter, {
-    bufferLogs: true,
+    logger: createLogger(config),
     abortOnError: false,
   });
-  app.useLogger(app.get(Logger));
 
   const fastify = app.getHttpAdapter().getInstance();
-  fastify.addHook("onRequest", createSecurityHeadersHook(config));
+  fastify.addHook("onSend", createSecurityHeadersHook(config));
   fastify.addHook("onResponse", logResponse);
   await app.register(fastifyCompress, {
     encodings: ["gzip"],

@@ -49,6 +49,7 @@ export class CatalogueCacheInterceptor implements NestInterceptor {
     reply.headers({
       "cache-control": "public, no-cache",
       "content-language": locale,
+      "content-type": "application/json; charset=utf-8",
       etag: body.etag,
       vary: "Accept-Language, Accept-Encoding, Origin",
     });
@@ -56,7 +57,6 @@ export class CatalogueCacheInterceptor implements NestInterceptor {
       reply.status(HttpStatus.NOT_MODIFIED);
       return of(undefined);
     }
-    reply.type("application/json; charset=utf-8");
     if (new Negotiator(request).encoding(["gzip"])) {
       reply.header("content-encoding", "gzip");
       return of(body.gzippedJson);

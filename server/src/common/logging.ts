@@ -1,15 +1,18 @@
 import type { FastifyReply, FastifyRequest } from "fastify";
-import { type Params, PinoLogger } from "nestjs-pino";
+import { Logger, type Params, PinoLogger } from "nestjs-pino";
+import { destination } from "pino";
 import type { AppConfig } from "../config/app-config.js";
 
-/** Logs the method, path and status only: headers and query strings carry personal data. */
-export function createLoggerOptions(config: AppConfig): Params {
-  return {
-    // `logResponse` replaces the middleware, whose AsyncLocalStorage slows down every promise.
-    forRoutes: [],
+/**
+ * Logs the method, path and status only: headers and query strings carry personal data.
+ * `LoggerModule` is left out, because its middleware and hook slow down every request.
+ */
+export function createLogger(config: AppConfig): Logger {
+  const options: Params = {
     pinoHttp: {
       level: config.logLevel,
-      stream: config.logStream,
+      // One write per line keeps the lines of several processes from interleaving.
+      stream: config.logStream ?? destination({ sync: true }),
       wrapSerializers: false,
       serializers: {
         req: ({ id, method, url }: FastifyRequest) => ({ id, method, path: url.split("?")[0] }),
@@ -17,6 +20,7 @@ export function createLoggerOptions(config: AppConfig): Params {
       },
     },
   };
+  return new Logger(new PinoLogger(options), options);
 }
 
 /** A Fastify `onResponse` hook. */

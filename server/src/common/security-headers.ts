@@ -1,12 +1,20 @@
-import type { onRequestHookHandler } from "fastify";
+import type { onSendHookHandler } from "fastify";
 import helmet from "helmet";
 import type { AppConfig } from "../config/app-config.js";
 
+const HSTS_HEADER_VALUE = "max-age=31536000; includeSubDomains";
+
+/** Helmet's other headers govern pages and their assets, and would add 600 bytes to each answer. */
+const JSON_HEADERS = {
+  "content-security-policy": "default-src 'none';frame-ancestors 'none'",
+  "x-content-type-options": "nosniff",
+};
+
 /** Calls helmet directly, because @fastify/helmet parses the options again for each request. */
-export function createSecurityHeadersHook(config: AppConfig): onRequestHookHandler {
+export function createSecurityHeadersHook(config: AppConfig): onSendHookHandler {
   const isHttps = config.publicUrl.startsWith("https:");
-  const setHeaders = helmet({
-    strictTransportSecurity: isHttps,
+  const setPageHeaders = helmet({
+    strictTransportSecurity: false,
     contentSecurityPolicy: {
       directives: {
         upgradeInsecureRequests: isHttps ? [] : null,
@@ -16,5 +24,16 @@ export function createSecurityHeadersHook(config: AppConfig): onRequestHookHandl
       },
     },
   });
-  return (request, reply, done) => setHeaders(request.raw, reply.raw, () => done());
+
+  return (request, reply, _payload, done) => {
+    if (isHttps) {
+      reply.header("strict-transport-security", HSTS_HEADER_VALUE);
+    }
+    if (String(reply.getHeader("content-type")).startsWith("application/json")) {
+      reply.headers(JSON_HEADERS);
+      done();
+    } else {
+      setPageHeaders(request.raw, reply.raw, () => done());
+    }
+  };
 }

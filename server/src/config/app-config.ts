@@ -1,19 +1,28 @@
+import { availableParallelism } from "node:os";
 import type { DestinationStream } from "pino";
 import { z } from "zod";
 
 const APP_REDIRECT_URI = "meltem://auth";
 const CATALOGUE_CACHE_TTL_MS = 1000;
+const BROWSING_POOL_SIZE = 8;
+/** Each process takes about 250 MB of memory. */
+const MAX_DEFAULT_PROCESS_COUNT = 4;
 
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(16),
   HOST: z.string().default("0.0.0.0"),
   JOB_CONCURRENCY: z.coerce.number().int().min(0).default(4),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   MAIL_FROM: z.string().min(1),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PROCESS_COUNT: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .default(Math.min(availableParallelism(), MAX_DEFAULT_PROCESS_COUNT)),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   // `fetch` refuses credentials with an error that quotes them, and job errors are logged.
   PUSH_WEBHOOK_URL: z
@@ -30,8 +39,10 @@ const environmentSchema = z.object({
 export interface AppConfig {
   databaseUrl: string;
   databasePoolSize: number;
+  browsingPoolSize: number;
   host: string;
   port: number;
+  processCount: number;
   /** Origin without a trailing slash. */
   publicUrl: string;
   jobConcurrency: number;
@@ -56,8 +67,10 @@ export function parseConfig(environment: NodeJS.ProcessEnv): AppConfig {
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
+    browsingPoolSize: BROWSING_POOL_SIZE,
     host: variables.HOST,
     port: variables.PORT,
+    processCount: variables.PROCESS_COUNT,
     publicUrl: new URL(variables.PUBLIC_URL).origin,
     jobConcurrency: variables.JOB_CONCURRENCY,
     logLevel: variables.LOG_LEVEL,

@@ -3,8 +3,6 @@ import { ConfigService } from "@nestjs/config";
 import type { AppConfig } from "../config/app-config.js";
 import { createDatabase, type Database } from "./database.js";
 
-const BROWSING_POOL_SIZE = 5;
-
 export const DATABASE = Symbol("DATABASE");
 /** The same database through a pool of its own, so that public reads never queue behind bookings. */
 export const BROWSING_DATABASE = Symbol("BROWSING_DATABASE");
@@ -25,7 +23,10 @@ export const BROWSING_DATABASE = Symbol("BROWSING_DATABASE");
       provide: BROWSING_DATABASE,
       inject: [ConfigService],
       useFactory: (config: ConfigService<AppConfig, true>) =>
-        createDatabase(config.get("databaseUrl", { infer: true }), BROWSING_POOL_SIZE),
+        createDatabase(
+          config.get("databaseUrl", { infer: true }),
+          config.get("browsingPoolSize", { infer: true }),
+        ),
     },
   ],
   exports: [DATABASE, BROWSING_DATABASE],

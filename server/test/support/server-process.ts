@@ -15,14 +15,17 @@ const START_POLL_INTERVAL_MS = 100;
 export interface ServerProcess {
   url: string;
   pid: number | undefined;
+  /** Null while the process runs, and if a signal ended it. */
+  getExitCode: () => number | null;
   /** Sends `signal`, waits for the exit, and returns everything that the process printed. */
   stop: (signal?: NodeJS.Signals) => Promise<string>;
 }
 
-/** Starts the build in dist/. Every optional setting keeps its production default. */
+/** Starts the build in dist/. A setting that `environment` omits keeps its production default. */
 export function startProductionServer(
   databaseUrl: string,
   smtpUrl: string,
+  environment: NodeJS.ProcessEnv = {},
 ): Promise<ServerProcess> {
   return startServerProcess(["--enable-source-maps", resolveServerPath("dist/main.js")], {
     DATABASE_URL: databaseUrl,
@@ -30,6 +33,7 @@ export function startProductionServer(
     NODE_ENV: "production",
     PUBLIC_URL: "https://meltem.example",
     SMTP_URL: smtpUrl,
+    ...environment,
   });
 }
 
@@ -64,7 +68,7 @@ export async function startServerProcess(
     }
     await setTimeout(START_POLL_INTERVAL_MS);
   }
-  return { url, pid: child.pid, stop: stopProcess };
+  return { url, pid: child.pid, getExitCode: () => child.exitCode, stop: stopProcess };
 }
 
 export async function isResponding(url: string): Promise<boolean> {

@@ -9,7 +9,7 @@ import { LoadClient } from "./load-client.js";
 
 const TEST_POOL_SIZE = 4;
 
-/** Two production processes that share one database and one SMTP server. */
+/** Two production instances, of two workers each, that share one database and one SMTP server. */
 export class Cluster {
   /** The test's own connections, which bypass `databaseProxy`. */
   database!: Database;
@@ -26,7 +26,7 @@ export class Cluster {
   }
 
   startServer() {
-    return startProductionServer(this.databaseUrl, this.smtpProxy.url);
+    return startProductionServer(this.databaseUrl, this.smtpProxy.url, { PROCESS_COUNT: "2" });
   }
 
   /** Returns the output of both processes. */
