@@ -1,5 +1,5 @@
 import { Inject, Injectable } from "@nestjs/common";
-import { and, asc, desc, eq, inArray, not, type SQL, sql } from "drizzle-orm";
+import { and, asc, desc, eq, inArray, not, type Placeholder, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Database, Executor } from "../database/database.js";
 import { DATABASE } from "../database/database.module.js";
@@ -28,7 +28,7 @@ export interface BookingDetails extends BookingState {
 interface DetailsQuery {
   where: SQL | undefined;
   orderBy?: SQL[];
-  limit?: number;
+  limit?: number | Placeholder;
 }
 
 interface PreparedDetailsStatement {
@@ -47,10 +47,16 @@ const staffCancellationCondition = sql<boolean>`${bookings.status} = 'cancelled'
   where ${bookingHistory.bookingId} = ${bookings.id}
     and ${bookingHistory.status} = 'cancelled' and ${bookingHistory.actor} = 'staff')`;
 
+const afterCursorCondition = sql`(${sql.placeholder("cursor")}::uuid is null
+  or (${bookings.startAt}, ${bookings.id}) < (
+    select start_at, id from bookings
+    where id = ${sql.placeholder("cursor")} and user_id = ${sql.placeholder("userId")}))`;
+
 @Injectable()
 export class BookingDetailsRepository {
   private readonly byIdStatement: PreparedDetailsStatement;
   private readonly upcomingStatement: PreparedDetailsStatement;
+  private readonly pastStatement: PreparedDetailsStatement;
 
   // Planning the joins takes longer than running them, so the frequent reads are prepared.
   constructor(@Inject(DATABASE) private readonly database: Database) {
@@ -65,6 +71,16 @@ export class BookingDetailsRepository {
       ),
       orderBy: START_ORDER,
     }).prepare("list_upcoming_booking_details");
+
+    this.pastStatement = selectDetails(database, {
+      where: and(
+        eq(bookings.userId, sql.placeholder("userId")),
+        not(createUpcomingCondition(sql.placeholder("now"))),
+        afterCursorCondition,
+      ),
+      orderBy: [desc(bookings.startAt), desc(bookings.id)],
+      limit: sql.placeholder("limit"),
+    }).prepare("list_past_booking_details");
   }
 
   async findById(id: string): Promise<BookingDetails | undefined> {
@@ -86,17 +102,7 @@ export class BookingDetailsRepository {
   }
 
   listPast(userId: string, now: Date, { cursor, limit }: PageQuery): Promise<BookingDetails[]> {
-    const isAfterCursor = sql`(${bookings.startAt}, ${bookings.id}) <
-      (select start_at, id from bookings where id = ${cursor} and user_id = ${userId})`;
-    return this.listDetails({
-      where: and(
-        eq(bookings.userId, userId),
-        not(createUpcomingCondition(now)),
-        isAfterCursor.if(cursor),
-      ),
-      orderBy: [desc(bookings.startAt), desc(bookings.id)],
-      limit,
-    });
+    return this.pastStatement.execute({ userId, now, cursor, limit });
   }
 
   listDetails(query: DetailsQuery): Promise<BookingDetails[]> {

@@ -1,5 +1,16 @@
 import { Injectable } from "@nestjs/common";
-import { and, eq, exists, getTableColumns, gt, isNull, min, type SQL, sql } from "drizzle-orm";
+import {
+  and,
+  between,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  isNull,
+  min,
+  type SQL,
+  sql,
+} from "drizzle-orm";
 import type { Staff } from "../access/principals.js";
 import { createVenueScopeCondition } from "../access/venue-scope.js";
 import { type Executor, getOnlyRow } from "../database/database.js";
@@ -70,11 +81,15 @@ function selectEvents(
   now: Date,
 ): Promise<EventWithUsage[]> {
   const isOwnSession = eq(eventSessions.eventId, events.id);
-  const ownBookings = executor
+  // With `=` in place of `between`, PostgreSQL ignores the event in the order and scans the
+  // sessions of every event.
+  const latestBooking = executor
     .select({ id: bookings.id })
     .from(eventSessions)
     .innerJoin(bookings, eq(bookings.eventSessionId, eventSessions.id))
-    .where(isOwnSession);
+    .where(between(eventSessions.eventId, events.id, events.id))
+    .orderBy(desc(eventSessions.eventId), desc(eventSessions.startsAt))
+    .limit(1);
   const nextStart = executor
     .select({ startsAt: min(eventSessions.startsAt) })
     .from(eventSessions)
@@ -82,7 +97,7 @@ function selectEvents(
   return executor
     .select({
       ...getTableColumns(events),
-      hasBookings: sql<boolean>`${exists(ownBookings)}`,
+      hasBookings: sql<boolean>`${latestBooking} is not null`,
       nextSessionStartsAt: sql`${nextStart}`.mapWith(eventSessions.startsAt),
     })
     .from(events)

@@ -30,6 +30,7 @@ export const enquiries = pgTable(
   },
   table => [
     unique("enquiries_idempotency_key_unique").on(table.userId, table.idempotencyKey),
+    index().on(table.createdAt),
     index().on(table.status, table.createdAt),
   ],
 );

@@ -1,0 +1,1 @@
+CREATE INDEX "enquiries_created_at_index" ON "enquiries" USING btree ("created_at");
