@@ -8,6 +8,38 @@ import {
   type NotificationRow,
   notifications,
 } from "../database/schema/notifications.js";
+import type { Mail } from "../mail/mailer.js";
+
+const insertStatement = new PreparedStatement("insert_notification", executor =>
+  executor
+    .insert(notifications)
+    .values({
+      userId: sql.placeholder("userId"),
+      historyEntryId: sql.placeholder("historyEntryId"),
+      type: sql.placeholder("type"),
+      title: sql.placeholder("title"),
+      body: sql.placeholder("body"),
+      target: sql.placeholder("target"),
+      inInbox: sql.placeholder("inInbox"),
+      pendingMail: sql.placeholder("pendingMail"),
+      createdAt: sql.placeholder("createdAt"),
+    })
+    .onConflictDoNothing()
+    .returning({ id: notifications.id }),
+);
+
+const listLaterStatement = new PreparedStatement("list_later_notifications", executor =>
+  executor
+    .select()
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.userId, sql.placeholder("userId")),
+        eq(notifications.target, sql.placeholder("target")),
+        gt(notifications.historyEntryId, sql.placeholder("historyEntryId")),
+      ),
+    ),
+);
 
 const findStatement = new PreparedStatement("find_notification", executor =>
   executor
@@ -30,13 +62,12 @@ export class NotificationsRepository {
   /** Returns the id, or undefined if the history entry already has its notification. */
   async insertNotification(
     executor: Executor,
-    notification: NewNotification,
+    notification: NewNotification & { pendingMail: Mail; createdAt: Date },
   ): Promise<string | undefined> {
-    const [row] = await executor
-      .insert(notifications)
-      .values(notification)
-      .onConflictDoNothing()
-      .returning({ id: notifications.id });
+    const [row] = await insertStatement.execute(executor, {
+      historyEntryId: null,
+      ...notification,
+    });
     return row?.id;
   }
 
@@ -76,16 +107,7 @@ export class NotificationsRepository {
     if (historyEntryId === null) {
       return [];
     }
-    return this.database
-      .select()
-      .from(notifications)
-      .where(
-        and(
-          eq(notifications.userId, userId),
-          eq(notifications.target, target),
-          gt(notifications.historyEntryId, historyEntryId),
-        ),
-      );
+    return listLaterStatement.execute(this.database, { userId, target, historyEntryId });
   }
 
   async clearPendingMail(id: string): Promise<void> {
