@@ -52,3 +52,28 @@ test("removing a long value leaves only the rows of other keys", async () => {
 
   expect(await AsyncStorage.getAllKeys()).toEqual(["mapStyle"]);
 });
+
+test("a write that follows a pending removal is kept", async () => {
+  await writeStorageValue("map", LONG_VALUE);
+
+  await Promise.all([removeStorageValue("map"), writeStorageValue("map", "new")]);
+
+  expect(await readStorageEntries("map")).toEqual([["map", "new"]]);
+});
+
+test("a read that follows a pending write sees it", async () => {
+  const [, entries] = await Promise.all([
+    writeStorageValue("map", "new"),
+    readStorageEntries("map"),
+  ]);
+
+  expect(entries).toEqual([["map", "new"]]);
+});
+
+test("a failed write does not block the next one", async () => {
+  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error("Disk is full"));
+
+  await Promise.allSettled([writeStorageValue("map", "first"), writeStorageValue("map", "second")]);
+
+  expect(await readStorageEntries("map")).toEqual([["map", "second"]]);
+});

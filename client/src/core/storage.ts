@@ -8,6 +8,8 @@ const CHUNK_LENGTH = 500_000;
 const CHUNK_SEPARATOR = "\n";
 const HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]/;
 
+let lastOperation: Promise<unknown> = Promise.resolve();
+
 function getChunkKey(key: string, chunkIndex: number): string {
   return chunkIndex === 0 ? key : `${key}${CHUNK_SEPARATOR}${chunkIndex}`;
 }
@@ -21,15 +23,7 @@ function splitIntoChunks(value: string): string[] {
   return [value.slice(0, length), ...splitIntoChunks(value.slice(length))];
 }
 
-/** Stores a `value` of any length. A long one takes several rows, written in one transaction. */
-export function writeStorageValue(key: string, value: string): Promise<void> {
-  return AsyncStorage.multiSet(
-    splitIntoChunks(value).map((chunk, index) => [getChunkKey(key, index), chunk]),
-  );
-}
-
-/** Resolves to an empty string if `key` has no value. */
-export async function readStorageValue(key: string): Promise<string> {
+async function readChunks(key: string): Promise<string> {
   const chunks: string[] = [];
   let chunk: string;
   do {
@@ -39,21 +33,44 @@ export async function readStorageValue(key: string): Promise<string> {
   return chunks.join("");
 }
 
-/** Skips a value that cannot be read, so that it never takes the others with it. */
-export async function readStorageEntries(keyPrefix: string): Promise<StorageEntry[]> {
-  const rowKeys = await AsyncStorage.getAllKeys();
-  const keys = rowKeys.filter(key => key.startsWith(keyPrefix) && !key.includes(CHUNK_SEPARATOR));
-  const entries: StorageEntry[] = [];
-  await Promise.allSettled(keys.map(async key => entries.push([key, await readStorageValue(key)])));
-  return entries;
+/** An operation takes several native calls, between which no other operation may run. */
+function runInSequence<Result>(operation: () => Promise<Result>): Promise<Result> {
+  const result = lastOperation.then(operation, operation);
+  lastOperation = result;
+  return result;
 }
 
-export async function removeStorageValue(key: string): Promise<void> {
-  const rowKeys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove([
-    key,
-    ...rowKeys.filter(rowKey => rowKey.startsWith(key + CHUNK_SEPARATOR)),
-  ]);
+/** Stores a `value` of any length. A long one takes several rows. */
+export function writeStorageValue(key: string, value: string): Promise<void> {
+  return runInSequence(() =>
+    AsyncStorage.multiSet(
+      splitIntoChunks(value).map((chunk, index) => [getChunkKey(key, index), chunk]),
+    ),
+  );
+}
+
+/** Resolves to an empty string if `key` has no value. */
+export function readStorageValue(key: string): Promise<string> {
+  return runInSequence(() => readChunks(key));
+}
+
+/** Skips a value that cannot be read, so that it never takes the others with it. */
+export function readStorageEntries(keyPrefix: string): Promise<StorageEntry[]> {
+  return runInSequence(async () => {
+    const rowKeys = await AsyncStorage.getAllKeys();
+    const keys = rowKeys.filter(key => key.startsWith(keyPrefix) && !key.includes(CHUNK_SEPARATOR));
+    const entries: StorageEntry[] = [];
+    await Promise.allSettled(keys.map(async key => entries.push([key, await readChunks(key)])));
+    return entries;
+  });
+}
+
+export function removeStorageValue(key: string): Promise<void> {
+  return runInSequence(async () => {
+    const rowKeys = await AsyncStorage.getAllKeys();
+    const chunkKeys = rowKeys.filter(rowKey => rowKey.startsWith(key + CHUNK_SEPARATOR));
+    await AsyncStorage.multiRemove([key, ...chunkKeys]);
+  });
 }
 
 /** A failed storage operation is not fatal: the app continues with the value in memory. */
