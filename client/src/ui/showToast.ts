@@ -1,5 +1,5 @@
-import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
+import { announceMessage } from "./announcer";
 import type { Action } from "./components/Button";
 
 type ToastOptions = {
@@ -23,5 +23,5 @@ export function showToast({ message, type = "success", action }: ToastOptions): 
     visibilityTime: action ? TOAST_WITH_ACTION_DURATION_MS : TOAST_DURATION_MS,
     props: { action: action && { label: action.label, onPress: runAction } },
   });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }

@@ -1,6 +1,5 @@
 import type { PlanItem } from "@meltem/api-client";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 import { removeItem, upsertItem } from "@/domain/plan/items";
 import { moveItem } from "@/domain/plan/reorder";
 import { findLeg, getLegMinutes } from "@/domain/plan/timeline";
@@ -8,6 +7,7 @@ import { usePlanFormatters } from "@/hooks/formatters";
 import { useOpenPlan } from "@/hooks/navigation";
 import type { PlanDraft } from "@/hooks/usePlanDraft";
 import { useTimelineSources } from "@/hooks/useTimelineSources";
+import { announceMessage } from "@/ui/announcer";
 import { showToast } from "@/ui/showToast";
 
 export interface StopActions {
@@ -51,7 +51,7 @@ export function useStopActions({ savedDay: { date }, items, updateItems }: PlanD
 
     const movedItem = movedItems.find(({ id }) => id === items[fromIndex]?.id);
     if (!movedItem) return;
-    AccessibilityInfo.announceForAccessibility(
+    announceMessage(
       t("plan.stop.movedAnnouncement", { name: movedItem.title, times: formatTimes(movedItem) }),
     );
   }

@@ -1,9 +1,9 @@
 import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import { announceMessage } from "../announcer";
 
 /** Speaks `message` when it appears or changes. `role="alert"` alone is silent on a phone. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announceMessage(message);
   }, [message]);
 }

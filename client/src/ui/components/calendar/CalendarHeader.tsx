@@ -1,7 +1,8 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { announceMessage } from "../../announcer";
 import { CELL_MAX_FONT_SCALE, layout, spacing } from "../../tokens";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
@@ -25,7 +26,7 @@ export function CalendarHeader({
   function changeMonth(monthCount: number): void {
     const targetMonth = shiftMonth(month, monthCount);
     onChange(targetMonth);
-    AccessibilityInfo.announceForAccessibility(formatMonth(targetMonth, labels));
+    announceMessage(formatMonth(targetMonth, labels));
   }
 
   return (
