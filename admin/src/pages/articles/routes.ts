@@ -1,4 +1,4 @@
-import { createContentRoutes } from "@/components/content/contentRoutes";
+import { createContentRoutes } from "@/core/lazyRoutes";
 
 export const articlesRoutes = createContentRoutes(
   async () => (await import("./ArticlesPage")).ArticlesPage,

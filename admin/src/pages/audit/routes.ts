@@ -1,5 +1,6 @@
 import type { RouteObject } from "react-router";
+import { createLazyPage } from "@/core/lazyRoutes";
 
 export const auditRoutes: RouteObject[] = [
-  { index: true, lazy: { Component: async () => (await import("./AuditLogPage")).AuditLogPage } },
+  { index: true, lazy: createLazyPage(async () => (await import("./AuditLogPage")).AuditLogPage) },
 ];

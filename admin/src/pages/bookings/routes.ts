@@ -1,11 +1,12 @@
 import type { RouteObject } from "react-router";
+import { createLazyPage } from "@/core/lazyRoutes";
 
 export const bookingsRoutes: RouteObject[] = [
-  { index: true, lazy: { Component: async () => (await import("./BookingsPage")).BookingsPage } },
+  { index: true, lazy: createLazyPage(async () => (await import("./BookingsPage")).BookingsPage) },
   {
     path: "service-list",
-    lazy: {
-      Component: async () => (await import("./serviceList/ServiceListPage")).ServiceListPage,
-    },
+    lazy: createLazyPage(
+      async () => (await import("./serviceList/ServiceListPage")).ServiceListPage,
+    ),
   },
 ];

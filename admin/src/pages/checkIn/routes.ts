@@ -1,5 +1,6 @@
 import type { RouteObject } from "react-router";
+import { createLazyPage } from "@/core/lazyRoutes";
 
 export const checkInRoutes: RouteObject[] = [
-  { index: true, lazy: { Component: async () => (await import("./CheckInPage")).CheckInPage } },
+  { index: true, lazy: createLazyPage(async () => (await import("./CheckInPage")).CheckInPage) },
 ];

@@ -1,8 +1,9 @@
 import type { RouteObject } from "react-router";
+import { createLazyPage } from "@/core/lazyRoutes";
 
 export const destinationRoutes: RouteObject[] = [
   {
     index: true,
-    lazy: { Component: async () => (await import("./DestinationPage")).DestinationPage },
+    lazy: createLazyPage(async () => (await import("./DestinationPage")).DestinationPage),
   },
 ];

@@ -1,5 +1,9 @@
 import type { RouteObject } from "react-router";
+import { createLazyPage } from "@/core/lazyRoutes";
 
 export const enquiriesRoutes: RouteObject[] = [
-  { index: true, lazy: { Component: async () => (await import("./EnquiriesPage")).EnquiriesPage } },
+  {
+    index: true,
+    lazy: createLazyPage(async () => (await import("./EnquiriesPage")).EnquiriesPage),
+  },
 ];

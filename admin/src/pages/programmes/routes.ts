@@ -1,4 +1,4 @@
-import { createContentRoutes } from "@/components/content/contentRoutes";
+import { createContentRoutes } from "@/core/lazyRoutes";
 
 export const programmesRoutes = createContentRoutes(
   async () => (await import("./ProgrammesPage")).ProgrammesPage,

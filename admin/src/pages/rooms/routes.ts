@@ -1,11 +1,11 @@
 import type { RouteObject } from "react-router";
-import { createContentRoutes } from "@/components/content/contentRoutes";
+import { createContentRoutes, createLazyPage } from "@/core/lazyRoutes";
 
 export const roomsRoutes: RouteObject[] = [
-  { index: true, lazy: { Component: async () => (await import("./RoomsPage")).RoomsPage } },
+  { index: true, lazy: createLazyPage(async () => (await import("./RoomsPage")).RoomsPage) },
   {
     path: ":venueId/types",
-    lazy: { Component: async () => (await import("./types/HotelGate")).HotelGate },
+    lazy: createLazyPage(async () => (await import("./types/HotelGate")).HotelGate),
     children: createContentRoutes(
       async () => (await import("./types/RoomTypesPage")).RoomTypesPage,
       async () => (await import("./types/RoomTypePage")).RoomTypePage,

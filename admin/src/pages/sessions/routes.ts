@@ -1,5 +1,6 @@
 import type { RouteObject } from "react-router";
+import { createLazyPage } from "@/core/lazyRoutes";
 
 export const sessionsRoutes: RouteObject[] = [
-  { index: true, lazy: { Component: async () => (await import("./SessionsPage")).SessionsPage } },
+  { index: true, lazy: createLazyPage(async () => (await import("./SessionsPage")).SessionsPage) },
 ];

@@ -1,5 +1,6 @@
 import type { RouteObject } from "react-router";
+import { createLazyPage } from "@/core/lazyRoutes";
 
 export const siteMapRoutes: RouteObject[] = [
-  { index: true, lazy: { Component: async () => (await import("./SiteMapPage")).SiteMapPage } },
+  { index: true, lazy: createLazyPage(async () => (await import("./SiteMapPage")).SiteMapPage) },
 ];

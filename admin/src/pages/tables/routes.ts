@@ -1,5 +1,6 @@
 import type { RouteObject } from "react-router";
+import { createLazyPage } from "@/core/lazyRoutes";
 
 export const tablesRoutes: RouteObject[] = [
-  { index: true, lazy: { Component: async () => (await import("./TablesPage")).TablesPage } },
+  { index: true, lazy: createLazyPage(async () => (await import("./TablesPage")).TablesPage) },
 ];

@@ -1,5 +1,6 @@
 import type { RouteObject } from "react-router";
+import { createLazyPage } from "@/core/lazyRoutes";
 
 export const todayRoutes: RouteObject[] = [
-  { index: true, lazy: { Component: async () => (await import("./TodayPage")).TodayPage } },
+  { index: true, lazy: createLazyPage(async () => (await import("./TodayPage")).TodayPage) },
 ];
