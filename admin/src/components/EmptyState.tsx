@@ -26,7 +26,7 @@ export function EmptyState({
         </ThemeIcon>
         <Stack gap={4} maw={420}>
           <Title order={2}>{title}</Title>
-          <Text size="sm" c="dimmed">
+          <Text size="sm" c="dimmed" textWrap="balance">
             {description}
           </Text>
         </Stack>

@@ -4,6 +4,7 @@ import { ChevronLeft } from "lucide-react";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
+import classes from "./PageHeader.module.css";
 
 interface PageHeaderProps {
   /** Also the title of the browser's tab. */
@@ -43,7 +44,11 @@ export function PageHeader({
           </Text>
         )}
       </Box>
-      {actions && <Group gap="xs">{actions}</Group>}
+      {actions && (
+        <Group gap="xs" className={classes.actions}>
+          {actions}
+        </Group>
+      )}
     </Group>
   );
 }

@@ -21,6 +21,10 @@ it("names weekday 0 Sunday", () => {
   expect(tr.formatWeekday(0)).toBe("Pazar");
 });
 
+it("abbreviates Turkish weekdays as the app does", () => {
+  expect([1, 6].map(tr.formatShortWeekday)).toEqual(["Pzt", "Cmt"]);
+});
+
 it("states the age of an instant", () => {
   const now = new Date("2027-06-12T12:00:00Z");
 

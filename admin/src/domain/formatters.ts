@@ -2,9 +2,13 @@ import "dayjs/locale/tr";
 import type { Locale, StaffEventSession } from "@meltem/api-client";
 import dayjs from "dayjs";
 import relativeTime from "dayjs/plugin/relativeTime";
+import updateLocale from "dayjs/plugin/updateLocale";
 import { getIstanbulDate, getIstanbulTime } from "./time";
 
 dayjs.extend(relativeTime);
+dayjs.extend(updateLocale);
+// dayjs has "Pts" and "Cts", where phones and Turkish calendars have "Pzt" and "Cmt".
+dayjs.updateLocale("tr", { weekdaysShort: ["Paz", "Pzt", "Sal", "Çar", "Per", "Cum", "Cmt"] });
 
 // Turkish puts the weekday after the date.
 const SHORT_DATE_PATTERNS = { en: "ddd D MMM", tr: "D MMM ddd" };

@@ -9,8 +9,12 @@
   bottom: var(--mantine-spacing-sm);
   margin-top: var(--mantine-spacing-md);
   padding: var(--mantine-spacing-sm);
+  border: 1px solid var(--mantine-color-gray-2);
   border-radius: var(--mantine-radius-lg);
-  box-shadow: var(--mantine-shadow-md);
+  /* The second shadow, in the page's colour, hides the form in the gap below the footer. */
+  box-shadow:
+    var(--mantine-shadow-md),
+    0 var(--mantine-spacing-xl) var(--mantine-color-gray-1);
 }
 
 /* Keeps a focused input from scrolling behind the footer. */

@@ -2,7 +2,8 @@ import { zInviteStaffMemberRequest } from "@meltem/api-client/zod";
 import { expect, it } from "vitest";
 import { z } from "zod";
 import { i18n } from "@/core/i18n";
-import { validateRequest } from "./validation";
+import { createProblemError } from "@/core/testFactories";
+import { getServerFieldErrors, validateRequest } from "./validation";
 
 const t = i18n.getFixedT("en");
 const invitation = {
@@ -56,4 +57,13 @@ it("keeps the message of a form's own refinement", () => {
   expect(validateRequest(schema, { code: "x" }, t)).toMatchObject({
     errors: { code: "Own message" },
   });
+});
+
+it.each([
+  ["guestPhone", "This isn’t a complete phone number."],
+  ["level", "Check this value."],
+])("describes the server's refusal of %s", (path, expectedMessage) => {
+  const error = createProblemError({ code: "invalid_request", errors: [{ path, message: "" }] });
+
+  expect(getServerFieldErrors(error, t)).toEqual({ [path]: expectedMessage });
 });

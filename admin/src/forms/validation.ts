@@ -3,6 +3,9 @@ import type { z } from "zod";
 import { describeError, getProblem } from "@/core/problems";
 import { trimStrings } from "./values";
 
+/** The generated schemas accept any text in these, which the server then parses. */
+const PHONE_FIELD_PATHS = ["phone", "guestPhone"];
+
 /** Messages by field path, such as `name.tr` or `periods.0.opens`. */
 export type FieldErrors = Record<string, string>;
 
@@ -27,8 +30,13 @@ export function validateRequest<Request>(
 /** The fields that the server refused. Its own messages are technical, so they are not shown. */
 export function getServerFieldErrors(error: unknown, t: TFunction): FieldErrors {
   const problem = getProblem(error);
-  const message = problem?.code === "invalid_request" ? t("forms.invalid") : describeError(error);
-  return Object.fromEntries(problem?.errors?.map(({ path }) => [path, message]) ?? []);
+
+  function describeField(path: string): string {
+    if (problem?.code !== "invalid_request") return describeError(error);
+    return PHONE_FIELD_PATHS.includes(path) ? t("forms.invalidPhone") : t("forms.invalid");
+  }
+
+  return Object.fromEntries(problem?.errors?.map(({ path }) => [path, describeField(path)]) ?? []);
 }
 
 function describeIssue(issue: z.core.$ZodRawIssue, t: TFunction): string {

@@ -1,4 +1,3 @@
-import { Container } from "@mantine/core";
 import type { CurrentMember } from "@meltem/api-client";
 import { useQuery } from "@tanstack/react-query";
 import { Activity, type ReactElement, useEffect, useState } from "react";
@@ -8,6 +7,7 @@ import { CurrentMemberContext } from "@/hooks/useCurrentMember";
 import { SignInPage } from "@/pages/signIn/SignInPage";
 import { LoadingPage } from "./LoadingPage";
 import { Shell } from "./Shell";
+import { StandalonePage } from "./StandalonePage";
 
 /**
  * Shows sign-in in place of any page. When a session expires the page is hidden, not unmounted,
@@ -25,12 +25,11 @@ export function SessionGate(): ReactElement {
   }, [isAnotherMember]);
 
   if (member === undefined) {
+    if (!query.error) return <LoadingPage />;
     return (
-      <Container component="main" size="xs" pt="20vh">
-        <QueryView query={query} skeleton={<LoadingPage />}>
-          {() => null}
-        </QueryView>
-      </Container>
+      <StandalonePage>
+        <QueryView query={query}>{() => null}</QueryView>
+      </StandalonePage>
     );
   }
   return (

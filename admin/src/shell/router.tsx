@@ -1,6 +1,6 @@
 import { createBrowserRouter } from "react-router";
 import { UnavailablePage } from "@/components/UnavailablePage";
-import { CrashPage } from "./CrashPage";
+import { CrashPage, SectionCrashPage } from "./CrashPage";
 import { HomeRedirect } from "./HomeRedirect";
 import { LoadingPage } from "./LoadingPage";
 import { RoleGate } from "./RoleGate";
@@ -10,7 +10,7 @@ import { SECTION_GROUPS } from "./sections";
 const sectionRoutes = SECTION_GROUPS.flatMap(group => group.sections).map(section => ({
   path: section.path,
   element: <RoleGate minimumRole={section.minimumRole} />,
-  errorElement: <CrashPage />,
+  errorElement: <SectionCrashPage section={section.name} />,
   children: section.routes,
 }));
 

@@ -38,8 +38,10 @@ import { teamRoutes } from "@/pages/team/routes";
 import { todayRoutes } from "@/pages/today/routes";
 import { venuesRoutes } from "@/pages/venues/routes";
 
+export type SectionName = keyof typeof shell.sections;
+
 interface Section {
-  name: keyof typeof shell.sections;
+  name: SectionName;
   path: string;
   icon: LucideIcon;
   minimumRole: StaffRole;

@@ -31,6 +31,7 @@
 
 body {
   background: var(--mantine-color-gray-1);
+  text-wrap: pretty;
 }
 
 h1 {

@@ -1,4 +1,4 @@
-import { Textarea } from "@mantine/core";
+import { Text, Textarea } from "@mantine/core";
 import {
   cancelStaffBooking,
   type DeclineRequest,
@@ -64,11 +64,12 @@ export function ReasonDialog({ action, booking, onClose }: ReasonDialogProps): R
       onClose={onClose}
     >
       <BookingSummary booking={visibleBooking} />
+      <Text size="sm">{t(`bookings.${action}.description`)}</Text>
       <Textarea
         label={t(
           action === "cancel" ? "bookings.fields.optionalReason" : "bookings.fields.requiredReason",
         )}
-        description={t(`bookings.${action}.description`)}
+        description={booking.userId && t("bookings.reasonHint")}
         autosize
         minRows={3}
         data-autofocus

@@ -5,7 +5,8 @@
 }
 
 .header {
-  padding-block: var(--mantine-spacing-xs);
+  flex-shrink: 0;
+  padding-block: var(--mantine-spacing-md) var(--mantine-spacing-sm);
 }
 
 .body {

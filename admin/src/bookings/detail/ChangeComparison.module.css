@@ -16,6 +16,7 @@
 .table :is(td, th) {
   padding: 0.3125rem 0.625rem;
   text-align: start;
+  text-wrap: balance;
   vertical-align: top;
   overflow-wrap: normal;
 }

@@ -1,13 +1,20 @@
-import { type BookingLimits, getDestination, type StaffEvent } from "@meltem/api-client";
+import {
+  type BookingLimits,
+  getDestination,
+  type StaffEvent,
+  type StaffVenue,
+} from "@meltem/api-client";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { Dialog } from "@/components/Dialog";
 import { QueryView } from "@/components/QueryView";
 import { loadEvents } from "@/queries/eventQueries";
+import { loadVenues } from "@/queries/venueQueries";
 
 export interface BookingCatalogue {
   /** Includes archived events, whose bookings can still be modified. */
   events: StaffEvent[];
+  venues: StaffVenue[];
   limits: BookingLimits;
 }
 
@@ -29,6 +36,10 @@ export function CatalogueLoader({ title, onClose, children }: CatalogueLoaderPro
 }
 
 async function loadCatalogue(): Promise<BookingCatalogue> {
-  const [events, destination] = await Promise.all([loadEvents(), getDestination()]);
-  return { events, limits: destination.data.limits };
+  const [events, venues, destination] = await Promise.all([
+    loadEvents(),
+    loadVenues(),
+    getDestination(),
+  ]);
+  return { events, venues, limits: destination.data.limits };
 }

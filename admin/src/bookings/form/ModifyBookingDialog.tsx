@@ -68,7 +68,7 @@ export function ModifyBookingDialog({
     <FormDialog
       title={t("bookings.modify.title")}
       form={form}
-      isSubmitDisabled={!form.hasChanges()}
+      isSubmitDisabled={!form.hasChanges() || optionsQuery.isLoading}
       onClose={onClose}
     >
       <BookingSummary booking={booking} />

@@ -1,4 +1,4 @@
-import { Radio, Text } from "@mantine/core";
+import { Radio, Stack, Text } from "@mantine/core";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,16 +14,18 @@ import type { SelectionForm } from "./SelectionForm";
 interface OptionPickerProps {
   form: SelectionForm;
   query: UseQueryResult<BookingOption[]>;
+  /** False while the hotel or restaurant takes no bookings. */
+  isBookable: boolean;
 }
 
-export function OptionPicker({ form, query }: OptionPickerProps): ReactElement {
+export function OptionPicker({ form, query, isBookable }: OptionPickerProps): ReactElement {
   const { t } = useTranslation();
   const { kind } = form.values;
   const optionType = kind === "room" || kind === "table" ? kind : "session";
 
   function renderOptions(options: BookingOption[]): ReactNode {
     if (options.length === 0) {
-      return <Notice tone="info">{t(`bookings.options.${optionType}.empty`)}</Notice>;
+      return isBookable && <Notice tone="info">{t(`bookings.options.${optionType}.empty`)}</Notice>;
     }
     const meals = new Set(options.map(option => option.meal));
     return [...meals].map(meal => (
@@ -48,9 +50,16 @@ export function OptionPicker({ form, query }: OptionPickerProps): ReactElement {
       errorProps={{ mb: "xs" }}
       {...form.getInputProps("refId")}
     >
-      <QueryView query={query} skeleton={<BlockSkeleton height={120} />}>
-        {renderOptions}
-      </QueryView>
+      <Stack gap="xs">
+        {!isBookable && (
+          <Notice tone="warning" title={t("availability.notBookable.title")}>
+            {t("bookings.options.notBookable")}
+          </Notice>
+        )}
+        <QueryView query={query} skeleton={<BlockSkeleton height={120} />}>
+          {renderOptions}
+        </QueryView>
+      </Stack>
     </Radio.Group>
   );
 }

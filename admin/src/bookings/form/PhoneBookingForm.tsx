@@ -77,6 +77,7 @@ export function PhoneBookingForm({
       title={t("bookings.create.title")}
       submitLabel={t("bookings.create.submit")}
       form={form}
+      isSubmitDisabled={optionsQuery.isLoading}
       onClose={onClose}
     >
       <OfferFields

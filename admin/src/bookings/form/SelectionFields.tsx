@@ -25,6 +25,7 @@ export function SelectionFields({
 }: SelectionFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { kind, offerId } = form.values;
+  const venue = catalogue.venues.find(({ id }) => id === offerId);
   const event = catalogue.events.find(({ id }) => id === offerId);
   return (
     <>
@@ -32,7 +33,9 @@ export function SelectionFields({
         <DateFields form={form} limits={catalogue.limits} />
         <PartyFields form={form} rules={getPartyRules(kind, event, catalogue.limits)} />
       </SimpleGrid>
-      {offerId && <OptionPicker form={form} query={optionsQuery} />}
+      {offerId && (
+        <OptionPicker form={form} query={optionsQuery} isBookable={venue?.bookable ?? true} />
+      )}
       <Textarea
         label={t("bookings.fields.optionalNote")}
         description={noteHint}

@@ -17,6 +17,8 @@ interface ListPageProps<Row> {
   section: "venues" | "events" | "programmes" | "articles" | "amenities";
   icon: LucideIcon;
   query: UseQueryResult<Row[]>;
+  /** Defaults to the rows of a table. */
+  skeleton?: ReactNode;
   /** Set when the member cannot add a row. The empty state shows it. */
   creationBlockedReason?: string;
   /** Replaces the empty state's button while creation is blocked. */
@@ -33,6 +35,7 @@ export function ListPage<Row>({
   section,
   icon,
   query,
+  skeleton,
   creationBlockedReason,
   creationBlockedAction,
   getName,
@@ -81,7 +84,9 @@ export function ListPage<Row>({
           {filters}
         </FilterBar>
       )}
-      <QueryView query={query}>{renderMatches}</QueryView>
+      <QueryView query={query} skeleton={skeleton}>
+        {renderMatches}
+      </QueryView>
     </>
   );
 }

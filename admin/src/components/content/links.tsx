@@ -69,10 +69,6 @@ export function CardLink({
   );
 }
 
-export function CardGrid({ children }: { children: ReactNode }): ReactElement {
-  return <div className={classes.cardGrid}>{children}</div>;
-}
-
 function Cover({ photo, icon: Icon, color, ...boxProps }: CoverProps & BoxProps): ReactElement {
   const coverProps = { ...boxProps, bg: `${color}.1`, c: color, className: classes.cover };
   if (photo)

@@ -1,10 +1,16 @@
 import { pointer, select } from "d3-selection";
 import { type D3ZoomEvent, type ZoomTransform, zoom, zoomIdentity, zoomTransform } from "d3-zoom";
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from "react";
-import { type Bounds, containsPoint, getBounds, type Point } from "@/domain/map/geometry";
+import {
+  type Bounds,
+  containsPoint,
+  getBounds,
+  getFitScale,
+  type Point,
+} from "@/domain/map/geometry";
 import type { ProjectedMap } from "@/domain/map/projectedMap";
+import { getZoomExponent, isMapGesture } from "./gestures";
 
-const MIN_PIXELS_PER_METER = 0.02;
 const MAX_PIXELS_PER_METER = 16;
 const FOCUS_RADIUS_METERS = 110;
 const MAX_CLICK_MOVEMENT_PIXELS = 4;
@@ -29,16 +35,16 @@ export function useMapViewport(
   const [transform, setTransform] = useState(zoomIdentity);
   const [behavior] = useState(() =>
     zoom<SVGSVGElement, unknown>()
-      .scaleExtent([MIN_PIXELS_PER_METER, MAX_PIXELS_PER_METER])
+      .wheelDelta(getZoomExponent)
       .clickDistance(MAX_CLICK_MOVEMENT_PIXELS)
       .filter(isMapGesture)
       .on("zoom", (event: D3ZoomEvent<SVGSVGElement, unknown>) => setTransform(event.transform)),
   );
 
-  function fitBounds([[left, top], [right, bottom]]: Bounds): void {
+  function fitBounds(bounds: Bounds): void {
     if (!svg) return;
-    const scale = Math.min(svg.clientWidth / (right - left), svg.clientHeight / (bottom - top));
-    behavior.scaleTo(select(svg), scale);
+    const [[left, top], [right, bottom]] = bounds;
+    behavior.scaleTo(select(svg), getFitScale(bounds, svg.clientWidth, svg.clientHeight));
     behavior.translateTo(select(svg), (left + right) / 2, (top + bottom) / 2);
   }
 
@@ -50,8 +56,9 @@ export function useMapViewport(
     onClick?.(transform.invert(pointer(event)), transform.k),
   );
 
-  const resetView = useEffectEvent(() => {
-    behavior.translateExtent(map.outerBounds);
+  const resetView = useEffectEvent(({ clientWidth, clientHeight }: SVGSVGElement) => {
+    const minScale = getFitScale(map.outerBounds, clientWidth, clientHeight);
+    behavior.translateExtent(map.outerBounds).scaleExtent([minScale, MAX_PIXELS_PER_METER]);
     fitBounds(focusPoint ? getBounds([focusPoint], FOCUS_RADIUS_METERS) : map.siteBounds);
   });
 
@@ -61,7 +68,7 @@ export function useMapViewport(
       .call(behavior)
       .on("dblclick.zoom", null)
       .on("click", event => handleClick(event));
-    resetView();
+    resetView(svg);
   }, [svg, behavior]);
 
   const [focusX, focusY] = focusPoint ?? [];
@@ -77,9 +84,4 @@ export function useMapViewport(
   }, [svg, behavior, focusX, focusY]);
 
   return { setSvg, transform, scaleBy, fitBounds };
-}
-
-/** The wheel alone scrolls the page. A trackpad pinch arrives as a wheel event with `ctrlKey`. */
-function isMapGesture(event: MouseEvent): boolean {
-  return event.type === "wheel" ? event.ctrlKey || event.metaKey : !event.button;
 }

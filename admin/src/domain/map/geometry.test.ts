@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { createProjection, getDistanceToSegment } from "./geometry";
+import { type Bounds, createProjection, getDistanceToSegment, getFitScale } from "./geometry";
 
 describe("createProjection", () => {
   const { toPoint, toCoordinates } = createProjection({ lat: 60, lon: 27 });
@@ -22,5 +22,16 @@ describe("getDistanceToSegment", () => {
 
   it("measures to the nearer end beyond the segment", () => {
     expect(getDistanceToSegment([14, 3], [0, 0], [10, 0])).toBe(5);
+  });
+});
+
+describe("getFitScale", () => {
+  it("is limited by the axis with less room", () => {
+    const bounds: Bounds = [
+      [-100, 0],
+      [100, 1200],
+    ];
+
+    expect(getFitScale(bounds, 800, 600)).toBe(0.5);
   });
 });

@@ -61,3 +61,12 @@ export function getDistanceToSegment([x, y]: Point, [x1, y1]: Point, [x2, y2]: P
   const clampedRatio = Math.max(0, Math.min(1, ratio));
   return getDistance([x, y], [x1 + clampedRatio * deltaX, y1 + clampedRatio * deltaY]);
 }
+
+/** The most pixels per metre at which `bounds` fits an element of the given size. */
+export function getFitScale(
+  [[left, top], [right, bottom]]: Bounds,
+  widthPixels: number,
+  heightPixels: number,
+): number {
+  return Math.min(widthPixels / (right - left), heightPixels / (bottom - top));
+}

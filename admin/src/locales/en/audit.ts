@@ -9,6 +9,7 @@ export const audit = {
   action: "Action",
   entity: "Item",
   entityType: "Item type",
+  uploadedPhoto: "Uploaded photo",
   showOlder: "Show older changes",
   noMatches: "No change matches these filters.",
   empty: {

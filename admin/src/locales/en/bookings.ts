@@ -3,6 +3,7 @@ export const bookings = {
   showMore: "Show more bookings",
   noMatches: "Check the name or the whole code, or try other dates.",
   anonymousGuest: "Anonymous guest",
+  reasonHint: "It’s sent exactly as you write it, untranslated.",
   hasNote: "Has a note",
   checkedIn: "Checked in",
   changeRequested: "Change requested",
@@ -87,6 +88,7 @@ export const bookings = {
   },
   options: {
     required: "Choose one of the available options.",
+    notBookable: "To add or move a booking, turn on “Takes bookings” in this venue’s details.",
     remaining: "{{count}} left",
     full: "Full",
     total: "{{price}} in total",
@@ -105,7 +107,7 @@ export const bookings = {
     },
   },
   notification: {
-    automatic: "We’ll tell the guest by email and in the app, in their own language.",
+    automatic: "We’ll tell the guest by email and in the app.",
     byPhone: "This guest has no account, so we can’t tell them. Please call {{phone}}.",
     none: "This guest has no account or phone number on file, so they won’t be told.",
   },

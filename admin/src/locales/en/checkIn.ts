@@ -1,5 +1,6 @@
 export const checkIn = {
   entrance: "Entrance",
+  anyEntrance: "Any entrance",
   code: "Booking code",
   codeHint: "8 characters",
   codeRequired: "Type the code under the guest’s QR code.",

@@ -7,7 +7,6 @@ export const events = {
     description: "Add a concert, a workshop, a family package or a boat trip.",
   },
   needsVenue: "Every event is held at a venue, so you need a venue first.",
-  openVenues: "Go to venues",
   nextSession: "Next session",
   noSessions: "None planned",
   venueArchived: "Its venue is archived, so visitors can’t see this.",

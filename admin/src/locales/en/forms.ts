@@ -3,6 +3,7 @@ export const forms = {
   invalid: "Check this value.",
   invalidFormat: "This isn’t in the expected format.",
   invalidEmail: "Enter an email address like name@example.com.",
+  invalidPhone: "This isn’t a complete phone number.",
   invalidNumber: "Enter just the number, with no unit or thousands separator.",
   wholeNumber: "Enter a whole number.",
   minLength_one: "Use at least {{count}} character.",

@@ -71,7 +71,6 @@ export const sessions = {
     automatic: "Automatic",
     manual: "Phone them",
     reason: "Reason (optional)",
-    reasonHint: "Guests read this exactly as you write it.",
     success: "Session cancelled",
   },
   delete: {

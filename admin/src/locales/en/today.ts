@@ -3,6 +3,27 @@ export const today = {
   viewAll: "View all",
   showMore: "Show {{count}} more",
   showFewer: "Show fewer",
+  setup: {
+    title: "Set up your destination",
+    description:
+      "Arrivals and requests appear here once you have a venue. This order is the quickest.",
+    siteMap: {
+      title: "Upload the map",
+      description: "You can then place everything else with a click.",
+    },
+    destination: {
+      title: "Enter the contact details",
+      description: "The information desk, and the ways to arrive.",
+    },
+    amenities: {
+      title: "Add the amenities",
+      description: "Start with the information desk, where suggested days begin.",
+    },
+    venues: {
+      title: "Add the first venue",
+      description: "Then give each hotel its rooms, and each restaurant its tables.",
+    },
+  },
   allotments: {
     title: "{{name}} needs more nights on sale",
     description: "Visitors can book a year ahead. Extend the allotment of {{roomTypeNames, list}}.",
@@ -10,6 +31,8 @@ export const today = {
   },
   figures: {
     checkedIn: "Checked in",
+    guests_one: "({{count}} guest)",
+    guests_other: "({{count, number}} guests)",
     total: "of {{total, number}}",
     pendingRooms: "Pending rooms",
     changeRequests: "Change requests",
@@ -24,7 +47,7 @@ export const today = {
   arrivals: {
     title: "Arrivals",
     description: "Who’s next today",
-    emptyTitle: "Nobody else is expected today",
+    emptyTitle: "No arrivals for the rest of today",
     emptyDescription: "New bookings for today appear here as they come in.",
   },
   enquiries: {

@@ -5,6 +5,7 @@ export const bookings: typeof en = {
   showMore: "Daha fazla rezervasyon göster",
   noMatches: "Adı veya kodun tamamını kontrol edin ya da başka tarihler deneyin.",
   anonymousGuest: "Anonim misafir",
+  reasonHint: "Çevrilmeden, yazdığınız gibi iletilir.",
   hasNote: "Notu var",
   checkedIn: "Giriş yaptı",
   changeRequested: "Değişiklik talebi",
@@ -90,6 +91,8 @@ export const bookings: typeof en = {
   },
   options: {
     required: "Müsait seçeneklerden birini seçin.",
+    notBookable:
+      "Rezervasyon eklemek veya taşımak için mekânın bilgilerinde “Rezervasyona açık” seçeneğini açın.",
     remaining: "{{count}} boş",
     full: "Dolu",
     total: "Toplam {{price}}",
@@ -108,7 +111,7 @@ export const bookings: typeof en = {
     },
   },
   notification: {
-    automatic: "Misafire e-postayla ve uygulamadan, kendi dilinde haber vereceğiz.",
+    automatic: "Misafire e-postayla ve uygulamadan haber vereceğiz.",
     byPhone: "Misafirin hesabı olmadığı için bildirim gönderemiyoruz. Lütfen arayın: {{phone}}",
     none: "Misafirin kayıtlı hesabı veya telefonu olmadığı için kendisine haber verilmeyecek.",
   },

@@ -2,6 +2,7 @@ import type { checkIn as en } from "../en/checkIn";
 
 export const checkIn: typeof en = {
   entrance: "Giriş noktası",
+  anyEntrance: "Tüm giriş noktaları",
   code: "Rezervasyon kodu",
   codeHint: "8 karakter",
   codeRequired: "Misafirin QR kodunun altındaki kodu yazın.",

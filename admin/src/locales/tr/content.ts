@@ -11,7 +11,7 @@ export const content: typeof en = {
   type: "Tür",
   allTypes: "Tüm türler",
   status: "Durum",
-  anyStatus: "Durum",
+  anyStatus: "Tüm durumlar",
   statuses: { published: "Yayında", archived: "Arşivde" },
   chooseDate: "Tarih seçin",
   created: "Uygulamaya eklendi",

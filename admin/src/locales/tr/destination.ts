@@ -2,7 +2,7 @@ import type { destination as en } from "../en/destination";
 
 export const destination: typeof en = {
   description: "Ziyaretçiler için iletişim ve ulaşım bilgileri.",
-  tabs: { contact: "İletişim", arrival: "Ulaşım", origins: "Çıkış noktaları" },
+  tabs: { contact: "İletişim", arrival: "Ulaşım", origins: "Başlangıç noktaları" },
   hasErrors: "Kontrol edilecek alanlar var",
   contact: {
     title: "Ad ve iletişim",
@@ -23,11 +23,11 @@ export const destination: typeof en = {
     },
   },
   origins: {
-    title: "Çıkış noktaları",
+    title: "Başlangıç noktaları",
     description:
       "Yol mesafesi bilinen yerleşimler ve havalimanları. Uygulama, ziyaretçinin yolunu en yakın noktaya göre tahmin eder.",
-    add: "Çıkış noktası ekle",
-    edit: "Çıkış noktasını düzenle",
+    add: "Başlangıç noktası ekle",
+    edit: "Başlangıç noktasını düzenle",
     apply: "Tamam",
     distance: "Mesafe",
     duration: "Süre",

@@ -9,7 +9,6 @@ export const events: typeof en = {
     description: "Konser, atölye, aile paketi veya tekne turu ekleyin.",
   },
   needsVenue: "Her etkinlik bir mekânda yapılır; önce bir mekânınız olmalı.",
-  openVenues: "Mekânlara git",
   nextSession: "Sonraki seans",
   noSessions: "Planlanmadı",
   venueArchived: "Mekânı arşivde olduğu için ziyaretçilere gösterilmiyor.",

@@ -5,6 +5,7 @@ export const forms: typeof en = {
   invalid: "Bu değeri kontrol edin.",
   invalidFormat: "Bu değer beklenen biçimde değil.",
   invalidEmail: "ad@example.com biçiminde bir e-posta adresi girin.",
+  invalidPhone: "Telefon numarası eksik veya hatalı.",
   invalidNumber: "Birim veya binlik ayırıcı olmadan yalnızca sayıyı yazın.",
   wholeNumber: "Tam sayı girin.",
   minLength_one: "En az {{count}} karakter girin.",
@@ -21,9 +22,9 @@ export const forms: typeof en = {
   unsaved: "Kaydedilmemiş değişiklikler var",
   unchanged: "Kaydedilmemiş değişiklik yok",
   discard: {
-    title: "Değişiklikler silinsin mi?",
+    title: "Kaydetmeden çıkılsın mı?",
     description: "Girdiğiniz bilgiler henüz kaydedilmedi.",
-    confirm: "Sil",
+    confirm: "Kaydetmeden çık",
     cancel: "Düzenlemeye dön",
   },
   stale: {

@@ -64,9 +64,9 @@ export const sessions: typeof en = {
     affected_other: "{{count}} rezervasyon ({{guests}}) iptal edilecek",
     allNotified: "Herkese kendi dilinde bildirim gönderilir.",
     phoneGuests_one:
-      "{{count}} rezervasyonun uygulama hesabı yok; numarayı not alıp misafiri arayın.",
+      "{{count}} rezervasyon için bildirim gönderilemiyor; numarayı not alıp misafiri arayın.",
     phoneGuests_other:
-      "{{count}} rezervasyonun uygulama hesabı yok; numaraları not alıp misafirleri arayın.",
+      "{{count}} rezervasyon için bildirim gönderilemiyor; numaraları not alıp misafirleri arayın.",
     list: "Etkilenen rezervasyonlar",
     guest: "Misafir",
     noName: "Ad yok",
@@ -74,7 +74,6 @@ export const sessions: typeof en = {
     automatic: "Otomatik",
     manual: "Siz arayın",
     reason: "Gerekçe (isteğe bağlı)",
-    reasonHint: "Misafirler bunu yazdığınız gibi okur.",
     success: "Seans iptal edildi",
   },
   delete: {

@@ -2,7 +2,7 @@ import type { signIn as en } from "../en/signIn";
 
 export const signIn: typeof en = {
   title: "Giriş yapın",
-  introduction: "Size altı haneli bir kod göndereceğiz. Davet aldığınız e-posta adresini kullanın.",
+  introduction: "E-postanıza altı haneli bir kod göndereceğiz. Davetin geldiği adresi kullanın.",
   sendCode: "Devam et",
   codeTitle: "E-postanızı kontrol edin",
   codeIntroduction: "Bu adres ekipte kayıtlıysa bir kod gönderdik:",

@@ -16,7 +16,7 @@ export const team: typeof en = {
   roleDescriptions: {
     door: "Kendi mekânlarında misafir girişi yapar.",
     manager: "Kendi mekânlarının rezervasyonlarını, müsaitliğini ve içeriğini yönetir.",
-    administrator: "Ekip yönetimi dâhil her işlemi yapabilir.",
+    administrator: "Ekip yönetimi dahil her işlemi yapabilir.",
   },
   invite: {
     title: "Üye davet et",

@@ -5,14 +5,37 @@ export const today: typeof en = {
   viewAll: "Tümü",
   showMore: "{{count}} kayıt daha göster",
   showFewer: "Daha az göster",
+  setup: {
+    title: "Kuruluma başlayın",
+    description:
+      "İlk mekânı eklediğinizde gelişler ve talepler burada görünür. En kolayı bu sırayla ilerlemek.",
+    siteMap: {
+      title: "Haritayı yükleyin",
+      description: "Ardından her şeyi haritaya tıklayarak yerleştirebilirsiniz.",
+    },
+    destination: {
+      title: "İletişim bilgilerini girin",
+      description: "Danışmanın bilgileri ve ulaşım seçenekleri.",
+    },
+    amenities: {
+      title: "Hizmetleri ekleyin",
+      description: "Önce danışmayı ekleyin; gün önerileri oradan başlar.",
+    },
+    venues: {
+      title: "İlk mekânı ekleyin",
+      description: "Ardından otellerin odalarını, restoranların masalarını tanımlayın.",
+    },
+  },
   allotments: {
     title: "{{name}} için yeni geceler satışa açılmalı",
     description:
       "Ziyaretçiler bir yıl sonrasına kadar oda ayırtabilir. {{roomTypeNames, list}} için kontenjanı uzatın.",
-    action: "Odalar’a git",
+    action: "Odalara git",
   },
   figures: {
     checkedIn: "Giriş yapanlar",
+    guests_one: "({{count}} kişi)",
+    guests_other: "({{count, number}} kişi)",
     total: "/ {{total, number}}",
     pendingRooms: "Bekleyen odalar",
     changeRequests: "Değişiklik talepleri",
@@ -27,7 +50,7 @@ export const today: typeof en = {
   arrivals: {
     title: "Gelişler",
     description: "Bugün sıradaki misafirler",
-    emptyTitle: "Bugün beklenen başka misafir yok",
+    emptyTitle: "Günün kalanında beklenen misafir yok",
     emptyDescription: "Bugün için yeni rezervasyonlar geldikçe burada görünür.",
   },
   enquiries: {
@@ -42,7 +65,7 @@ export const today: typeof en = {
     seats: "{{date}}: {{bookedCount, number}} / {{capacity, number}} yer dolu",
     closed: "{{date}}: rezervasyona kapalı",
     emptyTitle: "Rezervasyona açık yer yok",
-    emptyDescription: "Doluluğu görmek için oda kontenjanı, masa programı veya seans ekleyin.",
+    emptyDescription: "Doluluğu görmek için oda kontenjanı, servis planı veya seans ekleyin.",
     kinds: {
       room: "Odalar",
       table: "Masalar",

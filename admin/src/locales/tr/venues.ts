@@ -12,9 +12,9 @@ export const venues: typeof en = {
   noneAssigned: "Size atanmış bir mekân yok. Bir yöneticiye başvurun.",
   featured: "Öne çıkan",
   bookingsOff: "Rezervasyon kapalı",
-  typeLocked: "Oda tipi veya masa programı varken değiştirilemez.",
+  typeLocked: "Oda tipi veya servis planı varken değiştirilemez.",
   deleteWarning:
-    "Oda tipleri, masa programı ve etkinlikleri de silinir; ziyaretçilerin gün planlarından çıkar.",
+    "Oda tipleri, servis planı ve etkinlikleri de silinir; ziyaretçilerin gün planlarından çıkar.",
   nextStep: {
     rooms: {
       badge: "Oda tipi yok",
@@ -24,8 +24,8 @@ export const venues: typeof en = {
       action: "Odaları ayarla",
     },
     tables: {
-      badge: "Masa programı yok",
-      title: "Sırada masa programı var",
+      badge: "Servis planı yok",
+      title: "Sırada servis planı var",
       description: "Öğünleri ve saatlerini belirlediğinizde ziyaretçiler masa ayırtabilir.",
       action: "Masaları ayarla",
     },

@@ -2,8 +2,9 @@ import { Text } from "@mantine/core";
 import { useQuery } from "@tanstack/react-query";
 import { Newspaper } from "lucide-react";
 import type { ReactElement } from "react";
+import { CardGrid, CardGridSkeleton } from "@/components/content/CardGrid";
 import { ListPage } from "@/components/content/ListPage";
-import { CardGrid, CardLink } from "@/components/content/links";
+import { CardLink } from "@/components/content/links";
 import { useLocale } from "@/hooks/useLocale";
 import { articlesQuery } from "./articleQueries";
 
@@ -15,6 +16,7 @@ export function ArticlesPage(): ReactElement {
       section="articles"
       icon={Newspaper}
       query={query}
+      skeleton={<CardGridSkeleton />}
       getName={article => article.title}
       renderRows={articles => (
         <CardGrid>

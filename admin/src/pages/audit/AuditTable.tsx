@@ -4,8 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type Column, DataTable } from "@/components/DataTable";
 import { useFormatters } from "@/hooks/useFormatters";
-
-const ISO_DATE_PATTERN = /\b\d{4}-\d{2}-\d{2}\b/g;
+import { formatEntityLabel } from "./entityLabel";
 
 const ACTION_COLORS: Record<AuditAction, MantineColor> = {
   create: "green",
@@ -49,14 +48,14 @@ export function AuditTable({ entries }: { entries: AuditEntry[] }): ReactElement
 
 function EntitySummary({ entry }: { entry: AuditEntry }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const formatters = useFormatters();
   // Entries outlive the fields that they name, so a field without a label shows its own name.
   const fieldLabels: Record<string, string> = t("audit.fields", { returnObjects: true });
   const changedLabels = new Set(entry.changedFields.map(field => fieldLabels[field] ?? field));
   return (
     <>
       <Text size="sm" fw={600}>
-        {entry.entityLabel.replace(ISO_DATE_PATTERN, formatDate)}
+        {formatEntityLabel(entry, t, formatters)}
       </Text>
       <Text size="xs" c="dimmed">
         {t(`audit.entityTypes.${entry.entityType}`)}

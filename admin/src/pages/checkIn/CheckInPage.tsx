@@ -30,7 +30,7 @@ export function CheckInPage(): ReactElement {
     <div className={classes.page}>
       <PageHeader title={t("shell.sections.checkIn")} />
       <Stack gap="sm" flex={1} mt="-sm">
-        <VenueFilter aria-label={t("checkIn.entrance")} />
+        <VenueFilter aria-label={t("checkIn.entrance")} placeholder={t("checkIn.anyEntrance")} />
         <Scanner isPaused={!checkIn.isIdle} onScan={checkIn.mutate} />
         <CodeForm
           code={typedCode}

@@ -9,6 +9,7 @@
   background: var(--outcome-color);
   color: var(--mantine-color-white);
   text-align: center;
+  text-wrap: balance;
 }
 
 .content .header {

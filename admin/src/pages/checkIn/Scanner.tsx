@@ -41,7 +41,7 @@ export function Scanner(props: ScannerProps): ReactElement {
           <Icon size={30} />
         </ThemeIcon>
         <Title order={2}>{t(`checkIn.camera.${state}.title`)}</Title>
-        <Text size="sm" c="dimmed" maw={320}>
+        <Text size="sm" c="dimmed" maw={320} textWrap="balance">
           {t(`checkIn.camera.${state}.description`)}
         </Text>
       </Stack>

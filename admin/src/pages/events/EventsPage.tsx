@@ -31,7 +31,7 @@ export function EventsPage(): ReactElement {
       }
       creationBlockedAction={
         <Button component={Link} to="/venues">
-          {t("events.openVenues")}
+          {t("availability.openVenues")}
         </Button>
       }
       getName={event => event.title}

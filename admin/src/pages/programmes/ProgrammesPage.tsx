@@ -4,8 +4,9 @@ import { useQuery } from "@tanstack/react-query";
 import { CalendarRange } from "lucide-react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CardGrid, CardGridSkeleton } from "@/components/content/CardGrid";
 import { ListPage } from "@/components/content/ListPage";
-import { CardGrid, CardLink } from "@/components/content/links";
+import { CardLink } from "@/components/content/links";
 import { getIstanbulDate } from "@/domain/time";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useLocale } from "@/hooks/useLocale";
@@ -20,6 +21,7 @@ export function ProgrammesPage(): ReactElement {
       section="programmes"
       icon={CalendarRange}
       query={query}
+      skeleton={<CardGridSkeleton />}
       getName={programme => programme.title}
       renderRows={programmes => (
         <CardGrid>

@@ -49,7 +49,7 @@ export function CancelSessionDialog({ event, session, onClose }: SessionDialogPr
               <AffectedBookings {...preview} />
               <Textarea
                 label={t("sessions.cancel.reason")}
-                description={t("sessions.cancel.reasonHint")}
+                description={t("bookings.reasonHint")}
                 autosize
                 minRows={2}
                 {...form.getInputProps("reason")}

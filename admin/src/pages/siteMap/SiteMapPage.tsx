@@ -4,14 +4,13 @@ import { useQuery } from "@tanstack/react-query";
 import { MapIcon, Upload } from "lucide-react";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BlockSkeleton } from "@/components/BlockSkeleton";
 import { EmptyState } from "@/components/EmptyState";
 import { PageHeader } from "@/components/PageHeader";
 import { QueryView } from "@/components/QueryView";
 import { projectMap } from "@/domain/map/projectedMap";
 import { RESELECTABLE_FILE_INPUT_PROPS } from "@/forms/fileInput";
 import { useLocale } from "@/hooks/useLocale";
-import { ClosureEditor, MAP_HEIGHT } from "./closures/ClosureEditor";
+import { ClosureEditor, ClosureEditorSkeleton } from "./closures/ClosureEditor";
 import { ImportDialog } from "./import/ImportDialog";
 
 export function SiteMapPage(): ReactElement {
@@ -46,7 +45,7 @@ export function SiteMapPage(): ReactElement {
         description={t("siteMap.description")}
         actions={uploadButton}
       />
-      <QueryView query={query} skeleton={<BlockSkeleton h={MAP_HEIGHT} radius="lg" />}>
+      <QueryView query={query} skeleton={<ClosureEditorSkeleton />}>
         {map =>
           map ? (
             <ClosureEditor map={map} />

@@ -8,7 +8,7 @@ import {
   MessagesSquare,
   UserCheck,
 } from "lucide-react";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "@/hooks/useFormatters";
 
@@ -20,6 +20,7 @@ interface FiguresProps {
 
 export function Figures({ dashboard, hasHotel, hasResidence }: FiguresProps): ReactElement {
   const { t } = useTranslation();
+  const hasArrivals = dashboard.arrivalCount > 0;
   return (
     <Group align="stretch">
       <Figure
@@ -27,14 +28,14 @@ export function Figures({ dashboard, hasHotel, hasResidence }: FiguresProps): Re
         color="blue"
         label={t("today.arrivals.title")}
         value={dashboard.arrivalCount}
-        caption={t("bookings.guestCount", { count: dashboard.arrivingGuestCount })}
+        caption={hasArrivals && t("today.figures.guests", { count: dashboard.arrivingGuestCount })}
       />
       <Figure
         icon={UserCheck}
         color="green"
         label={t("today.figures.checkedIn")}
         value={dashboard.checkedInCount}
-        caption={t("today.figures.total", { total: dashboard.arrivalCount })}
+        caption={hasArrivals && t("today.figures.total", { total: dashboard.arrivalCount })}
       />
       {hasHotel && (
         <>
@@ -69,7 +70,7 @@ interface FigureProps {
   color: MantineColor;
   label: string;
   value: number;
-  caption?: string;
+  caption?: ReactNode;
 }
 
 function Figure({ icon: Icon, color, label, value, caption }: FigureProps): ReactElement {

@@ -1,4 +1,3 @@
-import { Skeleton, Stack } from "@mantine/core";
 import {
   type Dashboard,
   getDashboard,
@@ -9,7 +8,6 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BookingDrawer } from "@/bookings/detail/BookingDrawer";
-import { ListSkeleton } from "@/components/ListSkeleton";
 import { PageHeader } from "@/components/PageHeader";
 import { QueryView } from "@/components/QueryView";
 import { VenueFilter } from "@/components/VenueFilter";
@@ -20,9 +18,11 @@ import { AllotmentNotices } from "./AllotmentNotices";
 import { ArrivalsCard } from "./ArrivalsCard";
 import { EnquiriesCard } from "./EnquiriesCard";
 import { Figures } from "./Figures";
+import { NoVenuesState } from "./NoVenuesState";
 import { OccupancyCard } from "./OccupancyCard";
 import { RequestsCard } from "./RequestsCard";
 import classes from "./Today.module.css";
+import { TodaySkeleton } from "./TodaySkeleton";
 
 const REFRESH_INTERVAL_MS = 30_000;
 
@@ -45,6 +45,14 @@ export function TodayPage(): ReactElement {
   const generatedAt = query.data?.dashboard.generatedAt;
   const date = formatLongDate(getIstanbulDate(generatedAt ?? new Date()));
 
+  if (filteredVenues.length === 0) {
+    return (
+      <>
+        <PageHeader title={t("shell.sections.today")} description={date} />
+        <NoVenuesState />
+      </>
+    );
+  }
   return (
     <>
       <PageHeader
@@ -72,18 +80,6 @@ export function TodayPage(): ReactElement {
       </QueryView>
       <BookingDrawer />
     </>
-  );
-}
-
-function TodaySkeleton(): ReactElement {
-  return (
-    <Stack>
-      <Skeleton height={112} radius="lg" />
-      <div className={classes.columns}>
-        <ListSkeleton />
-        <ListSkeleton />
-      </div>
-    </Stack>
   );
 }
 

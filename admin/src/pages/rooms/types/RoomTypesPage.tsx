@@ -2,8 +2,9 @@ import { Group, Text } from "@mantine/core";
 import type { StaffRoomType } from "@meltem/api-client";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CardGrid, CardGridSkeleton } from "@/components/content/CardGrid";
 import { ContentStatusBadge } from "@/components/content/ContentStatusBadge";
-import { CardGrid, CardLink } from "@/components/content/links";
+import { CardLink } from "@/components/content/links";
 import { PageHeader } from "@/components/PageHeader";
 import { QueryView } from "@/components/QueryView";
 import { VENUE_TYPE_STYLES } from "@/components/venueTypeStyles";
@@ -28,7 +29,7 @@ export function RoomTypesPage(): ReactElement {
         backPath={getRoomsPath(hotel.id)}
         actions={<AddRoomTypeButton venueId={hotel.id} />}
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CardGridSkeleton />}>
         {roomTypes =>
           roomTypes.length === 0 ? (
             <NoRoomTypesState venueId={hotel.id} />

@@ -1,4 +1,4 @@
-import { Card, Grid, Stack } from "@mantine/core";
+import { Card, Grid, Skeleton, Stack } from "@mantine/core";
 import { listMapClosures } from "@meltem/api-client";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
@@ -16,7 +16,9 @@ import { ClosureOverlay } from "./ClosureOverlay";
 import { MapLegend } from "./MapLegend";
 import { SelectionCard } from "./SelectionCard";
 
-export const MAP_HEIGHT = { base: 380, md: 600 };
+const MAP_HEIGHT = { base: 380, md: 600 };
+const MAP_COLUMN_SPAN = { base: 12, lg: 8 };
+const SIDE_COLUMN_SPAN = { base: 12, lg: 4 };
 const CLICK_TOLERANCE_PIXELS = 14;
 /** Closures start and end by the clock. */
 const REFETCH_INTERVAL_MS = 30_000;
@@ -43,7 +45,7 @@ export function ClosureEditor({ map }: { map: ProjectedMap }): ReactElement {
 
   return (
     <Grid>
-      <Grid.Col span={{ base: 12, lg: 8 }}>
+      <Grid.Col span={MAP_COLUMN_SPAN}>
         <Card padding="xs">
           <MapCanvas
             map={map}
@@ -64,7 +66,7 @@ export function ClosureEditor({ map }: { map: ProjectedMap }): ReactElement {
           <MapLegend map={map} level={level} onLevelChange={setLevel} />
         </Card>
       </Grid.Col>
-      <Grid.Col span={{ base: 12, lg: 4 }}>
+      <Grid.Col span={SIDE_COLUMN_SPAN}>
         <Stack>
           <SelectionCard
             edges={map.edges}
@@ -78,6 +80,21 @@ export function ClosureEditor({ map }: { map: ProjectedMap }): ReactElement {
             </QueryView>
           </SectionCard>
         </Stack>
+      </Grid.Col>
+    </Grid>
+  );
+}
+
+export function ClosureEditorSkeleton(): ReactElement {
+  return (
+    <Grid>
+      <Grid.Col span={MAP_COLUMN_SPAN}>
+        <Card padding="xs">
+          <Skeleton h={MAP_HEIGHT} />
+        </Card>
+      </Grid.Col>
+      <Grid.Col span={SIDE_COLUMN_SPAN}>
+        <ListSkeleton rowCount={3} />
       </Grid.Col>
     </Grid>
   );
