@@ -89,3 +89,20 @@ test("a phone booking explains that the hotel's bookings are turned off", async 
 
   await expect(consolePage.getByRole("dialog")).toContainText("Bookings are turned off");
 });
+
+test("a JPEG over the upload limit is downscaled and added", async ({
+  consolePage,
+  openConsole,
+  administrator,
+}) => {
+  await openConsole("/programmes/new", administrator);
+  // Decoders ignore the bytes after the image, where a phone's motion photo has its video.
+  const image = await consolePage.screenshot({ type: "jpeg" });
+  const buffer = Buffer.concat([image, Buffer.alloc(15 * 1024 * 1024)]);
+
+  await consolePage
+    .locator("input[type=file]")
+    .setInputFiles({ name: "quay.jpg", mimeType: "image/jpeg", buffer });
+
+  await expect(consolePage.getByRole("img", { name: "Photo 1" })).toBeVisible();
+});
