@@ -7,7 +7,7 @@ const TITLE: LocalizedText = { en: "Your enquiry has an answer", tr: "Bilgi tale
 
 const MAIL_TEXTS = {
   en: { residence: "Residence", message: "You asked", button: "View your enquiries" },
-  tr: { residence: "Konut", message: "Mesajınız", button: "Taleplerinizi görüntüleyin" },
+  tr: { residence: "Konut", message: "Mesajınız", button: "Taleplerimi görüntüle" },
 };
 
 export function createAnswerMessage(

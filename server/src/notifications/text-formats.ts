@@ -22,6 +22,17 @@ export function formatDateTime(instant: Date, locale: Locale): string {
   return `${formatDate(instant, locale)}, ${toIstanbulTime(instant)}`;
 }
 
+/** Names a month or year that both dates share only once: "5–7 July 2027". */
+export function formatDateRange(start: Date, end: Date, locale: Locale): string {
+  const isShared = (pattern: string): boolean =>
+    formatDate(start, locale, pattern) === formatDate(end, locale, pattern);
+  const endText = formatDate(end, locale, "d MMMM yyyy");
+  if (isShared("MM yyyy")) {
+    return `${formatDate(start, locale, "d")}–${endText}`;
+  }
+  return `${formatDate(start, locale, isShared("yyyy") ? "d MMMM" : "d MMMM yyyy")} – ${endText}`;
+}
+
 /** `amount` is a decimal string in TRY. A whole amount has no fraction digits. */
 export function formatMoney(amount: string, locale: Locale): string {
   const value = Number(amount);
@@ -45,7 +56,7 @@ export function formatParty(party: { guests: number; children: number }, locale:
   }
   return locale === "en"
     ? `${guestText.en}, including ${childText.en}`
-    : `${childText.tr} dâhil ${guestText.tr}`;
+    : `${childText.tr} dahil ${guestText.tr}`;
 }
 
 /** For a mail whose `replyTo` is the venue. `phone` is E.164. */

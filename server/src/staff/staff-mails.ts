@@ -52,7 +52,7 @@ export function createNoStaffAccountMail(locale: Locale): MailContent {
       subject: "Meltem personel paneline giriş",
       heading: "Bu adrese ait personel hesabı yok",
       paragraphs: [
-        "Bu adresle personel paneli için giriş kodu istendi. Davet aldığınız adresi deneyin veya bir yöneticiden sizi davet etmesini isteyin.",
+        "Bu adresle personel paneli için giriş kodu istendi. Davet aldığınız adresi deneyin ya da bir yöneticiden sizi davet etmesini isteyin.",
       ],
       footnotes: ["Kodu siz istemediyseniz bu e-postayı dikkate almayabilirsiniz."],
     };

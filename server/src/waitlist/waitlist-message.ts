@@ -42,7 +42,7 @@ const MAIL_TEXTS = {
     session: "Etkinlik",
     table: "Restoran",
     when: "Tarih",
-    guests: "Misafirler",
+    guests: "Kişi sayısı",
     button: "Rezervasyon yap",
     footnote:
       "Bu bildirimi bir kez gönderiyoruz. Yerler yeniden dolarsa uygulamada “Bana haber ver” düğmesine tekrar dokunabilirsiniz.",

@@ -152,7 +152,7 @@ describe("booking mail", () => {
     const mail = await mailChange({ action: "changeRequested", actor: "visitor" });
 
     expect(mail.text).toContain(
-      "Sail Loft\n20 June 2027 – 21 June 2027\n3 guests, including 1 child\n₺8,500.50",
+      "Sail Loft\n20–21 June 2027\n3 guests, including 1 child\n₺8,500.50",
     );
   });
 

@@ -4,10 +4,14 @@ import { toIstanbulDate, toIstanbulTime } from "../../common/istanbul-time.js";
 import type { BookingRow } from "../../database/schema/bookings.js";
 import type { Locale } from "../../database/schema/columns.js";
 import type { MailFact } from "../../mail/mail-content.js";
-import { formatDate, formatDateTime, formatMoney, formatParty } from "../text-formats.js";
+import {
+  formatDate,
+  formatDateRange,
+  formatDateTime,
+  formatMoney,
+  formatParty,
+} from "../text-formats.js";
 import type { BookingChange } from "./booking-change.repository.js";
-
-const SHORT_DATE_PATTERN = "d MMMM yyyy";
 
 const FACT_TEXTS = {
   en: {
@@ -44,7 +48,7 @@ const FACT_TEXTS = {
     checkIn: "Giriş",
     checkOut: "Çıkış",
     boarding: "Biniş",
-    guests: "Misafirler",
+    guests: "Kişi sayısı",
     price: "Ücret",
     paidAtHotel: "otelde ödenir",
     requestedChange: "İstenen değişiklik",
@@ -60,6 +64,7 @@ export function listBookingFacts(change: BookingChange, locale: Locale): MailFac
   const optionalFacts = [
     { label: texts.reason, value: entry.reason },
     { label: texts.status, value: entry.status === "pending" && texts.pending },
+    { label: texts.requestedChange, value: isActive && formatChangeRequest(change, locale) },
     { label: texts[booking.kind], value: (roomType?.name ?? event?.title)?.[locale] },
     { label: texts.where, value: `${venue.name[locale]}, ${venue.locationName[locale]}` },
     { label: isRoom ? texts.checkIn : texts.when, value: formatStart(booking, locale) },
@@ -67,7 +72,6 @@ export function listBookingFacts(change: BookingChange, locale: Locale): MailFac
     { label: texts.boarding, value: isActive && formatBoardingTime(change) },
     { label: texts.guests, value: formatParty(booking, locale) },
     { label: texts.price, value: isActive && formatPrice(change, locale) },
-    { label: texts.requestedChange, value: isActive && formatChangeRequest(change, locale) },
   ];
   return optionalFacts.flatMap(({ label, value }) => (value ? [{ label, value }] : []));
 }
@@ -86,10 +90,6 @@ function formatStart({ startAt, serviceDate }: BookingRow, locale: Locale): stri
   }
   const weekday = formatDate(new Date(serviceDate), locale, "EEEE");
   return `${start} (${weekday} ${FACT_TEXTS[locale].night})`;
-}
-
-function formatDateRange(start: Date, end: Date, locale: Locale): string {
-  return [start, end].map(instant => formatDate(instant, locale, SHORT_DATE_PATTERN)).join(" – ");
 }
 
 function formatBoardingTime({ booking, event }: BookingChange): string | undefined {

@@ -57,6 +57,7 @@ export function createBookingMessage(change: BookingChange): VisitorMessage | nu
       locale,
       subject: `${template.title[locale]}: ${name[locale]}`,
       heading: template.title[locale],
+      tone: template.tone,
       paragraphs: [template.paragraph[locale]],
       code: isActive ? { label: texts.code, value: booking.code } : undefined,
       facts: listBookingFacts(change, locale),
