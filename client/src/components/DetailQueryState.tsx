@@ -50,7 +50,14 @@ export function DetailQueryState<Data>({
   return (
     <Screen background="surface">
       <BackHeader {...backProps} title={t("common.appName")} />
-      <QueryState query={query} skeleton={null}>
+      <QueryState
+        query={query}
+        skeleton={null}
+        notFoundAction={{
+          label: t("bookings.list.explore"),
+          onPress: () => navigation.navigate("Tabs", { screen: "Explore" }, { pop: true }),
+        }}
+      >
         {children}
       </QueryState>
     </Screen>

@@ -1,15 +1,19 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import type { LucideIcon } from "lucide-react-native";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import SearchX from "lucide-react-native/icons/search-x";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import type { ComponentProps, ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { getErrorCode } from "@/services/ApiError";
 import { getErrorMessage } from "@/services/getErrorMessage";
+import type { Action } from "@/ui/components/Button";
 import { EmptyState } from "@/ui/components/EmptyState";
+import { Notice } from "@/ui/components/Notice";
 import { useAnnouncement } from "@/ui/hooks/useAnnouncement";
+import { tones } from "@/ui/tokens";
 
 type QueryStateProps<Data> = {
   /** Null data means that the item does not exist. */
@@ -17,7 +21,18 @@ type QueryStateProps<Data> = {
   skeleton: ReactNode;
   /** Replaces the refetch of `query`, where one tap should retry several queries. */
   onRetry?: () => void;
+  /** For one section of a screen, where a failure is a notice and not a page. */
+  inline?: boolean;
+  notFoundAction?: Action;
   children(data: Data): ReactNode;
+};
+
+type FailureProps = {
+  icon: LucideIcon;
+  tone: "neutral" | "danger";
+  title: string;
+  message: string;
+  action?: Action;
 };
 
 /** Renders the content whenever there is data, even stale; otherwise the reason there is none. */
@@ -25,18 +40,21 @@ export function QueryState<Data>({
   query,
   skeleton,
   onRetry,
+  inline = false,
+  notFoundAction,
   children,
 }: QueryStateProps<Data>): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const Failure = inline ? Notice : FailurePage;
 
   if (query.data !== undefined && query.data !== null) return children(query.data);
 
   if (isOffline) {
     return (
-      <LoadFailure
+      <Failure
         icon={WifiOff}
-        iconColor="textSecondary"
+        tone="neutral"
         title={t("common.offline.title")}
         message={t("common.offline.message")}
       />
@@ -47,20 +65,21 @@ export function QueryState<Data>({
   const isMissing = query.data === null && query.isSuccess && !query.isFetching;
   if (isMissing || getErrorCode(query.error) === "not_found") {
     return (
-      <LoadFailure
+      <Failure
         icon={SearchX}
-        iconColor="textSecondary"
+        tone="neutral"
         title={t("common.notFound")}
         message={t("errors.not_found")}
+        action={notFoundAction}
       />
     );
   }
 
   if (query.isError) {
     return (
-      <LoadFailure
+      <Failure
         icon={CloudAlert}
-        iconColor="danger"
+        tone="danger"
         title={t("common.loadFailed")}
         message={getErrorMessage(query.error, t)}
         action={{ label: t("common.retry"), onPress: onRetry ?? query.refetch }}
@@ -71,12 +90,12 @@ export function QueryState<Data>({
   return skeleton;
 }
 
-function LoadFailure(props: ComponentProps<typeof EmptyState>): ReactElement {
+function FailurePage({ tone, ...props }: FailureProps): ReactElement {
   useAnnouncement(props.title);
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <EmptyState {...props} />
+      <EmptyState {...props} iconColor={tones[tone].foreground} />
     </ScrollView>
   );
 }

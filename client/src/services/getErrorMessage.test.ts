@@ -21,7 +21,7 @@ test("a 409 asks the visitor to pick another", () => {
 
 test.each([
   [429, "Too many attempts. Please wait a little and try again."],
-  [502, "Something went wrong on our side. Please try again."],
+  [502, "Something went wrong on our side. Please\u00a0try\u00a0again."],
 ])("a proxy's %d page is explained by its status", (status, expected) => {
   expect(getErrorMessage(createResponseError(status, "<html></html>"), t)).toBe(expected);
 });

@@ -60,14 +60,22 @@ export async function seedVisitor(
     const refusal = { version: await getVersion(declined), reason: declineReason };
     await api.declineBooking({ ...staff, path: { id: declined.id }, body: refusal });
 
-    const loft = await requests.findRoom("Studio Loft", "2027-07-05", "2027-07-07");
-    const stay = await addBooking("confirmed-stay", loft);
+    await addStayWithChangeRequest("confirmed-stay", "Studio Loft");
+
+    const unchanged = await addStayWithChangeRequest("unchanged-stay", "Garden Twin");
+    const body = { version: await getVersion(unchanged), reason: declineReason };
+    await api.declineChangeRequest({ ...staff, path: { id: unchanged.id }, body });
+  }
+
+  async function addStayWithChangeRequest(name: string, room: string): Promise<api.Booking> {
+    const stay = await addBooking(name, await requests.findRoom(room, "2027-07-05", "2027-07-07"));
     const path = { id: stay.id };
     await api.confirmBooking({ ...staff, path, body: { version: await getVersion(stay) } });
 
-    const longerStay = await requests.findRoom("Studio Loft", "2027-07-05", "2027-07-08");
+    const longerStay = await requests.findRoom(room, "2027-07-05", "2027-07-08");
     const { checkIn, checkOut, expectedTotalPrice } = longerStay;
     await api.updateBooking({ ...visitor, path, body: { checkIn, checkOut, expectedTotalPrice } });
+    return stay;
   }
 
   async function addEnquiry(residence: string): Promise<string> {

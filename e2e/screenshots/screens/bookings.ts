@@ -84,6 +84,7 @@ export function listBookingScenarios({ bookings, common, stay }: Translations): 
       largeText: true,
       states: { "withdraw-sheet": [press(stay.changeRequest.withdraw)] },
     },
+    { name: "ticket-change-declined", path: "/bookings/{unchanged-stay}" },
     { name: "ticket-signed-out", path: "/bookings/{dinner}", account: "guest" },
   ];
 }

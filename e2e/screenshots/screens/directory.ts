@@ -31,6 +31,7 @@ export function listDirectoryScenarios(text: Translations): Scenario[] {
           press(common.close, explore.dine.type, catalogue.venueTypes.bar, common.close),
           expectAnnouncement(explore.filters.noMatches),
         ],
+        "style-sheet": [press(explore.dine.category)],
       },
     },
     { name: "shop-empty", path: "/explore?tab=shop", responses: { venues: [] } },

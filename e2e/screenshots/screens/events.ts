@@ -47,6 +47,12 @@ export function listEventScenarios(text: Translations): Scenario[] {
       },
     },
     {
+      name: "workshop-no-ages",
+      path: "/events/{Paint a Clay Fish}",
+      largeText: true,
+      states: { "party-sheet": [press(events.party.chooseAges)] },
+    },
+    {
       name: "concert",
       path: "/events/{Piano by Candlelight}",
       largeText: true,

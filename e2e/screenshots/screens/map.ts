@@ -24,12 +24,8 @@ function createEmptyGraph(): MapGraph {
   return { nodes: [], edges: [], areas: [], closures: [] };
 }
 
-export function listMapScenarios({
-  amenities,
-  arrival,
-  directions,
-  map,
-}: Translations): Scenario[] {
+export function listMapScenarios(text: Translations): Scenario[] {
+  const { amenities, arrival, catalogue, directions, map } = text;
   return [
     {
       name: "map",
@@ -95,6 +91,12 @@ export function listMapScenarios({
       networkStates: true,
       largeText: true,
       states: { nearest: [press(amenities.nearest)] },
+    },
+    {
+      name: "amenities-closure",
+      path: "/amenities",
+      transformMapGraph: closeLifts,
+      states: { lifts: [press(catalogue.amenityKinds.stepfree)] },
     },
     {
       name: "getting-here",

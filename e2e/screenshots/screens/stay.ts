@@ -32,7 +32,6 @@ export function listStayScenarios({ common, living, stay }: Translations): Scena
         comparing: [
           expectAnnouncement(stay.section.availableCount_other),
           press(stay.compare.toggleRoom),
-          scrollPages(0.5),
         ],
       },
     },

@@ -5,7 +5,11 @@ import { OUTPUT_DIRECTORY } from "../demo/demo";
 const STABLE_FRAME_COUNT = 10;
 const ANNOUNCEMENT_PREFIX = "Announcement: ";
 /** Logged by Chromium, and by libraries that have no full browser implementation. */
-const THIRD_PARTY_LOG_PATTERNS = [/^Failed to load resource/, /^Animated: `useNativeDriver`/];
+const THIRD_PARTY_LOG_PATTERNS = [
+  /^Failed to load resource/,
+  /^Animated: `useNativeDriver`/,
+  /^The camera stream is only accessible/,
+];
 
 /** Takes screenshots of a page once it has stopped changing, and records what it logs. */
 export class PageRecorder {

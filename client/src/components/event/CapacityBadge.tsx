@@ -13,9 +13,8 @@ export function CapacityBadge({ remainingCapacity }: CapacityBadgeProps): ReactE
   const label = formatCapacity(remainingCapacity, t);
   if (remainingCapacity === undefined || !label) return null;
 
-  if (remainingCapacity <= LOW_CAPACITY_LIMIT) {
-    return <Badge label={label} tone={remainingCapacity === 0 ? "neutral" : "warning"} />;
-  }
+  if (remainingCapacity === 0) return <Badge label={label} variant="solid" />;
+  if (remainingCapacity <= LOW_CAPACITY_LIMIT) return <Badge label={label} tone="warning" />;
   return (
     <Text variant="caption" color="textSecondary">
       {label}

@@ -47,7 +47,7 @@ export function MapDataState({ header, children }: MapDataStateProps): ReactElem
             title={t("map.empty.title")}
             message={t("map.empty.message")}
             action={{
-              label: t("common.retry"),
+              label: t("explore.empty.refresh"),
               loading: queries.some(query => query.isFetching),
               onPress: refetchQueries,
             }}

@@ -86,7 +86,7 @@ function PoiPicker({ autoFocus, onSelect, onSelectLocation }: PoiPickerProps): R
           icon={SearchX}
           title={t("map.search.emptyTitle")}
           message={t("map.search.emptyMessage")}
-          style={{ flexGrow: 0 }}
+          style={{ flexGrow: 0, paddingVertical: spacing.xxl }}
         />
       )}
     </View>

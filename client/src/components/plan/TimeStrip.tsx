@@ -1,5 +1,11 @@
 import { type ComponentProps, type ReactElement, useRef } from "react";
-import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from "react-native";
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { ChoiceTile } from "@/ui/components/ChoiceTile";
 import { useFontScale } from "@/ui/hooks/useFontScale";
 import { sizes, spacing } from "@/ui/tokens";
@@ -22,12 +28,13 @@ export function TimeStrip({ options, value, onChange, ...props }: TimeStripProps
   const scrollViewRef = useRef<ScrollView>(null);
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
-  const fittedWidth = (width - 2 * spacing.gutter) / VISIBLE_TILE_COUNT - TILE_GAP;
+  const fittedWidth = (width - spacing.gutter) / VISIBLE_TILE_COUNT - TILE_GAP;
   const tileWidth = Math.max(sizes.touchTarget, fittedWidth * fontScale);
 
   function centerValue({ nativeEvent }: LayoutChangeEvent): void {
     const index = options.findIndex(option => option.value === value);
-    const x = index * (tileWidth + TILE_GAP) - (nativeEvent.layout.width - tileWidth) / 2;
+    const tileX = spacing.gutter + index * (tileWidth + TILE_GAP);
+    const x = tileX - (nativeEvent.layout.width - tileWidth) / 2;
     scrollViewRef.current?.scrollTo({ x: Math.max(0, x), animated: false });
   }
 
@@ -39,7 +46,8 @@ export function TimeStrip({ options, value, onChange, ...props }: TimeStripProps
       horizontal
       showsHorizontalScrollIndicator={false}
       onLayout={centerValue}
-      contentContainerStyle={{ gap: TILE_GAP }}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
     >
       {options.map(({ value: optionValue, ...tileProps }) => (
         <View key={optionValue} style={{ width: tileWidth }}>
@@ -53,3 +61,9 @@ export function TimeStrip({ options, value, onChange, ...props }: TimeStripProps
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // Scrolls from edge to edge, through its parent's gutters.
+  strip: { marginHorizontal: -spacing.gutter },
+  content: { gap: TILE_GAP, paddingHorizontal: spacing.gutter },
+});

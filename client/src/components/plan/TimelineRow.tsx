@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { isStopActive, type TimelineStop } from "@/domain/plan/timeline";
 import { usePlanFormatters } from "@/hooks/formatters";
 import { Text } from "@/ui/components/Text";
+import { useFontScale } from "@/ui/hooks/useFontScale";
 import { colors, layout, radii, spacing } from "@/ui/tokens";
 import { WalkLink } from "./WalkLink";
 
@@ -28,11 +29,15 @@ export function TimelineRow({
   children,
 }: TimelineRowProps): ReactElement {
   const { formatTimes } = usePlanFormatters();
+  const dotStyle = {
+    marginVertical: (TIME_ROW_HEIGHT * useFontScale() - DOT_SIZE) / 2,
+    backgroundColor: colors[highlight ?? "textDisabled"],
+  };
 
   return (
     <View style={styles.row}>
       <View style={styles.track}>
-        <View style={[styles.dot, { backgroundColor: colors[highlight ?? "textDisabled"] }]} />
+        <View style={[styles.dot, dotStyle]} />
         {!isLast && <View style={styles.line} />}
       </View>
       <View style={layout.fill}>
@@ -56,12 +61,7 @@ export function TimelineRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md },
   track: { width: spacing.lg, alignItems: "center" },
-  dot: {
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    marginVertical: (TIME_ROW_HEIGHT - DOT_SIZE) / 2,
-    borderRadius: radii.pill,
-  },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.pill },
   line: { flex: 1, width: 2, borderRadius: radii.pill, backgroundColor: colors.border },
   timeRow: { ...layout.wrap, minHeight: TIME_ROW_HEIGHT, marginBottom: spacing.xs },
   inactiveTime: { textDecorationLine: "line-through" },

@@ -3,7 +3,7 @@ export const errors = {
   unknown: "Something went wrong. Please try again.",
   timeout: "This is taking too long. Check your connection and try again.",
   unreachable: "We can’t reach Meltem. Check your connection and try again.",
-  internal_error: "Something went wrong on our side. Please try again.",
+  internal_error: "Something went wrong on our side. Please\u00a0try\u00a0again.",
   service_unavailable: "We’re very busy right now. Please try again in a moment.",
   rate_limited: "Too many attempts. Please wait a little and try again.",
   unauthenticated: "You’ve been signed out. Please sign in again.",

@@ -25,7 +25,7 @@ export const living = {
     send: "Send enquiry",
     sent: "Your enquiry has been sent",
     signedOutTitle: "Ask about this residence",
-    signedOutMessage: "Sign in to see the answer here.",
+    signedOutMessage: "Sign in to send your question and read the answer in the app.",
   },
   enquiries: {
     title: "My enquiries",

@@ -32,6 +32,8 @@ export const map = {
     allow: "Allow location",
     openSettings: "Open settings",
   },
+  closures: "Closed for now: {{names}}",
+  noPaths: "Paths and buildings haven’t been added to the map yet.",
   empty: {
     title: "The map isn’t ready yet",
     message: "Places will appear here as soon as they’re added.",

@@ -60,6 +60,7 @@ export const stay = {
     bookedRoom: "Your room",
     emptyTitle: "No rooms available",
     emptyMessage: "Try other dates, a shorter stay or fewer guests.",
+    tooLargeTitle: "Too many guests for one room",
     searchAllHotels: "Search all hotels",
   },
   room: {

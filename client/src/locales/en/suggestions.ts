@@ -40,6 +40,7 @@ export const suggestions = {
     taken: "Just taken",
   },
   swap: {
+    title: "Instead of {{name}}",
     takenTitle: "{{name}} was just taken",
     takenMessage: "Nothing has been booked yet. Pick a replacement, then book the day again.",
     explanation: "Each of these has room for your group and fits around your other stops.",

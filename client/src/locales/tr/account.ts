@@ -35,7 +35,7 @@ export const account: typeof en = {
     },
     kept: {
       title: "Adınız olmadan saklananlar",
-      body: "Mekânlar her rezervasyonun kodunu, tarihlerini, kişi sayısını ve tutarını kayıtlarında tutar. Bu kayıtların sizinle bağlantısı kalmaz.",
+      body: "Mekânlar her rezervasyonun kodunu, tarihlerini, kişi sayısını ve tutarını saklar. Bu kayıtların sizinle bağlantısı kalmaz.",
     },
     confirmTitle: "Hesabınız silinsin mi?",
     confirmMessage:
@@ -57,7 +57,7 @@ export const account: typeof en = {
     done_other: "Rezervasyonlarınız iptal edildi",
   },
   pastDeadline: {
-    title: "Uygulamadan iptal süresi doldu",
+    title: "Uygulamadan iptal etme süresi doldu",
     message: "İptal için mekânı arayın ya da rezervasyon başladıktan sonra yeniden deneyin.",
     call: "Ara: {{venue}}",
   },

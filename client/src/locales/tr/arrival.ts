@@ -2,15 +2,15 @@ import type { arrival as en } from "../en/arrival";
 
 export const arrival: typeof en = {
   title: "Ulaşım",
-  drivingTime: "Sürüş süresi",
+  drivingTime: "Yolculuk süresi",
   routeFromLocation: "Konumumdan rota oluştur",
-  typeAddress: "Adres yazın",
+  typeAddress: "Adres yaz",
   typeInstead: "Bunun yerine yola çıkacağınız yeri yazın.",
   openInMaps: "Haritalar’da aç",
   address: {
     label: "Başlangıç adresi",
     placeholder: "Adres, ilçe ya da havalimanı",
-    submit: "Sürüş süresini göster",
+    submit: "Süreyi göster",
     notFound: "Bu adresi bulamadık. En yakın ili, ilçeyi ya da havalimanını deneyin.",
     ambiguous: "Hangisi size daha yakın?",
   },
@@ -18,9 +18,10 @@ export const arrival: typeof en = {
     fromLocation: "Konumunuzdan",
     fromAddress: "Başlangıç: {{name}}",
     duration: "Yaklaşık {{duration}}",
-    roadDistance: "Kara yoluyla yaklaşık {{distance}}. Trafik dahil değildir.",
+    roadDistance: "Arabayla yaklaşık {{distance}}, trafik hariç.",
     straightLine: "Kuş uçuşu {{distance}}",
-    noDuration: "Oradan sürüş süresini tahmin edemiyoruz. Tam rotayı Haritalar’da görebilirsiniz.",
+    noDuration:
+      "Oradan yolculuk süresini tahmin edemiyoruz. Tam rotayı Haritalar’da görebilirsiniz.",
     arrived: "Zaten buradasınız",
     welcome: "Hoş geldiniz! Marinada yolunuzu haritayla bulabilirsiniz.",
   },

@@ -43,7 +43,7 @@ export const common: typeof en = {
   childCount_other: "{{count}} çocuk",
   discard: {
     title: "Yazdıklarınız silinsin mi?",
-    message: "Yazdıklarınız henüz gönderilmedi; geri dönerseniz kaybolacak.",
+    message: "Henüz göndermediniz. Geri dönerseniz yazdıklarınız kaybolur.",
     confirm: "Sil",
     cancel: "Yazmaya devam et",
   },

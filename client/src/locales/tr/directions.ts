@@ -29,7 +29,7 @@ export const directions: typeof en = {
     title: "Rota yok",
     stepFree: "Basamaksız rota yok; danışmaya başvurun",
     any: "Açık rota yok; danışmaya başvurun",
-    help: "Ekibimiz size yardımcı olacaktır.",
+    help: "Ekibimiz size yol gösterir.",
     noMap: "Yol tarifi henüz hazır değil; danışmaya başvurun",
   },
   detour: {

@@ -27,7 +27,7 @@ export const living: typeof en = {
     send: "Talebi gönder",
     sent: "Talebiniz gönderildi",
     signedOutTitle: "Bu konut hakkında bilgi alın",
-    signedOutMessage: "Yanıtı burada görebilmek için giriş yapın.",
+    signedOutMessage: "Sorunuzu göndermek ve yanıtı uygulamada görmek için giriş yapın.",
   },
   enquiries: {
     title: "Bilgi taleplerim",
@@ -37,6 +37,6 @@ export const living: typeof en = {
     emptyMessage: "Konutlarımızla ilgili sorularınız ve aldığınız yanıtlar burada görünür.",
     browse: "Konutlara göz at",
     signedOutTitle: "Sorularınız ve yanıtlarımız",
-    signedOutMessage: "Konutlarımız için gönderdiğiniz talepleri görmek için giriş yapın.",
+    signedOutMessage: "Gönderdiğiniz bilgi taleplerini görmek için giriş yapın.",
   },
 };

@@ -34,5 +34,7 @@ export const map: typeof en = {
     allow: "Konuma izin ver",
     openSettings: "Ayarları aç",
   },
+  closures: "Şu an kapalı: {{names}}",
+  noPaths: "Yollar ve binalar henüz haritaya eklenmedi.",
   empty: { title: "Harita henüz hazır değil", message: "Mekânlar eklendikçe burada görünecek." },
 };

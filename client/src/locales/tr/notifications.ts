@@ -24,7 +24,7 @@ export const notifications: typeof en = {
     joined: "Yer açılırsa size haber vereceğiz",
     left: "Bekleme listesinden çıktınız",
     explanation:
-      "Yeterli yer açılırsa bir kez haber veririz. Yerler sizin için tutulmaz; hemen ayırtın.",
+      "Yer açılırsa bir kez haber veririz. Adınıza yer tutulmaz; haberi alınca hemen ayırtın.",
     emptyTitle: "Bekleme listeniz boş",
     emptyMessage: "Bir etkinlikte ya da restoranda yer kalmadıysa “Bana haber ver”e dokunun.",
   },

@@ -1,7 +1,7 @@
 import type { plan as en } from "../en/plan";
 
 export const plan: typeof en = {
-  title: "Günümü planla",
+  title: "Planım",
   addToPlan: "Plana ekle",
   addToDate: "Plana ekle: {{date}}",
   viewInPlan: "Planda gör",
@@ -10,7 +10,7 @@ export const plan: typeof en = {
   hasPlans: "planınız var",
   chooseDate: "Başka bir tarih seç",
   showMap: "Günü haritada göster",
-  shareHeading: "Meltem’de günüm, {{date}}",
+  shareHeading: "Meltem planım, {{date}}",
   offline: "Çevrimdışısınız. Kayıtlı planınız gösteriliyor.",
   stopCount_one: "{{count}} durak",
   stopCount_other: "{{count}} durak",
@@ -32,7 +32,7 @@ export const plan: typeof en = {
     message: "Giriş yapın; duraklarınızı yürüme süreleriyle birlikte sıralayalım.",
   },
   empty: {
-    title: "Henüz bir plan yok",
+    title: "Henüz planınız yok",
     message: "Gününüzü biz hazırlayalım ya da duraklarınızı kendiniz ekleyin.",
   },
   bookings: {

@@ -1,8 +1,8 @@
 import type { privacy as en } from "../en/privacy";
 
 export const privacy: typeof en = {
-  title: "Gizlilik bildirimi",
-  signInLink: "Verileriniz hakkında <underline>gizlilik bildirimimizi</underline> okuyun.",
+  title: "Gizlilik politikası",
+  signInLink: "Verileriniz hakkında <underline>gizlilik politikamızı</underline> okuyun.",
   summary: {
     title: "Reklam yok, takip yok",
     body: "Hesap açmadan gezinebilirsiniz. Uygulama ile sunucumuz arasındaki tüm iletişim şifrelenir.",
@@ -26,8 +26,8 @@ export const privacy: typeof en = {
     title: "Kimler görür?",
     body: [
       "Mekân çalışanları, o mekâna yaptığınız rezervasyon ve talepleri iletişim bilgilerinizle birlikte görür. Tesis yöneticileri bunları tüm mekânlar için görür.",
-      "Size gönderdiğimiz mesajları, Apple veya Google dahil, e-posta ve bildirim sağlayıcılarımız iletir.",
-      "Haritayı Apple veya Google çizer; baktığınız bölgeyi ve arattığınız başlangıç adresini görebilirler.",
+      "Size gönderdiğimiz mesajları, Apple ya da Google dahil, e-posta ve bildirim sağlayıcılarımız iletir.",
+      "Haritayı Apple ya da Google çizer; baktığınız bölgeyi ve arattığınız başlangıç adresini görebilirler.",
     ].join("\n"),
   },
   crashes: {

@@ -2,7 +2,7 @@ import type { search as en } from "../en/search";
 
 export const search: typeof en = {
   title: "Ara",
-  open: "Mekân, etkinlik veya hizmet arayın",
+  open: "Mekân, etkinlik ya da hizmet arayın",
   placeholder: "Meltem’de arayın",
   clearQuery: "Aramayı temizle",
   recent: "Son aramalar",

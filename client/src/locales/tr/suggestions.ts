@@ -1,11 +1,11 @@
 import type { suggestions as en } from "../en/suggestions";
 
 export const suggestions: typeof en = {
-  title: "Gün önerisi al",
-  fillDay: "Günün kalanını öner",
+  title: "Plan önerisi al",
+  fillDay: "Günün kalanı için öneri al",
   form: {
-    headline: "Bütün gün, tek dokunuşla hazır",
-    explanation: "Kimlerin geleceğini söyleyin; yeri olan ve her yaşa uyan durakları biz bulalım.",
+    headline: "Gününüz tek dokunuşla hazır",
+    explanation: "Kimlerin geleceğini söyleyin; her yaşa uygun, müsait durakları biz bulalım.",
     arrival: "Varış",
     departure: "Ayrılış",
     tooFarAhead: "En fazla {{days}} gün sonrası için öneri yapabiliyoruz.",
@@ -41,16 +41,17 @@ export const suggestions: typeof en = {
     taken: "Az önce doldu",
   },
   swap: {
+    title: "{{name}} yerine",
     takenTitle: "{{name}} az önce doldu",
     takenMessage: "Henüz hiçbir yer ayırtılmadı. Yerine başka bir durak seçip yeniden deneyin.",
-    explanation: "Bunların hepsinde size yer var ve diğer duraklarınızla çakışmıyor.",
-    none: "Buraya uyan başka bir seçenek yok. Bu durağı çıkarın ya da diğer günlere bakın.",
+    explanation: "Hepsinde size yer var; hiçbiri diğer duraklarınızla çakışmıyor.",
+    none: "Buraya uyan başka bir seçenek yok. Bu durağı çıkarın ya da diğer önerilere bakın.",
     drop: "Bu durağı çıkar",
   },
   book: {
-    action: "Bu günü ayırt",
+    action: "Hepsini ayırt",
     signIn: "Giriş yapıp ayırt",
-    save: "Bu günü kaydet",
+    save: "Planı kaydet",
     count_one: "{{count}} rezervasyon",
     count_other: "{{count}} rezervasyon",
     payment: "Ön ödeme yok",
@@ -58,9 +59,9 @@ export const suggestions: typeof en = {
     booked: "Gününüz hazır. Biletleriniz Rezervasyon sekmesinde.",
   },
   none: {
-    title: "Uygun bir gün bulamadık",
-    times: "Bu saatlere bir gün sığmıyor. {{times}} arasında gelirseniz önerimiz var.",
-    timesAction: "{{times}} arasını dene",
+    title: "Uygun bir plan bulamadık",
+    times: "Bu saat aralığı çok kısa. {{times}} arasında gelirseniz önerimiz var.",
+    timesAction: "{{times}} için öner",
     existingItems: "Planınız ve rezervasyonlarınız bu günü dolduruyor. Önce biraz zaman açın.",
     existingItemsAction: "Planımı aç",
     partySize: "Grubunuz için yeterli yer kalmadı. Daha az kişiyle deneyin.",

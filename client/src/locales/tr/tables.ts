@@ -5,8 +5,8 @@ export const tables: typeof en = {
   changeTitle: "Rezervasyonu değiştirin",
   guests: "Kişi sayısı",
   maxGuests: "En fazla {{max}}",
-  addGuest: "Kişi ekle",
-  removeGuest: "Kişi çıkar",
+  addGuest: "Kişi sayısını artır",
+  removeGuest: "Kişi sayısını azalt",
   // Shorter than the catalogue's names, so that four fit on a small phone.
   mealTabs: { breakfast: "Kahvaltı", brunch: "Brunch", lunch: "Öğle", dinner: "Akşam" },
   pickTime: "Saat seçin",

@@ -115,3 +115,13 @@ describe("language", () => {
     await waitFor(() => expect(server.state.accounts[0].locale).toBe("en"));
   });
 });
+
+test("going offline replaces a failed load's retry button with the banner", async () => {
+  const state = { fault: { code: "internal_error", route: "GET /account" } };
+  await renderApp({ path: "/account", signedIn: true, state });
+  await screen.findByRole("button", { name: "Try again" });
+
+  setNetwork("offline");
+
+  expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
+});

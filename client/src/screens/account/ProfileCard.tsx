@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { QueryErrorNotice } from "@/components/QueryErrorNotice";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { useAccountQuery } from "@/hooks/account";
+import { useIsOffline } from "@/hooks/useIsOffline";
 import { Card } from "@/ui/components/Card";
 import { Icon } from "@/ui/components/Icon";
 import { Picture } from "@/ui/components/Picture";
@@ -19,13 +20,16 @@ export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useAccountQuery();
+  const isOffline = useIsOffline();
   const account = query.data;
   const name = account && (account.name || t("account.profile.addName"));
 
   return (
     <>
       <StaleDataBanner query={query} />
-      {query.isLoadingError && <QueryErrorNotice error={query.error} onRetry={query.refetch} />}
+      {query.isLoadingError && !isOffline && (
+        <QueryErrorNotice error={query.error} onRetry={query.refetch} />
+      )}
       <Card
         padded={false}
         aria-label={joinLabels(t("account.profile.title"), name, account?.email)}

@@ -120,7 +120,7 @@ function AmenityList({
             action={
               amenities.length > 0
                 ? { label: t("common.seeAll"), onPress: () => changeKind(undefined) }
-                : { label: t("common.retry"), onPress: pullToRefresh.onRefresh }
+                : { label: t("explore.empty.refresh"), onPress: pullToRefresh.onRefresh }
             }
           />
         }

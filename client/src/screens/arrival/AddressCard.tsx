@@ -7,6 +7,7 @@ import { SiteMap } from "@/components/map/SiteMap";
 import { usePois } from "@/hooks/map";
 import { Card } from "@/ui/components/Card";
 import { Text } from "@/ui/components/Text";
+import { useIsWindowShort } from "@/ui/hooks/useIsWindowShort";
 import { spacing } from "@/ui/tokens";
 import { ARRIVAL_KINDS } from "./arrivalKinds";
 
@@ -15,6 +16,7 @@ const ARRIVAL_AMENITY_KINDS = Object.values(ARRIVAL_KINDS).map(({ amenityKind })
 /** The address, under a map of the car parks and piers. */
 export function AddressCard({ destination }: { destination: Destination }): ReactElement {
   const { t } = useTranslation();
+  const isWindowShort = useIsWindowShort();
   const pois = usePois();
   const pins = useMemo(
     () =>
@@ -30,7 +32,7 @@ export function AddressCard({ destination }: { destination: Destination }): Reac
         <SiteMap
           pins={pins}
           focus={{ key: pins.map(pin => pin.id).join(), positions: pins.map(pin => pin.position) }}
-          style={styles.map}
+          style={isWindowShort ? styles.shortMap : styles.map}
         />
       )}
       <View style={styles.text}>
@@ -49,5 +51,6 @@ export function AddressCard({ destination }: { destination: Destination }): Reac
 
 const styles = StyleSheet.create({
   map: { height: 240 },
+  shortMap: { height: 180 },
   text: { padding: spacing.lg },
 });

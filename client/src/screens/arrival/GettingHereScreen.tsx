@@ -67,7 +67,7 @@ function ArrivalGuide({ destination }: { destination: Destination }): ReactEleme
           icon={CarFront}
           title={t("arrival.empty.title")}
           message={t("arrival.empty.message")}
-          action={{ label: t("common.retry"), onPress: pullToRefresh.onRefresh }}
+          action={{ label: t("explore.empty.refresh"), onPress: pullToRefresh.onRefresh }}
         />
       )}
     </FormScrollView>

@@ -8,7 +8,7 @@ import { Picture } from "@/ui/components/Picture";
 import { Scrim } from "@/ui/components/Scrim";
 import { Text } from "@/ui/components/Text";
 import { useIsWindowShort } from "@/ui/hooks/useIsWindowShort";
-import { colors, layout, radii, spacing } from "@/ui/tokens";
+import { applyOpacity, colors, layout, radii, spacing } from "@/ui/tokens";
 import { BookingCode } from "./BookingCode";
 import { TicketFacts } from "./TicketFacts";
 
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     paddingTop: 80,
     paddingBottom: spacing.md,
   },
-  shortCaption: { paddingTop: spacing.lg },
+  // The title then reaches above the dark part of the scrim.
+  shortCaption: { paddingTop: spacing.lg, backgroundColor: applyOpacity(colors.scrim, 0.3) },
   title: { flexGrow: 1, flexShrink: 1 },
 });

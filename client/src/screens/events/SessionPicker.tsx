@@ -48,12 +48,7 @@ export function SessionPicker({
   const visibleSessions = date ? sessions.filter(session => session.date === date) : sessions;
 
   return (
-    <View style={styles.list}>
-      {isOffline && firstSession && (
-        <Text variant="caption" color="textSecondary">
-          {t("events.sessions.capacityOffline")}
-        </Text>
-      )}
+    <View style={styles.picker}>
       {query.isLoadingError && !isOffline && <CapacityErrorBanner onRetry={query.refetch} />}
       {!firstSession && (
         <Notice
@@ -85,6 +80,11 @@ export function SessionPicker({
           ))}
         </View>
       )}
+      {isOffline && firstSession && (
+        <Text variant="caption" color="textSecondary">
+          {t("events.sessions.capacityOffline")}
+        </Text>
+      )}
     </View>
   );
 }
@@ -103,5 +103,6 @@ function SessionSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  picker: { gap: spacing.md },
   list: { gap: spacing.sm },
 });

@@ -39,7 +39,7 @@ export function HomeHero({ bottomInset }: { bottomInset: number }): ReactElement
         { minHeight, paddingTop: insets.top + spacing.sm, paddingBottom: bottomInset + spacing.md },
       ]}
     >
-      <Scrim edge="top" height="45%" />
+      <Scrim edge="top" height={insets.top + 2 * sizes.button} />
       <Scrim edge="bottom" height={isTextLarge ? "85%" : "55%"} />
       <View style={styles.toolbar}>
         <Text variant="title" color="textInverse" style={layout.fill}>

@@ -60,6 +60,7 @@ export function HomeScreen(): ReactElement {
         </View>
         <View style={styles.sections}>
           <QueryState
+            inline
             query={query}
             onRetry={pullToRefresh.onRefresh}
             skeleton={<CarouselSkeleton />}

@@ -13,6 +13,7 @@ import { Notice } from "@/ui/components/Notice";
 import { shadows, spacing } from "@/ui/tokens";
 import { CategoryChips } from "./CategoryChips";
 import { MapControls } from "./MapControls";
+import { MapNotice } from "./MapNotice";
 import { MapToolbar } from "./MapToolbar";
 import { PinSheet } from "./PinSheet";
 import { PointSummary } from "./PointSummary";
@@ -40,6 +41,7 @@ export function MapExplorer({ params, onBack }: MapExplorerProps): ReactElement 
 
   const { category, point, cameraTarget } = selection;
   const hasSheet = Boolean(selectedPoi ?? point);
+  const showsLocationProblem = cameraTarget === "location" && locationProblem;
   // On the tab, the tab bar takes the bottom inset.
   const bottomInset = onBack ? insets.bottom : 0;
   const padding = {
@@ -66,7 +68,8 @@ export function MapExplorer({ params, onBack }: MapExplorerProps): ReactElement 
           onChange={category => updateSelection({ category, cameraTarget: "allPins" })}
         />
         <StaleDataBanner query={mapQuery} style={styles.message} />
-        {cameraTarget === "location" && locationProblem && (
+        {!hasSheet && !showsLocationProblem && <MapNotice style={styles.message} />}
+        {showsLocationProblem && (
           <Notice
             {...locationProblem}
             tone="warning"

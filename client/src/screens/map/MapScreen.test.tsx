@@ -1,8 +1,8 @@
 import { createAmenity, createHotel, createVenue } from "@dev/mock-server/factories/catalogue";
-import { createPosition } from "@dev/mock-server/factories/map";
+import { createMapClosure, createPosition } from "@dev/mock-server/factories/map";
 import { openLink } from "@test/device";
 import { pressButton, selectRadio } from "@test/interactions";
-import { loadMap } from "@test/map";
+import { createTerraceSite, loadMap } from "@test/map";
 import { renderApp } from "@test/renderApp";
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { requestForegroundPermissionsAsync } from "expo-location";
@@ -150,6 +150,21 @@ describe("MapScreen", () => {
     await pressButton("Try again");
 
     expect(await screen.findByRole("button", { name: "Search the map" })).toBeOnTheScreen();
+  });
+
+  test("names a closed lift", async () => {
+    const { mapGraph } = createTerraceSite();
+    mapGraph.closures = [createMapClosure("lift")];
+
+    await renderMap({ state: { ...state, mapGraph } });
+
+    expect(screen.getByText("Closed for now: Bazaar Lift")).toBeOnTheScreen();
+  });
+
+  test("explains pins on a map whose paths were never imported", async () => {
+    await renderMap();
+
+    expect(screen.getByText(/^Paths and buildings haven’t been added/)).toBeOnTheScreen();
   });
 
   test("says that the map isn't ready on an unseeded server", async () => {

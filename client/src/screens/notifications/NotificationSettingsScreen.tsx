@@ -36,7 +36,7 @@ export function NotificationSettingsScreen(): ReactElement {
           title={t("notifications.settings.push.title")}
           hint={t("notifications.settings.push.hint")}
         >
-          <QueryState query={query} skeleton={<Skeleton height={148} radius={radii.card} />}>
+          <QueryState inline query={query} skeleton={<Skeleton height={148} radius={radii.card} />}>
             {settings => (
               <ListCard>
                 <PushSwitch

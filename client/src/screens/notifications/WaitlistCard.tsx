@@ -38,9 +38,9 @@ export function WaitlistCard({ entry }: { entry: WaitlistEntry }): ReactElement 
 
   const isSession = entry.kind === "session";
   const party = t("common.guestCount", { count: isSession ? entry.quantity : entry.partySize });
-  const schedule = isSession
-    ? formatDateTime(entry.startsAt)
-    : joinFacts(formatDate(entry.date), t(`catalogue.meals.${entry.meal}`));
+  const date = isSession ? formatDateTime(entry.startsAt) : formatDate(entry.date);
+  const meal = isSession ? undefined : t(`catalogue.meals.${entry.meal}`);
+  const schedule = joinFacts(date, meal);
 
   return (
     <Card style={styles.card}>
@@ -54,9 +54,9 @@ export function WaitlistCard({ entry }: { entry: WaitlistEntry }): ReactElement 
           <Text variant="subheading" numberOfLines={2}>
             {entry.title}
           </Text>
-          <Text variant="caption">{schedule}</Text>
+          <Text variant="caption">{date}</Text>
           <Text variant="caption" color="textSecondary">
-            {party}
+            {joinFacts(meal, party)}
           </Text>
         </View>
       </Touchable>

@@ -47,7 +47,12 @@ export function DayHeader({ draft, stops, onAdd, onChooseDate }: DayHeaderProps)
           <Icon icon={ChevronDown} size={sizes.iconSmall} color="textSecondary" />
         </Touchable>
         {stops.some(isStopActive) && (
-          <Badge tone="info" label={formatSummary(stops)} style={styles.summary} />
+          <Badge
+            tone="info"
+            variant="surface"
+            label={formatSummary(stops)}
+            style={styles.summary}
+          />
         )}
       </View>
       {/* The server saves no overlap, so one in a saved day comes from a changed booking. */}

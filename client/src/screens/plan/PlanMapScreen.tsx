@@ -1,9 +1,10 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MapDataState } from "@/components/map/MapDataState";
+import { OfflineBanner } from "@/components/OfflineBanner";
 import { StopSummary } from "@/components/plan/StopSummary";
 import { TimelineMap } from "@/components/plan/TimelineMap";
 import { useDescribeStop } from "@/components/plan/useDescribeStop";
@@ -19,10 +20,11 @@ import { EmptyState } from "@/ui/components/EmptyState";
 import { Screen } from "@/ui/components/Screen";
 import { Touchable } from "@/ui/components/Touchable";
 import { joinLabels } from "@/ui/joinLabels";
-import { colors, illustrations, radii, spacing } from "@/ui/tokens";
+import { colors, illustrations, radii, shadows, spacing } from "@/ui/tokens";
 import { usePlanDate } from "./usePlanDate";
 
-const STOP_WIDTH = 272;
+/** Points of the window that a stop's card leaves free, in which the next card shows. */
+const STOP_INSET = 64;
 
 /** Shows the day as it is on the Plan tab, with any unsaved edits. */
 export function PlanMapScreen({
@@ -30,6 +32,7 @@ export function PlanMapScreen({
 }: StaticScreenProps<{ date?: IsoDate } | undefined>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const stopWidth = useWindowDimensions().width - STOP_INSET;
   const { formatLongDate } = useFormatters();
   const { formatSummary, formatTimes } = usePlanFormatters();
   const describeStop = useDescribeStop();
@@ -50,7 +53,7 @@ export function PlanMapScreen({
         key={stop.item.id}
         aria-label={joinLabels(title, times)}
         onPress={() => openStop(stop)}
-        style={styles.stop}
+        style={[styles.stop, { width: stopWidth }]}
       >
         <StopSummary {...summary} title={title} overline={times} />
       </Touchable>
@@ -58,12 +61,13 @@ export function PlanMapScreen({
   }
 
   return (
-    <Screen background="surface">
+    <Screen>
       <ScreenHeader
         title={formatLongDate(date)}
         subtitle={stops.length > 0 ? formatSummary(stops) : undefined}
       />
       <MapDataState header={null}>
+        <OfflineBanner message={t("plan.offline")} style={styles.banner} />
         {mappedStops.length > 0 ? (
           <TimelineMap interactive stops={stops} />
         ) : (
@@ -87,13 +91,14 @@ export function PlanMapScreen({
 }
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
   stops: { flexGrow: 0, flexShrink: 0 },
   stopsContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   stop: {
-    width: STOP_WIDTH,
+    ...shadows.card,
     justifyContent: "center",
     padding: spacing.md,
     borderRadius: radii.card,
-    backgroundColor: colors.field,
+    backgroundColor: colors.surface,
   },
 });

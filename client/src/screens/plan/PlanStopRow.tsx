@@ -63,7 +63,7 @@ export function PlanStopRow({
       badges={
         <>
           {progress && <Badge variant="solid" tone="info" label={t(`plan.stop.${progress}`)} />}
-          {isOverlapping && <Badge tone="danger" label={t("plan.stop.overlaps")} />}
+          {isOverlapping && <Badge tone="danger" variant="solid" label={t("plan.stop.overlaps")} />}
         </>
       }
     >

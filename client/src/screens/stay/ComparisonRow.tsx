@@ -27,7 +27,12 @@ export function ComparisonRow({
 }: ComparisonRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Text aria-hidden variant="caption" color="textSecondary">
+      <Text
+        aria-hidden
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
+      >
         {label}
       </Text>
       <View style={styles.cells}>

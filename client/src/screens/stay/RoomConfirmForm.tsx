@@ -69,7 +69,7 @@ export function RoomConfirmForm({ params, booking }: RoomConfirmFormProps): Reac
       <StaySearchState search={search} skeleton={skeleton}>
         {renderContent}
       </StaySearchState>
-      <StayConfirmFooter request={request} booking={booking} />
+      {search.query.data && <StayConfirmFooter request={request} booking={booking} />}
       <DiscardGuard hasUnsentText={note.trim() !== savedNote} />
     </>
   );

@@ -1,5 +1,5 @@
 import type { RoomAvailability } from "@meltem/api-client";
-import { CommonActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import Columns3 from "lucide-react-native/icons/columns-3";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,7 +16,7 @@ import { useScreenAnnouncement } from "@/ui/hooks/useScreenAnnouncement";
 import { showToast } from "@/ui/showToast";
 import { toggleItem } from "@/ui/toggleItem";
 import { spacing } from "@/ui/tokens";
-import { ChangeDatesPrompt } from "./ChangeDatesPrompt";
+import { NoRooms } from "./NoRooms";
 import { RoomCard } from "./RoomCard";
 import { useChooseRoom } from "./useChooseRoom";
 import type { RouteStaySearch } from "./useRouteStaySearch";
@@ -73,25 +73,6 @@ export function RoomList({ rooms, search, bookedRoomTypeId }: RoomListProps): Re
       />
       {comparedIds.length > 0 && <CompareFooter comparedIds={comparedIds} params={params} />}
     </>
-  );
-}
-
-function NoRooms({ search }: { search: RouteStaySearch }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { venueId, bookingId } = search.params;
-  const searchAllHotelsAction = {
-    label: t("stay.results.searchAllHotels"),
-    onPress: () => navigation.dispatch(CommonActions.setParams({ venueId: undefined })),
-  };
-
-  return (
-    <ChangeDatesPrompt
-      search={search}
-      title={t("stay.results.emptyTitle")}
-      message={t("stay.results.emptyMessage")}
-      secondaryAction={venueId && !bookingId ? searchAllHotelsAction : undefined}
-    />
   );
 }
 

@@ -1,13 +1,13 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CardSkeletons } from "@/components/CardSkeletons";
 import { QueryState } from "@/components/QueryState";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import type { IsoDate } from "@/domain/time";
 import { useDestinationQuery } from "@/hooks/catalogue";
 import { Screen } from "@/ui/components/Screen";
 import { SuggestDayForm } from "./SuggestDayForm";
-import { SuggestionsSkeleton } from "./SuggestionsSkeleton";
 
 type SuggestDayScreenProps = StaticScreenProps<{ date?: IsoDate } | undefined>;
 
@@ -18,7 +18,10 @@ export function SuggestDayScreen({ route }: SuggestDayScreenProps): ReactElement
   return (
     <Screen background="surface">
       <ScreenHeader title={t("suggestions.title")} />
-      <QueryState query={destinationQuery} skeleton={<SuggestionsSkeleton />}>
+      <QueryState
+        query={destinationQuery}
+        skeleton={<CardSkeletons heights={[148, 104, 58, 48]} />}
+      >
         {({ limits }) => <SuggestDayForm limits={limits} initialDate={route.params?.date} />}
       </QueryState>
     </Screen>

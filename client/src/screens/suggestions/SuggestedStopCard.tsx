@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  terms: { paddingVertical: spacing.xs },
+  terms: { paddingVertical: spacing.sm },
   ownLine: { width: "100%" },
 });

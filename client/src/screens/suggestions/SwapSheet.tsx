@@ -1,3 +1,4 @@
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StopOption } from "@/components/plan/StopOption";
@@ -39,7 +40,7 @@ export function SwapSheet({
     [planner, stops, stop],
   );
   const isTaken = !isStillAvailable(planner, stop);
-  const titleKey = isTaken ? "suggestions.swap.takenTitle" : "suggestions.stop.swapLabel";
+  const titleKey = isTaken ? "suggestions.swap.takenTitle" : "suggestions.swap.title";
 
   function describeAlternative({ event, venue }: SuggestedStop): string {
     if (event)
@@ -63,6 +64,7 @@ export function SwapSheet({
       {alternatives.map(alternative => (
         <StopOption
           key={alternative.id}
+          icon={ArrowLeftRight}
           photo={getStopPhoto(alternative)}
           overline={formatTimes(toTimeRange(planner.criteria.date, alternative))}
           title={getStopName(alternative)}

@@ -185,3 +185,11 @@ test("a link to a removed venue says so", async () => {
 
   expect(await screen.findByText("We couldn’t find that")).toBeOnTheScreen();
 });
+
+test("a link to a removed venue leads on to Explore", async () => {
+  await renderApp({ path: `/venues/${createVenue().id}` });
+
+  await pressButton("Start exploring");
+
+  expect(await screen.findByRole("heading", { name: "Explore" })).toBeOnTheScreen();
+});

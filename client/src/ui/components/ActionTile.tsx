@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useIsTextLarge } from "../hooks/useIsTextLarge";
 import { type ColorName, colors, radii, shadows, sizes, spacing } from "../tokens";
 import type { Action } from "./Button";
 import { Icon } from "./Icon";
@@ -16,8 +17,15 @@ type ActionTileProps = Action & {
 
 /** A shortcut for a cell of `Grid`. */
 export function ActionTile({ label, onPress, icon, iconColor }: ActionTileProps): ReactElement {
+  // With large text, the grid has fewer and wider cells.
+  const paddingHorizontal = useIsTextLarge() ? spacing.md : spacing.xs;
+
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.tile}>
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.tile, { paddingHorizontal }]}
+    >
       {iconColor ? (
         <IconTile icon={icon} color={iconColor} size={sizes.iconButton} />
       ) : (
@@ -36,7 +44,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     gap: 10,
-    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.surface,

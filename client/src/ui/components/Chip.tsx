@@ -65,6 +65,8 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     flexShrink: 1,
     justifyContent: "center",
+    // Keeps wrapped rows apart when large text makes the pill as tall as the target.
+    paddingVertical: (sizes.touchTarget - sizes.chip) / 2,
   },
   pill: {
     minHeight: sizes.chip,

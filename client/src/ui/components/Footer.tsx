@@ -20,6 +20,9 @@ type FooterProps = {
   aboveTabBar?: boolean;
 };
 
+/** At full scale, the summary and the hint would take a third of the screen from the form. */
+const CAPTION_MAX_FONT_SCALE = 1.4;
+
 /** Render it after the scroll view. It stays above the home bar and the keyboard. */
 export function Footer({
   children,
@@ -36,14 +39,19 @@ export function Footer({
       <View style={[styles.footer, { paddingBottom }]}>
         {notice}
         {hint ? (
-          <Text variant="caption" color="textSecondary" align="center">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align={summary ? "left" : "center"}
+            maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE}
+          >
             {hint}
           </Text>
         ) : null}
         <ButtonRow>
           {summary && (
             <View style={styles.summary}>
-              <TextPair {...summary} />
+              <TextPair {...summary} maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE} />
             </View>
           )}
           {children}

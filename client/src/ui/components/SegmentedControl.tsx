@@ -8,6 +8,8 @@ import { Touchable } from "./Touchable";
 
 /** The part of the width that segments share equally. Long labels may take the rest. */
 const SHARED_WIDTH_PERCENT = 80;
+/** Two segments have room to be halves. Under 100, so that rounding never wraps the second. */
+const PAIR_WIDTH_PERCENT = 99.8;
 
 export function SegmentedControl<Value extends string>({
   options,
@@ -15,6 +17,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SingleChoiceProps<Value>): ReactElement {
   const isTextLarge = useIsTextLarge();
+  const sharedPercent = options.length === 2 ? PAIR_WIDTH_PERCENT : SHARED_WIDTH_PERCENT;
 
   return (
     <View role="tablist" style={[styles.track, isTextLarge && styles.wrapped]}>
@@ -27,7 +30,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.target, { minWidth: `${SHARED_WIDTH_PERCENT / options.length}%` }]}
+            style={[styles.target, { minWidth: `${sharedPercent / options.length}%` }]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text variant="label" align="center" color={isSelected ? "accent" : "textSecondary"}>

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -45,6 +45,11 @@ export function SheetDialog({
   const maxHeight = useSafeAreaFrame().height - insets.top - spacing.sm;
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
   const paddingBottom = Math.max(insets.bottom + spacing.xs, keyboardHeight + spacing.md);
+  // With nothing pinned under it, the content scrolls to the edge of the screen.
+  const contentInset = footer || keyboardHeight > 0 ? 0 : paddingBottom;
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isContentClipped = Math.floor(contentHeight) > Math.ceil(visibleHeight);
 
   useAndroidBackButton(onClose);
   useHideAppFromScreenReaders();
@@ -83,7 +88,7 @@ export function SheetDialog({
               role="dialog"
               aria-label={title}
               onAccessibilityEscape={onClose}
-              style={{ maxHeight, paddingBottom }}
+              style={{ maxHeight, paddingBottom: paddingBottom - contentInset }}
             >
               <SheetHandle />
               <View style={styles.header}>
@@ -95,13 +100,18 @@ export function SheetDialog({
               <ScrollView
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
+                onLayout={event => setVisibleHeight(event.nativeEvent.layout.height)}
+                onContentSizeChange={(_width, height) => setContentHeight(height)}
                 style={styles.scrollView}
-                contentContainerStyle={styles.content}
+                contentContainerStyle={[
+                  styles.content,
+                  { paddingBottom: spacing.md + contentInset },
+                ]}
               >
                 {children}
               </ScrollView>
               {footer && (
-                <View style={styles.footer}>
+                <View style={[styles.footer, isContentClipped && styles.dividedFooter]}>
                   <ButtonRow>{footer}</ButtonRow>
                 </View>
               )}
@@ -117,11 +127,12 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: applyOpacity(colors.scrim, 0.5) },
   header: { ...layout.row, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   scrollView: { flexGrow: 0 },
-  content: {
-    gap: spacing.lg,
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  footer: {
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.transparent,
   },
-  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  dividedFooter: { borderTopColor: colors.divider },
 });

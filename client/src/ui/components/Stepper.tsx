@@ -2,7 +2,7 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
-import { layout, sizes } from "../tokens";
+import { layout, sizes, spacing } from "../tokens";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { TextPair } from "./TextPair";
@@ -78,5 +78,10 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   controls: { flexDirection: "row", alignItems: "center" },
-  value: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: "center" },
+  value: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+    paddingHorizontal: spacing.sm,
+  },
 });

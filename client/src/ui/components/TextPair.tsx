@@ -3,7 +3,13 @@ import { StyleSheet, View } from "react-native";
 import type { ColorName, TextVariant } from "../tokens";
 import { Text } from "./Text";
 
-type TextPairProps = { title: string; subtitle?: string; variant?: TextVariant; color?: ColorName };
+type TextPairProps = {
+  title: string;
+  subtitle?: string;
+  variant?: TextVariant;
+  color?: ColorName;
+  maxFontSizeMultiplier?: number;
+};
 
 /** A title over a grey caption. In a row, it pushes later siblings to the end. */
 export function TextPair({
@@ -11,14 +17,15 @@ export function TextPair({
   subtitle,
   variant = "subheading",
   color,
+  maxFontSizeMultiplier,
 }: TextPairProps): ReactElement {
   return (
     <View style={styles.pair}>
-      <Text variant={variant} color={color}>
+      <Text variant={variant} color={color} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {title}
       </Text>
       {subtitle ? (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontSizeMultiplier}>
           {subtitle}
         </Text>
       ) : null}
