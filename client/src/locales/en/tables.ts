@@ -5,6 +5,7 @@ export const tables = {
   maxGuests: "Up to {{max}}",
   addGuest: "Add a guest",
   removeGuest: "Remove a guest",
+  childrenHint: "Among the guests",
   mealTabs: { breakfast: "Breakfast", brunch: "Brunch", lunch: "Lunch", dinner: "Dinner" },
   pickTime: "Pick a time",
   pickAnotherTime: "Pick another time",

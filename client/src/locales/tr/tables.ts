@@ -7,6 +7,7 @@ export const tables: typeof en = {
   maxGuests: "En fazla {{max}}",
   addGuest: "Kişi sayısını artır",
   removeGuest: "Kişi sayısını azalt",
+  childrenHint: "Kişi sayısına dahildir",
   // Shorter than the catalogue's names, so that four fit on a small phone.
   mealTabs: { breakfast: "Kahvaltı", brunch: "Brunch", lunch: "Öğle", dinner: "Akşam" },
   pickTime: "Saat seçin",

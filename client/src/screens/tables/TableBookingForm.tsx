@@ -28,14 +28,15 @@ export function TableBookingForm({ booking, ...options }: TableBookingFormProps)
   const { formatOvernight } = useBookingFormatters();
   const savedNote = booking?.note ?? "";
   const [note, setNote] = useState(savedNote);
+  const [childCount, setChildCount] = useState(booking?.children ?? 0);
   const selection = useTableSelection({ ...options, bookingId: booking?.id });
   const { search, meals, meal, slot, updateChoices } = selection;
   const { maxTablePartySize } = options.limits;
+  const children = Math.min(childCount, search.partySize - 1);
 
   function createRequest(): SeatBookingRequest | null {
     if (!slot) return null;
     const guests = search.partySize;
-    const children = Math.min(booking?.children ?? 0, guests);
     return { kind: "table", refId: slot.id, guests, children, note: note.trim() || null };
   }
 
@@ -65,6 +66,19 @@ export function TableBookingForm({ booking, ...options }: TableBookingFormProps)
           incrementLabel={t("tables.addGuest")}
           onChange={partySize => updateChoices({ partySize })}
         />
+        {/* Only a suggested day or staff can have put children on a table booking. */}
+        {booking && booking.children > 0 && (
+          <Stepper
+            label={t("events.party.children")}
+            hint={t("tables.childrenHint")}
+            value={children}
+            min={0}
+            max={search.partySize - 1}
+            decrementLabel={t("events.party.removeChild")}
+            incrementLabel={t("events.party.addChild")}
+            onChange={setChildCount}
+          />
+        )}
         {meals.length > 1 ? (
           <SegmentedControl
             options={meals.map(value => ({ value, label: t(`tables.mealTabs.${value}`) }))}

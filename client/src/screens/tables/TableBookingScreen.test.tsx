@@ -239,13 +239,13 @@ describe("links", () => {
 });
 
 describe("changing a booking", () => {
-  async function openChangeForm() {
+  async function openChangeForm(party = { guests: 2, children: 0 }) {
     const venue = createVenue();
     const tableSlots = [
       createTableSlot({ venueId: venue.id, time: "19:30", remainingCapacity: 1 }),
       createTableSlot({ venueId: venue.id, time: "21:00" }),
     ];
-    const booking = createTableBooking(venue, tableSlots[0], { guests: 2, note: "By the window" });
+    const booking = createTableBooking(venue, tableSlots[0], { ...party, note: "By the window" });
     const state = { venues: [venue], tableSlots, bookings: [booking] };
     const app = await renderApp({ path: `/bookings/${booking.id}`, signedIn: true, state });
     await pressButton("Modify");
@@ -260,6 +260,27 @@ describe("changing a booking", () => {
 
     expect(await screen.findByLabelText("Time, 21:00")).toBeOnTheScreen();
     expect(server.state.bookings).toMatchObject([{ note: "By the window" }]);
+  });
+
+  test("changes how many of a family's guests are children", async () => {
+    const { server } = await openChangeForm({ guests: 4, children: 2 });
+
+    await pressButton("Remove a guest");
+    await pressButton("Remove a child");
+    await pressButton("Save changes");
+
+    await screen.findByText("Your booking has been updated");
+    expect(server.state.bookings).toMatchObject([{ guests: 3, children: 1 }]);
+  });
+
+  test("keeps an adult in a family's smaller party", async () => {
+    const { server } = await openChangeForm({ guests: 3, children: 2 });
+
+    await pressButton("Remove a guest");
+    await pressButton("Save changes");
+
+    await screen.findByText("Your booking has been updated");
+    expect(server.state.bookings).toMatchObject([{ guests: 2, children: 1 }]);
   });
 
   test("counts its own seats as free", async () => {
