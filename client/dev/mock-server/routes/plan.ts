@@ -39,7 +39,11 @@ function listDays(state: MockState, userId: string): PlanDay[] {
     .map(({ date, version, items }) => ({
       date,
       version,
-      items: items.map((item, order) => ({ ...resolveItem(state, item), order })),
+      // A visit stays as it was saved, also after its venue has left the catalogue.
+      items: items.map((item, order) => ({
+        ...(item.venueId ? item : resolveItem(state, item)),
+        order,
+      })),
     }));
 }
 

@@ -8,7 +8,7 @@ import { isClosedDuring } from "./visitTimes";
 /** What a stop shows of a booking, whether it is made already or only suggested. */
 type StopReservation = Pick<Booking, "guests" | "children" | "meal">;
 
-type StopProblem = "cancelled" | "moved" | "overlap" | "closed";
+type StopProblem = "cancelled" | "moved" | "overlap" | "unlisted" | "closed";
 
 /** The way from one stop to the next. */
 export interface Leg {
@@ -80,6 +80,8 @@ export function buildTimeline(
     if (item.cancelled) return "cancelled";
     if (isOnAnotherDate(item, date)) return "moved";
     if (items.some(otherItem => areOverlapping(item, otherItem))) return "overlap";
+    // The list of venues is empty until it has loaded.
+    if (!venue && !item.bookingId && sources.venues.length > 0) return "unlisted";
     return venue && isFlexible(item) && isClosedDuring(venue, item) ? "closed" : undefined;
   }
 

@@ -69,6 +69,7 @@ export const plan = {
     overlaps: "Overlaps",
     bookingCancelled: "This booking was cancelled.",
     bookingDeclined: "This booking was declined.",
+    unlisted: "This place is no longer in the guide. It may have closed.",
     sessionCancelled: "This session was cancelled.",
     movedTo: "This booking has moved to {{date}}.",
     timeFromBooking: "This time comes from your booking. Change the booking to move it.",

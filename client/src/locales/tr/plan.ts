@@ -71,6 +71,7 @@ export const plan: typeof en = {
     overlaps: "Çakışıyor",
     bookingCancelled: "Bu rezervasyon iptal edildi.",
     bookingDeclined: "Bu rezervasyon reddedildi.",
+    unlisted: "Bu mekân artık rehberde yer almıyor. Kapanmış olabilir.",
     sessionCancelled: "Bu seans iptal edildi.",
     movedTo: "Bu rezervasyonun yeni tarihi: {{date}}.",
     timeFromBooking:

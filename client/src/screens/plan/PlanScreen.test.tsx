@@ -125,6 +125,12 @@ describe("walks", () => {
   });
 });
 
+test("a stop at a venue that has left the catalogue is flagged", async () => {
+  await renderPlan(visits, { state: { venues: [cafe] } });
+
+  expect(await screen.findByText(/^This place is no longer in the guide/)).toBeOnTheScreen();
+});
+
 describe("changed bookings", () => {
   test("a cancelled booking is flagged and can be removed", async () => {
     await renderChangedDinner({ status: "cancelled" });

@@ -35,6 +35,10 @@ export function StopProblemNotice({
     const message = t("plan.stop.movedTo", { date: formatDateTime(item.startTime) });
     return <Notice tone="warning" message={message} action={action} style={styles.notice} />;
   }
+  if (problem === "unlisted") {
+    const message = t("plan.stop.unlisted");
+    return <Notice tone="warning" message={message} action={action} style={styles.notice} />;
+  }
   if (problem === "closed" && venue) {
     const message = formatClosedWarning(venue, date);
     return <Notice tone="warning" icon={Clock} message={message} style={styles.notice} />;

@@ -79,11 +79,13 @@ export function StopSheet({ date, stop, items, actions, onClose }: StopSheetProp
       )}
       <OverlapNotice overlaps={listNewOverlaps(items, item)} />
       <View>
-        <ListRow
-          icon={item.bookingId ? Ticket : Info}
-          title={t(item.bookingId ? "plan.stop.viewBooking" : "plan.stop.viewDetails")}
-          onPress={() => closeAndRun(() => openStop(stop))}
-        />
+        {stop.problem !== "unlisted" && (
+          <ListRow
+            icon={item.bookingId ? Ticket : Info}
+            title={t(item.bookingId ? "plan.stop.viewBooking" : "plan.stop.viewDetails")}
+            onPress={() => closeAndRun(() => openStop(stop))}
+          />
+        )}
         {venue && (
           <ListRow
             icon={Navigation}
