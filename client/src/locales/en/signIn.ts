@@ -13,6 +13,7 @@ export const signIn = {
   explanation: "We’ll email you a six-digit code. There is no password to remember.",
   email: "Email",
   emailPlaceholder: "you@example.com",
+  emailHasTurkishLetter: "Type the address without Turkish letters, such as “{{letter}}”",
   emailInvalid: "Enter an email address, such as you@example.com",
   keepBrowsing: "Keep browsing",
 };

@@ -16,6 +16,7 @@ export const signIn: typeof en = {
   explanation: "E-postanıza altı haneli bir kod göndereceğiz. Şifre hatırlamanıza gerek yok.",
   email: "E-posta",
   emailPlaceholder: "adiniz@example.com",
+  emailHasTurkishLetter: "Adresi “{{letter}}” gibi Türkçe harfler kullanmadan yazın",
   emailInvalid: "adiniz@example.com gibi bir e-posta adresi girin",
   keepBrowsing: "Göz atmaya devam et",
 };

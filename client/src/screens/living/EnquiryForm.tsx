@@ -6,6 +6,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { DiscardGuard } from "@/components/DiscardGuard";
 import { MutationNotice } from "@/components/MutationNotice";
+import { formatEmailError } from "@/domain/emailError";
 import { formatPhoneNumber } from "@/domain/phone";
 import { useCreateEnquiryMutation } from "@/hooks/enquiries";
 import { useIsOffline } from "@/hooks/useIsOffline";
@@ -28,7 +29,7 @@ export function EnquiryForm({ venueId, account }: EnquiryFormProps): ReactElemen
   const isOffline = useIsOffline();
   const mutation = useCreateEnquiryMutation();
   const { name, phone, email } = account;
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const { control, formState, handleSubmit, setFocus, watch } = useForm({
     resolver: zodResolver(enquiryFormSchema),
     mode: "onTouched",
     defaultValues: { name, phone: phone ? formatPhoneNumber(phone) : "", email, message: "" },
@@ -74,7 +75,7 @@ export function EnquiryForm({ venueId, account }: EnquiryFormProps): ReactElemen
           control={control}
           name="email"
           label={t("signIn.email")}
-          errorMessage={t("signIn.emailInvalid")}
+          errorMessage={formatEmailError(watch("email"), t)}
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"

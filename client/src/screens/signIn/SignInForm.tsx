@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 import { MutationNotice } from "@/components/MutationNotice";
+import { formatEmailError } from "@/domain/emailError";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { useSignIn } from "@/hooks/useSignIn";
 import { Button } from "@/ui/components/Button";
@@ -30,7 +31,7 @@ export function SignInForm(): ReactElement {
         label={t("signIn.email")}
         placeholder={t("signIn.emailPlaceholder")}
         value={field.value}
-        error={fieldState.invalid ? t("signIn.emailInvalid") : undefined}
+        error={fieldState.invalid ? formatEmailError(field.value, t) : undefined}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
