@@ -97,7 +97,8 @@ export function listSearchEntries(
     amenity,
     id: amenity.id,
     title: amenity.title,
-    subtitle: joinFacts(amenity.locationName, amenity.hours),
+    // Staff can close a lift within its hours, which only its pin and Amenities show.
+    subtitle: joinFacts(amenity.locationName, amenity.kind === "stepfree" ? null : amenity.hours),
     keywords: translateKeywords(translate => [
       translate(`catalogue.amenityKinds.${amenity.kind}`),
       translate(`amenities.keywords.${amenity.kind}`),

@@ -45,6 +45,15 @@ test("search finds a venue as the visitor types, offline", async () => {
   expect(await screen.findByText("İskele Balık")).toBeOnTheScreen();
 });
 
+test("a lift's result omits its hours, which a closure would contradict", async () => {
+  const lift = createAmenity({ kind: "stepfree", title: "Lift", locationName: "Bazaar" });
+  await renderApp({ path: "/search", state: { venues: [venue], amenities: [lift] } });
+
+  await typeQuery("lift");
+
+  expect(await screen.findByRole("button", { name: "Lift, Bazaar" })).toBeOnTheScreen();
+});
+
 test.each([
   ["venue", venue.name, venue.description],
   ["event", event.title, event.description],
