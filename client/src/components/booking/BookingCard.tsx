@@ -45,6 +45,8 @@ export function BookingCard({ booking, hideDate = false }: BookingCardProps): Re
   const overnight = formatOvernight(booking.serviceDate, booking.startAt);
   const showsTimeOnly = hideDate && booking.kind !== "room";
   const schedule = showsTimeOnly ? getIstanbulTime(booking.startAt) : formatSchedule(booking);
+  // A room type's name does not say which hotel it is in.
+  const hotelName = booking.kind === "room" ? booking.venueName : undefined;
   const detail = booking.totalPrice ? formatPrice(booking.totalPrice) : formatParty(booking);
 
   return (
@@ -52,6 +54,7 @@ export function BookingCard({ booking, hideDate = false }: BookingCardProps): Re
       aria-label={joinLabels(
         booking.title,
         categoryLabel,
+        hotelName,
         schedule,
         overnight,
         detail,
@@ -72,7 +75,7 @@ export function BookingCard({ booking, hideDate = false }: BookingCardProps): Re
           {booking.title}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {joinFacts(schedule, overnight, detail)}
+          {joinFacts(hotelName, schedule, overnight, detail)}
         </Text>
       </View>
     </Card>

@@ -43,6 +43,15 @@ test("bookings and QR codes survive a failed refresh and an offline restart", as
   expect(await findQrCode()).toBeOnTheScreen();
 });
 
+test("a stay's card names its hotel", async () => {
+  const stay = { kind: "room", checkIn: "2027-06-18", checkOut: "2027-06-20" };
+  await renderBookings([
+    createBookingAt("2027-06-18", "15:00", { ...stay, title: "Loft", venueName: "Meltem Palas" }),
+  ]);
+
+  expect(await findCard(/^Loft/)).toHaveTextContent(/Meltem Palas/);
+});
+
 test("a guest sees their bookings after signing in", async () => {
   await renderApp({ path: "/bookings", state: { bookings: [createBooking()] } });
 
