@@ -63,7 +63,9 @@ export function QueryState<Data>({
 
   // A refetch may still find an item that is newer than the cache.
   const isMissing = query.data === null && query.isSuccess && !query.isFetching;
-  if (isMissing || getErrorCode(query.error) === "not_found") {
+  const errorCode = getErrorCode(query.error);
+  // A read is invalid only if its link is malformed, which no retry can correct.
+  if (isMissing || errorCode === "not_found" || errorCode === "invalid_request") {
     return (
       <Failure
         icon={SearchX}

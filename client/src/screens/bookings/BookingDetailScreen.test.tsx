@@ -279,6 +279,14 @@ test("a guest who follows a link sees the booking after signing in", async () =>
   expect(await findQrCode()).toBeOnTheScreen();
 });
 
+test("a link that the server refuses as malformed is not found", async () => {
+  const fault = { code: "invalid_request", route: "GET /bookings/abc" };
+
+  await renderApp({ path: "/bookings/abc", signedIn: true, state: { fault } });
+
+  expect(await screen.findByText("We couldn’t find that")).toBeOnTheScreen();
+});
+
 test("another visitor's booking is not found", async () => {
   await renderBooking(createBooking({ userId: randomUUID() }));
 
