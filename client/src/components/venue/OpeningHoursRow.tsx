@@ -4,7 +4,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { joinFacts } from "@/domain/joinFacts";
 import { addDays, DAYS_PER_WEEK, getIstanbulDate, type IsoDate, listDates } from "@/domain/time";
-import { findOpeningException, type OpeningSchedule } from "@/domain/venues/openingHours";
+import {
+  findOpeningException,
+  getOpeningDate,
+  type OpeningSchedule,
+} from "@/domain/venues/openingHours";
 import { listPeriodLabels } from "@/domain/venues/openingLabels";
 import { useFormatters } from "@/hooks/formatters";
 import { useNow } from "@/hooks/useNow";
@@ -17,17 +21,22 @@ import { colors, layout, radii, spacing } from "@/ui/tokens";
 /** Later exceptions are too far ahead to matter to a visit. */
 const EXCEPTION_DAYS_AHEAD = 90;
 
-/** Today's hours, which expand to the next seven days and the exceptions after them. */
+/** The current hours, which expand to the next seven days and the exceptions after them. */
 export function OpeningHoursRow({ schedule }: { schedule: OpeningSchedule }): ReactElement {
   const { t } = useTranslation();
   const { formatWeekday, formatDate } = useFormatters();
-  const today = getIstanbulDate(useNow());
+  const now = useNow();
+  const firstDate = getOpeningDate(schedule, now);
+  const firstTitle =
+    firstDate === getIstanbulDate(now) ? t("common.today") : formatWeekday(firstDate);
   const [isExpanded, setIsExpanded] = useState(false);
 
   const laterExceptionDates = schedule.openingExceptions
     .map(exception => exception.date)
     .filter(
-      date => date >= addDays(today, DAYS_PER_WEEK) && date <= addDays(today, EXCEPTION_DAYS_AHEAD),
+      date =>
+        date >= addDays(firstDate, DAYS_PER_WEEK) &&
+        date <= addDays(firstDate, EXCEPTION_DAYS_AHEAD),
     )
     .sort();
 
@@ -35,20 +44,20 @@ export function OpeningHoursRow({ schedule }: { schedule: OpeningSchedule }): Re
     <>
       <FactRow
         icon={Clock}
-        label={joinFacts(t("common.today"), findOpeningException(schedule, today)?.label)}
-        value={listPeriodLabels(schedule, today, t).join(", ")}
+        label={joinFacts(firstTitle, findOpeningException(schedule, firstDate)?.label)}
+        value={listPeriodLabels(schedule, firstDate, t).join(", ")}
         expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
         <View style={styles.table}>
-          {listDates(today, DAYS_PER_WEEK).map(date => (
+          {listDates(firstDate, DAYS_PER_WEEK).map(date => (
             <DayRow
               key={date}
               schedule={schedule}
               date={date}
               title={formatWeekday(date)}
-              isToday={date === today}
+              isCurrent={date === firstDate}
             />
           ))}
           {laterExceptionDates.length > 0 && <Divider />}
@@ -61,13 +70,13 @@ export function OpeningHoursRow({ schedule }: { schedule: OpeningSchedule }): Re
   );
 }
 
-type DayRowProps = { schedule: OpeningSchedule; date: IsoDate; title: string; isToday?: boolean };
+type DayRowProps = { schedule: OpeningSchedule; date: IsoDate; title: string; isCurrent?: boolean };
 
-function DayRow({ schedule, date, title, isToday }: DayRowProps): ReactElement {
+function DayRow({ schedule, date, title, isCurrent }: DayRowProps): ReactElement {
   const { t } = useTranslation();
   const exception = findOpeningException(schedule, date);
   const periodLabels = listPeriodLabels(schedule, date, t);
-  const variant = isToday ? "label" : "body";
+  const variant = isCurrent ? "label" : "body";
 
   return (
     <View

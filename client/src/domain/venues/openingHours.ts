@@ -125,6 +125,15 @@ export function getOpeningStatus(schedule: OpeningSchedule, instant: Instant): O
   };
 }
 
+/** The date whose hours apply at `instant`: the previous one while its last period continues. */
+export function getOpeningDate(schedule: OpeningSchedule, instant: Instant): IsoDate {
+  const date = getIstanbulDate(instant);
+  const previousDay = getScheduleDay(date, -1);
+  const minute = getMinuteOfDay(getIstanbulTime(instant));
+  const isContinuing = listMinuteRanges(schedule, previousDay).some(range => range.end > minute);
+  return isContinuing ? previousDay.date : date;
+}
+
 /** Whether the venue is open from `start` until `end`, which are at most 24 hours apart. */
 export function isOpenThroughout(schedule: OpeningSchedule, start: Instant, end: Instant): boolean {
   const status = getOpeningStatus(schedule, start);

@@ -38,6 +38,17 @@ describe("opening hours", () => {
     expect(await screen.findByText("Open now")).toBeOnTheScreen();
   });
 
+  test("after midnight it shows the hours of the evening that is still running", async () => {
+    const openingHours = [
+      { weekday: 4, opens: "10:00", closes: "02:00", closesNextDay: true },
+      { weekday: 5, opens: "09:00", closes: "17:00", closesNextDay: false },
+    ];
+
+    await renderVenue(createVenue({ openingHours }), { now: "2027-06-11T01:00:00+03:00" });
+
+    expect(await screen.findByRole("button", { name: /^Thursday, 10:00–02:00/ })).toBeOnTheScreen();
+  });
+
   test("between two periods it is closed, says when it opens and lists both", async () => {
     const openingHours = [
       ...createDailyHours("12:00", "15:00"),
