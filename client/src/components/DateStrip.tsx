@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo } from "react";
+import { type DateSpan, isDateInSpan } from "@/domain/events/sessions";
 import { countNights, type IsoDate, listDates } from "@/domain/time";
 import { useFormatters } from "@/hooks/formatters";
 import { WeekStrip } from "@/ui/components/WeekStrip";
@@ -22,7 +23,11 @@ export function DateStrip({
   maxDate,
   markedDates,
   markedLabel,
-}: Omit<DateStripProps, "value"> & { value: IsoDate | undefined }): ReactElement {
+  highlightedSpan,
+}: Omit<DateStripProps, "value"> & {
+  value: IsoDate | undefined;
+  highlightedSpan?: DateSpan;
+}): ReactElement {
   const { formatLongDate, formatShortWeekday } = useFormatters();
   const unmarkedDays = useMemo(
     () =>
@@ -36,9 +41,13 @@ export function DateStrip({
   );
   const markedDateSet = new Set(markedDates);
   const days = unmarkedDays.map(day => {
-    if (!markedDateSet.has(day.date)) return day;
-    const accessibilityLabel = joinLabels(day.accessibilityLabel, markedLabel);
-    return { ...day, marked: true, accessibilityLabel };
+    const marked = markedDateSet.has(day.date);
+    return {
+      ...day,
+      marked,
+      highlighted: highlightedSpan && isDateInSpan(day.date, highlightedSpan),
+      accessibilityLabel: joinLabels(day.accessibilityLabel, marked ? markedLabel : undefined),
+    };
   });
 
   return <WeekStrip days={days} value={value} onChange={onChange} />;

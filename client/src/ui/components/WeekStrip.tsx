@@ -21,7 +21,7 @@ function getPageStartIndex(dayIndex: number, dayCount: number): number {
 export function WeekStrip({ days, value, onChange }: WeekStripProps): ReactElement {
   const listRef = useRef<FlatList<WeekStripDay>>(null);
   const cellWidth = (useWindowDimensions().width - 2 * spacing.gutter) / VISIBLE_DAY_COUNT;
-  const selectedIndex = days.findIndex(day => day.date === value);
+  const selectedIndex = days.findIndex(day => day.date === value || day.highlighted);
   const pageStartIndex = getPageStartIndex(selectedIndex, days.length);
   const [initialIndex] = useState(pageStartIndex);
   const firstVisibleIndexRef = useRef(initialIndex);

@@ -15,6 +15,8 @@ export type WeekStripDay = {
   /** Such as "Saturday 12 June". Say here what the dot means, if there is one. */
   accessibilityLabel: string;
   marked?: boolean;
+  /** Part of a date range that was chosen elsewhere. */
+  highlighted?: boolean;
 };
 
 type WeekStripCellProps = {
@@ -24,6 +26,8 @@ type WeekStripCellProps = {
   onPress: () => void;
 };
 
+const BORDER_WIDTH = 1;
+
 export function WeekStripCell({ day, width, selected, onPress }: WeekStripCellProps): ReactElement {
   return (
     <Touchable
@@ -31,7 +35,12 @@ export function WeekStripCell({ day, width, selected, onPress }: WeekStripCellPr
       aria-label={day.accessibilityLabel}
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.cell, { width }, selected && styles.selected]}
+      style={[
+        styles.cell,
+        { width },
+        day.highlighted && styles.highlighted,
+        selected && styles.selected,
+      ]}
     >
       <Text
         variant="captionSmall"
@@ -55,9 +64,12 @@ export function WeekStripCell({ day, width, selected, onPress }: WeekStripCellPr
 const styles = StyleSheet.create({
   cell: {
     alignItems: "center",
-    paddingTop: spacing.md,
-    paddingBottom: spacing.lg,
+    paddingTop: spacing.md - BORDER_WIDTH,
+    paddingBottom: spacing.lg - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderColor: "transparent",
     borderRadius: radii.control,
   },
+  highlighted: { backgroundColor: colors.accentSoft, borderColor: colors.accent },
   selected: { backgroundColor: colors.accent },
 });

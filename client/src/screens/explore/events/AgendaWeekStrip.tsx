@@ -44,6 +44,7 @@ export function AgendaWeekStrip({
         maxDate={addDays(today, SCHEDULE_DAYS_AHEAD)}
         markedDates={markedDates}
         markedLabel={t("events.agenda.marked")}
+        highlightedSpan={span}
         value={selectedDate}
         onChange={date => onChange(date === selectedDate ? {} : { startDate: date, endDate: date })}
       />

@@ -3,6 +3,7 @@ import { createSessionAt } from "@dev/mock-server/factories/events";
 import { pressButton, selectRadio, toggleCheckbox } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 import { screen, waitFor } from "@testing-library/react-native";
+import { colors } from "@/ui/tokens";
 
 const venue = createVenue();
 const jazz = createEvent({ venueId: venue.id, title: "Jazz", category: "concert" });
@@ -54,6 +55,16 @@ test.each([
 
   expect(await screen.findByText("1 event")).toBeOnTheScreen();
   expect(listTitles()).toEqual([expectedTitle]);
+});
+
+test("the week strip highlights the days of a range", async () => {
+  await renderSection();
+
+  await toggleCheckbox("This weekend");
+
+  const highlight = { backgroundColor: colors.accentSoft };
+  expect(screen.getByRole("radio", { name: /^Sunday 13 June/ })).toHaveStyle(highlight);
+  expect(screen.getByRole("radio", { name: /^Friday 11 June/ })).not.toHaveStyle(highlight);
 });
 
 test("a day in the week strip shows that day", async () => {
