@@ -24,7 +24,7 @@ export function BookingTicket({ booking }: { booking: Booking }): ReactElement {
       <Picture {...resolvePhoto(booking.photo ?? undefined)}>
         <Scrim edge="bottom" height="100%" />
         <View style={[styles.caption, isWindowShort && styles.shortCaption]}>
-          <Text role="heading" variant="title" color="textInverse" style={styles.title}>
+          <Text role="heading" variant="title" color="textInverse" style={layout.wrapStart}>
             {booking.title}
           </Text>
           <BookingStatusBadge status={booking.status} />
@@ -68,5 +68,4 @@ const styles = StyleSheet.create({
   },
   // The title then reaches above the dark part of the scrim.
   shortCaption: { paddingTop: spacing.lg, backgroundColor: applyOpacity(colors.scrim, 0.3) },
-  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useIsTextLarge } from "../hooks/useIsTextLarge";
 import { colors, radii, shadows, sizes, spacing } from "../tokens";
 import type { SingleChoiceProps } from "../types";
+import { TabList } from "./TabList";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -20,7 +21,7 @@ export function SegmentedControl<Value extends string>({
   const sharedPercent = options.length === 2 ? PAIR_WIDTH_PERCENT : SHARED_WIDTH_PERCENT;
 
   return (
-    <View role="tablist" style={[styles.track, isTextLarge && styles.wrapped]}>
+    <TabList style={[styles.track, isTextLarge && styles.wrapped]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -40,7 +41,7 @@ export function SegmentedControl<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

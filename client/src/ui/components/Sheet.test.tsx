@@ -1,5 +1,5 @@
 import { NavigationContainer } from "@react-navigation/native";
-import { act, render, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 import { type ReactNode, useState } from "react";
 import { BackHandler, Platform } from "react-native";
 import { Button } from "./Button";
@@ -49,6 +49,14 @@ test("the close button returns to the screen", async () => {
 
   expect(screen.queryByText("Seafood")).toBeNull();
   expect(screen.getByRole("button", { name: "Filter" })).toBeOnTheScreen();
+});
+
+test("VoiceOver's escape gesture closes the sheet", async () => {
+  await openSheet();
+
+  fireEvent(screen.getByText("Seafood"), "accessibilityEscape");
+
+  expect(screen.queryByText("Seafood")).toBeNull();
 });
 
 test("Android's back button closes the sheet and is not passed on to navigation", async () => {

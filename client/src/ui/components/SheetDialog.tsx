@@ -88,6 +88,8 @@ export function SheetDialog({
               role="dialog"
               aria-label={title}
               onAccessibilityEscape={onClose}
+              // A flattened view would not receive the escape gesture.
+              collapsable={false}
               style={{ maxHeight, paddingBottom: paddingBottom - contentInset }}
             >
               <SheetHandle />
