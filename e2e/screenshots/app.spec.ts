@@ -118,6 +118,7 @@ async function captureScenario(page: Page, phone: Phone, scenario: Scenario): Pr
 
 test.afterEach(async ({ appPage }) => {
   await appPage.unrouteAll({ behavior: "ignoreErrors" });
+  await appPage.context().clearPermissions();
   appPage.removeAllListeners();
 });
 

@@ -13,7 +13,7 @@ import type { Action } from "@/ui/components/Button";
 import { EmptyState } from "@/ui/components/EmptyState";
 import { Notice } from "@/ui/components/Notice";
 import { useAnnouncement } from "@/ui/hooks/useAnnouncement";
-import { tones } from "@/ui/tokens";
+import { type Tone, tones } from "@/ui/tokens";
 
 type QueryStateProps<Data> = {
   /** Null data means that the item does not exist. */
@@ -29,7 +29,7 @@ type QueryStateProps<Data> = {
 
 type FailureProps = {
   icon: LucideIcon;
-  tone: "neutral" | "danger";
+  tone: Tone;
   title: string;
   message: string;
   action?: Action;
@@ -54,7 +54,8 @@ export function QueryState<Data>({
     return (
       <Failure
         icon={WifiOff}
-        tone="neutral"
+        // A neutral notice would vanish on the grey page.
+        tone={inline ? "warning" : "neutral"}
         title={t("common.offline.title")}
         message={t("common.offline.message")}
       />

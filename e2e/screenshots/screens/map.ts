@@ -1,6 +1,6 @@
 import type { MapGraph } from "@meltem/api-client";
 import { createInstant } from "../demo/demo";
-import { fillField, press, scrollPages } from "../support/actions";
+import { denyPermissions, fillField, press, scrollPages } from "../support/actions";
 import type { Translations } from "../support/translations";
 import type { Scenario } from "./Scenario";
 
@@ -49,7 +49,7 @@ export function listMapScenarios(text: Translations): Scenario[] {
       name: "map-closure",
       path: "/map",
       transformMapGraph: closePromenade,
-      states: { "location-denied": [press(map.myLocation)] },
+      states: { "location-denied": [denyPermissions(), press(map.myLocation)] },
     },
     { name: "map-focus", path: "/map/focus?poiId={Keten}" },
     {
@@ -83,14 +83,19 @@ export function listMapScenarios(text: Translations): Scenario[] {
       largeText: true,
       preferences: { stepFree: true },
     },
-    { name: "directions-no-start", path: "/directions?toId={Sedef}", largeText: true },
+    {
+      name: "directions-no-start",
+      path: "/directions?toId={Sedef}",
+      largeText: true,
+      states: { "location-denied": [denyPermissions(), press(directions.start.useLocation)] },
+    },
     { name: "amenities-empty", path: "/amenities", responses: { amenities: [] } },
     {
       name: "amenities",
       path: "/amenities",
       networkStates: true,
       largeText: true,
-      states: { nearest: [press(amenities.nearest)] },
+      states: { nearest: [denyPermissions(), press(amenities.nearest)] },
     },
     {
       name: "amenities-closure",

@@ -37,6 +37,11 @@ export function listStayScenarios({ common, living, stay }: Translations): Scena
     },
     {
       name: "rooms-empty",
+      path: `/rooms?venueId={Tersane Loft}&${STAY_QUERY}`,
+      responses: { "rooms/availability*": [] },
+    },
+    {
+      name: "rooms-large-party",
       path: "/rooms?venueId={Tersane Loft}&checkIn=2027-06-21&checkOut=2027-06-23&adults=6",
     },
     { name: "rooms-invalid", path: "/rooms?checkIn=2027-06-21&checkOut=2027-06-21" },

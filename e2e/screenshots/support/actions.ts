@@ -8,6 +8,8 @@ export type Action = (app: AppDriver) => Promise<void>;
 export function press(...labels: string[]): Action {
   return async app => {
     for (const label of labels) {
+      // Playwright scrolls before it retries a covered control, which would shift the picture.
+      await app.page.getByTestId("double-tap-guard").first().waitFor({ state: "detached" });
       await app.locateControl(label).click();
       await app.recorder.waitUntilIdle();
     }
@@ -16,6 +18,11 @@ export function press(...labels: string[]): Action {
 
 export function fillField(label: string, value: string): Action {
   return app => app.locateControl(label).fill(value);
+}
+
+/** Without this, Chromium refuses the prompt itself, and remembers that in later tests. */
+export function denyPermissions(): Action {
+  return app => app.page.context().grantPermissions([]);
 }
 
 export function blockRequests(): Action {

@@ -33,7 +33,7 @@ export const map = {
     openSettings: "Open settings",
   },
   closures: "Closed for now: {{names}}",
-  noPaths: "Paths and buildings haven’t been added to the map yet.",
+  noPaths: "Paths and buildings aren’t on the map yet.",
   empty: {
     title: "The map isn’t ready yet",
     message: "Places will appear here as soon as they’re added.",

@@ -37,6 +37,6 @@ export const living: typeof en = {
     emptyMessage: "Konutlarımızla ilgili sorularınız ve aldığınız yanıtlar burada görünür.",
     browse: "Konutlara göz at",
     signedOutTitle: "Sorularınız ve yanıtlarımız",
-    signedOutMessage: "Gönderdiğiniz bilgi taleplerini görmek için giriş yapın.",
+    signedOutMessage: "Bilgi taleplerinizi görmek için giriş yapın.",
   },
 };

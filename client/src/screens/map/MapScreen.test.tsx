@@ -164,7 +164,7 @@ describe("MapScreen", () => {
   test("explains pins on a map whose paths were never imported", async () => {
     await renderMap();
 
-    expect(screen.getByText(/^Paths and buildings haven’t been added/)).toBeOnTheScreen();
+    expect(screen.getByText("Paths and buildings aren’t on the map yet.")).toBeOnTheScreen();
   });
 
   test("says that the map isn't ready on an unseeded server", async () => {

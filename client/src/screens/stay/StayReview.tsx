@@ -10,7 +10,7 @@ import LogOut from "lucide-react-native/icons/log-out";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { DeadlineNotice } from "@/components/booking/DeadlineNotice";
 import { NightlyRates } from "@/components/stay/NightlyRates";
 import { RoomSummary } from "@/components/stay/RoomSummary";
@@ -87,7 +87,7 @@ export function StayReviewSkeleton(): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.skeleton}>
+    <View accessible role="progressbar" aria-label={t("common.loading")} style={layout.content}>
       <View style={layout.row}>
         <Skeleton width={88} height={88} radius={radii.control} />
         <Skeleton width="50%" />
@@ -99,8 +99,3 @@ export function StayReviewSkeleton(): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // Clipped, so that the footer stays on a short screen.
-  skeleton: { ...layout.content, ...layout.fill, overflow: "hidden" },
-});

@@ -17,5 +17,12 @@ export function DoubleTapGuard(): ReactElement | null {
   }, []);
 
   // An empty view is flattened, and then receives no touches, unless `collapsable` is false.
-  return isActive ? <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return isActive ? (
+    <View
+      testID="double-tap-guard"
+      aria-hidden
+      collapsable={false}
+      style={StyleSheet.absoluteFill}
+    />
+  ) : null;
 }
