@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { useIsTextLarge } from "../hooks/useIsTextLarge";
 import { colors, radii, shadows, sizes, spacing } from "../tokens";
 import type { SingleChoiceProps } from "../types";
@@ -9,8 +9,6 @@ import { Touchable } from "./Touchable";
 
 /** The part of the width that segments share equally. Long labels may take the rest. */
 const SHARED_WIDTH_PERCENT = 80;
-/** Two segments have room to be halves. Under 100, so that rounding never wraps the second. */
-const PAIR_WIDTH_PERCENT = 99.8;
 
 export function SegmentedControl<Value extends string>({
   options,
@@ -18,7 +16,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SingleChoiceProps<Value>): ReactElement {
   const isTextLarge = useIsTextLarge();
-  const sharedPercent = options.length === 2 ? PAIR_WIDTH_PERCENT : SHARED_WIDTH_PERCENT;
+  const widthStyle: ViewStyle =
+    options.length === 2 ? styles.half : { minWidth: `${SHARED_WIDTH_PERCENT / options.length}%` };
 
   return (
     <TabList style={[styles.track, isTextLarge && styles.wrapped]}>
@@ -31,7 +30,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.target, { minWidth: `${sharedPercent / options.length}%` }]}
+            style={[styles.target, widthStyle]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text variant="label" align="center" color={isSelected ? "accent" : "textSecondary"}>
@@ -54,6 +53,8 @@ const styles = StyleSheet.create({
   },
   wrapped: { flexWrap: "wrap" },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  // Not a `minWidth` of 50%, in which Yoga would count the track's padding.
+  half: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: "center",
