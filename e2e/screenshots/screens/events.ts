@@ -17,6 +17,11 @@ export function listEventScenarios(text: Translations): Scenario[] {
       },
     },
     {
+      name: "events-weekend",
+      path: "/explore?tab=events",
+      states: { selected: [press(events.agenda.weekend)] },
+    },
+    {
       name: "family",
       path: "/explore?tab=family",
       networkStates: true,

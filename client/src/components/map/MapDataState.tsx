@@ -1,14 +1,14 @@
 import MapIcon from "lucide-react-native/icons/map";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { useAmenitiesQuery, useVenuesQuery } from "@/hooks/catalogue";
 import { useMapGraphQuery, usePois } from "@/hooks/map";
 import { EmptyState } from "@/ui/components/EmptyState";
 import { Screen } from "@/ui/components/Screen";
-import { Skeleton } from "@/ui/components/Skeleton";
-import { layout, radii, sizes } from "@/ui/tokens";
+import { layout } from "@/ui/tokens";
 import { QueryState } from "../QueryState";
+import { MapSkeleton } from "./MapSkeleton";
 
 type MapDataStateProps = {
   /** Shown above the loading, error and empty states. `children` draw their own. */
@@ -55,18 +55,5 @@ export function MapDataState({ header, children }: MapDataStateProps): ReactElem
         </ScrollView>
       )}
     </Screen>
-  );
-}
-
-function MapSkeleton(): ReactElement {
-  const { t } = useTranslation();
-
-  return (
-    <View accessible role="progressbar" aria-label={t("common.loading")} style={layout.content}>
-      <Skeleton height={sizes.field} radius={radii.card} />
-      <View style={layout.fill}>
-        <Skeleton height="100%" radius={radii.card} />
-      </View>
-    </View>
   );
 }

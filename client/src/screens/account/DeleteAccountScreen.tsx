@@ -34,7 +34,7 @@ export function DeleteAccountScreen(): ReactElement {
         message: t("account.deletion.signedOutMessage"),
       }}
     >
-      <QueryState query={query} skeleton={<CardSkeletons heights={[200, 150]} />}>
+      <QueryState query={query} skeleton={<CardSkeletons rowCounts={[3, 2]} />}>
         {() => (
           <>
             <ScrollView

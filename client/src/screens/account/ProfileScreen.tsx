@@ -34,7 +34,7 @@ export function ProfileScreen(): ReactElement {
         message: t("account.guest.message"),
       }}
     >
-      <QueryState query={query} skeleton={<CardSkeletons heights={[112, 288]} />}>
+      <QueryState query={query} skeleton={<CardSkeletons rowCounts={[1, 3]} />}>
         {account => (
           <FormScrollView contentContainerStyle={[layout.content, bottomPadding]}>
             <Card style={styles.email}>

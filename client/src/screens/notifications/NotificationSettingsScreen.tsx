@@ -3,13 +3,13 @@ import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
+import { CardSkeleton } from "@/components/CardSkeletons";
 import { QueryState } from "@/components/QueryState";
 import { StaleDataBanner } from "@/components/StaleDataBanner";
 import { useNotificationSettingsQuery } from "@/hooks/notifications";
 import { ListCard } from "@/ui/components/ListCard";
-import { Skeleton } from "@/ui/components/Skeleton";
 import { useBottomPadding } from "@/ui/hooks/useBottomPadding";
-import { layout, radii } from "@/ui/tokens";
+import { layout } from "@/ui/tokens";
 import { NotificationsFrame } from "./NotificationsFrame";
 import { PermissionNotice } from "./PermissionNotice";
 import { PushSwitch } from "./PushSwitch";
@@ -36,7 +36,7 @@ export function NotificationSettingsScreen(): ReactElement {
           title={t("notifications.settings.push.title")}
           hint={t("notifications.settings.push.hint")}
         >
-          <QueryState inline query={query} skeleton={<Skeleton height={148} radius={radii.card} />}>
+          <QueryState inline query={query} skeleton={<CardSkeleton rowCount={2} />}>
             {settings => (
               <ListCard>
                 <PushSwitch

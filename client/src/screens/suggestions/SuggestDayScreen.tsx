@@ -18,10 +18,7 @@ export function SuggestDayScreen({ route }: SuggestDayScreenProps): ReactElement
   return (
     <Screen background="surface">
       <ScreenHeader title={t("suggestions.title")} />
-      <QueryState
-        query={destinationQuery}
-        skeleton={<CardSkeletons heights={[148, 104, 58, 48]} />}
-      >
+      <QueryState query={destinationQuery} skeleton={<CardSkeletons rowCounts={[2, 3, 1]} />}>
         {({ limits }) => <SuggestDayForm limits={limits} initialDate={route.params?.date} />}
       </QueryState>
     </Screen>
