@@ -20,6 +20,11 @@ import { isTransientDatabaseError, toLoggableError } from "../database/database-
 import { createPool } from "../database/pool.js";
 import type { Job } from "./job.js";
 
+const PREFETCHED_JOBS_PER_WORKER = 4;
+/** Returns a prefetched job to the queue well before its lock would count as expired. */
+const PREFETCH_TIMEOUT_MS = 60_000;
+const REFETCH_DELAY_MS = 500;
+
 const logger = new Logger("JobWorker");
 
 /** Runs queued and scheduled jobs. Features register their handlers in `onModuleInit`. */
@@ -80,9 +85,11 @@ export class JobWorker
   }
 
   private async startRunner(taskList: Record<string, Task>, cronItems: CronItem[]): Promise<void> {
+    const concurrency = this.config.get("jobConcurrency", { infer: true });
     const runner = await run({
       pgPool: this.pool,
-      concurrency: this.config.get("jobConcurrency", { infer: true }),
+      concurrency,
+      preset: createPrefetchPreset(concurrency * PREFETCHED_JOBS_PER_WORKER),
       noHandleSignals: true,
       taskList,
       parsedCronItems: parseCronItems(cronItems),
@@ -94,6 +101,19 @@ export class JobWorker
     });
     this.runners.push(runner);
   }
+}
+
+/**
+ * A fetch that finds too few jobs has scanned the other runners' whole backlog. By default each
+ * new job triggers one, so a rush would slow down as its backlog grew.
+ */
+function createPrefetchPreset(size: number): GraphileConfig.Preset {
+  const refetchDelay = {
+    durationMs: REFETCH_DELAY_MS,
+    threshold: size - 1,
+    maxAbortThreshold: Infinity,
+  };
+  return { worker: { localQueue: { size, ttl: PREFETCH_TIMEOUT_MS, refetchDelay } } };
 }
 
 function createTask(handler: (payload: unknown) => Promise<void>): Task {
