@@ -34,7 +34,7 @@ export class CatalogueCacheInterceptor implements NestInterceptor {
     this.cache = new LRUCache({
       max: MAX_ENTRY_COUNT,
       ttl: config.get("catalogueCacheTtlMs", { infer: true }),
-      fetchMethod: (_key, _staleBody, { context }) => loadBody(context),
+      fetchMethod: (_key, staleBody, { context }) => loadBody(context, staleBody),
     });
   }
 
@@ -65,8 +65,11 @@ export class CatalogueCacheInterceptor implements NestInterceptor {
   }
 }
 
-async function loadBody(handler: CallHandler): Promise<CachedBody> {
+async function loadBody(handler: CallHandler, staleBody?: CachedBody): Promise<CachedBody> {
   const json = Buffer.from(JSON.stringify(await firstValueFrom(handler.handle())));
   const etag = `W/"${hash("sha1", json, "base64url")}"`;
+  if (etag === staleBody?.etag) {
+    return staleBody;
+  }
   return { json, gzippedJson: await compressWithGzip(json), etag };
 }
