@@ -23,12 +23,15 @@ describe("GET /staff/room-inventory/expiring", () => {
     ]);
   });
 
-  it.each([1, 0])("omits an allotment of %i that covers the last bookable night", async capacity => {
-    const { id } = await createRoomType(server);
-    await createRoomNights(server, id, { endDate: LATEST_CHECK_OUT, capacity });
+  it.each([1, 0])(
+    "omits an allotment of %i that covers the last bookable night",
+    async capacity => {
+      const { id } = await createRoomType(server);
+      await createRoomNights(server, id, { endDate: LATEST_CHECK_OUT, capacity });
 
-    expect(await listExpiringAllotments()).toEqual([]);
-  });
+      expect(await listExpiringAllotments()).toEqual([]);
+    },
+  );
 
   it.each([
     ["only past nights", { startDate: "2027-05-01", endDate: "2027-06-01" }],

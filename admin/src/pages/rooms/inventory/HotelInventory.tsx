@@ -9,7 +9,6 @@ import { QueryView } from "@/components/QueryView";
 import type { DateRange } from "@/domain/dates";
 import { addDays } from "@/domain/time";
 import { useDateSelection } from "@/hooks/useDateSelection";
-import { useLocale } from "@/hooks/useLocale";
 import { useUrlParameters } from "@/hooks/useUrlParameters";
 import { useInventoryQuery } from "../roomQueries";
 import { NoRoomTypesState } from "../types/NoRoomTypesState";
@@ -22,7 +21,6 @@ const DAY_COUNTS = [7, DEFAULT_DAY_COUNT, 30];
 
 export function HotelInventory({ venueId }: { venueId: string }): ReactElement {
   const { t } = useTranslation();
-  const _locale = useLocale();
   const [parameters, updateParameters] = useUrlParameters();
   const { date, today, editableDate } = useDateSelection();
   const dayCount = DAY_COUNTS.find(count => count === Number(parameters.days)) ?? DEFAULT_DAY_COUNT;
